@@ -1,0 +1,81 @@
+import { z } from 'zod';
+import { countSchema } from '../common/counts';
+import { daySchema, instantSchema, yearSchema } from '../common/days';
+import { idSchema } from '../common/ids';
+import { nameSchema, notesSchema, shortTextSchema } from '../common/text';
+import { traitFields } from '../library/variety';
+import { blankable } from './blankable';
+
+export const PLANT_STATUSES = ['growing', 'stored', 'culled', 'gone'] as const;
+export type PlantStatus = (typeof PLANT_STATUSES)[number];
+
+export const START_TYPES = [
+  'tuber',
+  'cutting',
+  'seed',
+  'clump',
+  'overwintered',
+] as const;
+
+/** One line of stock, followed through the years. */
+export const plantFields = {
+  varietyId: blankable(idSchema),
+  seedlingId: blankable(idSchema),
+  /** Blank shows the name of the variety or seedling. */
+  label: shortTextSchema.default(''),
+  /** The status last set by hand. A later planting or dig overrides it. */
+  status: z.enum(PLANT_STATUSES).default('growing'),
+  /** The day that `status` applies from, and the time it was set. */
+  statusSet: blankable(z.object({ on: daySchema, at: instantSchema })),
+  ...traitFields,
+  hybridizer: shortTextSchema.default(''),
+  notes: notesSchema.default(''),
+  position: blankable(z.number()),
+  mergedInto: blankable(idSchema),
+};
+
+/** One planting. A season is all of a plant's plantings in a year. */
+export const seasonRecordFields = {
+  plantId: idSchema,
+  year: yearSchema,
+  source: shortTextSchema.default(''),
+  plantedOn: blankable(daySchema),
+  firstBloomOn: blankable(daySchema),
+  /** Null is "not recorded", and takes nothing from the store. */
+  startCount: blankable(countSchema),
+  startType: z.enum(START_TYPES).default('tuber'),
+  fromStore: z.boolean().default(true),
+  notes: notesSchema.default(''),
+};
+
+export const photoFields = {
+  plantId: blankable(idSchema),
+  seedlingId: blankable(idSchema),
+  /** Null until the upload has finished. */
+  mediaId: blankable(idSchema),
+  takenAt: instantSchema,
+  uploadState: z.enum(['queued', 'uploaded', 'failed']).default('queued'),
+};
+
+export const wishlistItemFields = {
+  varietyId: idSchema,
+  addedAt: blankable(instantSchema),
+};
+
+const metres = z.number().min(-10_000).max(10_000);
+
+export const bedFields = {
+  name: nameSchema,
+  points: z
+    .array(z.object({ x: metres, y: metres }))
+    .min(3, 'A bed needs at least 3 points.')
+    .max(200, 'A bed can have at most 200 points.'),
+};
+
+export const placementFields = {
+  bedId: idSchema,
+  plantId: blankable(idSchema),
+  varietyId: blankable(idSchema),
+  x: metres,
+  y: metres,
+};

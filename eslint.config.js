@@ -1,0 +1,76 @@
+import expo from 'eslint-config-expo/flat.js';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import typescript from 'typescript-eslint';
+
+/** Imports run downwards only: each layer names what it may not reach. */
+const layer = (files, forbidden) => ({
+  files,
+  ignores: ['**/*.test.ts'],
+  rules: {
+    'no-restricted-imports': [
+      'error',
+      { patterns: [{ group: forbidden, message: 'Imports run downwards.' }] },
+    ],
+  },
+});
+const outsideApp = ['@dahlia/server/*', 'node:*'];
+const appLayers = ['app', 'components', 'hooks', 'stores', 'services'];
+
+export default defineConfig(
+  globalIgnores([
+    '**/dist/',
+    '**/.cache/',
+    '**/.expo/',
+    'data/',
+    'test-results/',
+    'mobile/{ios,android}/',
+  ]),
+  { files: ['mobile/**/*.{js,ts,tsx}'], extends: [expo] },
+  { ignores: ['mobile/**'], extends: [typescript.configs.recommended] },
+  {
+    files: ['**/*.{ts,tsx}'],
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/no-non-null-assertion': 'error',
+      '@typescript-eslint/no-unused-vars': [
+        'error',
+        { ignoreRestSiblings: true, argsIgnorePattern: '^_' },
+      ],
+    },
+  },
+  {
+    // tsc checks these, and they would parse every imported package again.
+    files: ['mobile/**/*.{js,ts,tsx}'],
+    rules: {
+      'import/default': 'off',
+      'import/export': 'off',
+      'import/named': 'off',
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+      'import/no-unresolved': 'off',
+    },
+  },
+  layer(['domain/**'], ['@dahlia/*', 'node:*', 'react', 'react-*', 'expo*']),
+  layer(['server/**'], ['@dahlia/mobile*', 'react', 'react-*', 'expo*']),
+  appLayers.map((name, depth) =>
+    layer(
+      [`mobile/${name}/**`],
+      [...outsideApp, ...appLayers.slice(0, depth).map(up => `@/${up}/*`)]
+    )
+  ),
+  {
+    files: ['domain/src/**'],
+    ignores: ['**/*.test.ts'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            "NewExpression[callee.name='Date'][arguments.length=0], MemberExpression[object.name='Date'][property.name='now'], MemberExpression[object.name='Math'][property.name='random']",
+          message: 'Rules take the time and chance as arguments.',
+        },
+      ],
+    },
+  }
+);
