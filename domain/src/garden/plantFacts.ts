@@ -1,0 +1,92 @@
+import type { Day } from '../common/days';
+import { compareText } from '../common/text';
+import type { Traits } from '../library/variety';
+import type { PlantStatus } from '../records/catalogue';
+import type { GardenRecord, Photo, Plant, Seedling } from '../records/record';
+import { find, linkedTo, type Garden, type GardenView } from '../records/view';
+
+export const seedlingName = ({ fields }: Seedling): string =>
+  fields.name || fields.code;
+
+/** The grower's own label, or else the name of its seedling or variety. */
+export function plantName(garden: Garden, { fields }: Plant): string {
+  if (fields.label) return fields.label;
+  const seedling = find(garden, 'seedling', fields.seedlingId);
+  if (seedling) return seedlingName(seedling);
+  return garden.variety(fields.varietyId)?.name ?? '';
+}
+
+/** What the grower noted, with the gaps filled from its seedling or variety. */
+export function plantTraits(garden: Garden, { fields }: Plant): Traits {
+  const origin =
+    find(garden, 'seedling', fields.seedlingId)?.fields ??
+    garden.variety(fields.varietyId);
+  return {
+    form: fields.form ?? origin?.form ?? null,
+    colors: fields.colors.length
+      ? fields.colors
+      : (origin?.colors ?? fields.colors),
+    sizeClass: fields.sizeClass ?? origin?.sizeClass ?? null,
+  };
+}
+
+/** Newest first. A seedling and the plant grown from it share their photos. */
+export function photosOf(garden: GardenView, owner: Plant | Seedling): Photo[] {
+  const twins =
+    owner.type === 'plant'
+      ? [owner.fields.seedlingId]
+      : linkedTo(garden, owner.id, 'plant').map(plant => plant.id);
+  const photos = [owner.id, ...twins].flatMap(id =>
+    id ? linkedTo(garden, id, 'photo') : []
+  );
+  return Array.from(new Set(photos)).sort(newestPhotoFirst);
+}
+
+export const newestPhotoFirst = (a: Photo, b: Photo): number =>
+  compareText(b.fields.takenAt, a.fields.takenAt) || compareText(b.id, a.id);
+
+/** The picture is the photo taken last, whenever it was added. */
+export const pictureOf = (
+  garden: GardenView,
+  owner: Plant | Seedling
+): Photo | undefined => photosOf(garden, owner)[0];
+
+interface StatusEvent {
+  on: Day;
+  at: string;
+  status: PlantStatus;
+}
+
+/** The latest planting, dig or status set by hand. A plan changes nothing. */
+export function plantStatus(
+  garden: GardenView,
+  plant: Plant,
+  today: Day
+): PlantStatus {
+  const { status, statusSet } = plant.fields;
+  let latest: StatusEvent = { on: '', at: '', ...statusSet, status };
+  for (const record of garden.referrers(plant.id)) {
+    const event = statusEventOf(record);
+    if (!event || event.on > today) continue;
+    const order =
+      compareText(event.on, latest.on) ||
+      compareText(event.at, latest.at) ||
+      compareText(event.status, latest.status);
+    if (order > 0) latest = event;
+  }
+  return latest.status;
+}
+
+function statusEventOf(record: GardenRecord): StatusEvent | undefined {
+  const at = record.fields.createdAt;
+  if (record.type === 'seasonRecord') {
+    const { plantedOn, firstBloomOn, year } = record.fields;
+    const on = plantedOn ?? firstBloomOn ?? `${year}-05-01`;
+    return { on, at, status: 'growing' };
+  }
+  if (record.type === 'digRecord') {
+    const { dugOn, someInGround } = record.fields;
+    return { on: dugOn, at, status: someInGround ? 'growing' : 'stored' };
+  }
+  return undefined;
+}

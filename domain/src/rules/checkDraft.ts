@@ -1,0 +1,92 @@
+import { dequal } from 'dequal/lite';
+import type { Day } from '../common/days';
+import { Refusal } from '../common/refusal';
+import type { Link } from '../records/links';
+import { fieldsByName, type RecordType } from '../records/record';
+import type { Draft, Revision } from '../sync/draft';
+import {
+  checkCross,
+  checkSeedling,
+  checkSowing,
+  checkVerdict,
+} from './breedingRules';
+import {
+  checkPlacement,
+  checkPlant,
+  checkSeasonRecord,
+} from './catalogueRules';
+import { checkFreeLimits } from './freeLimits';
+import { checkLinks, checkRemoval } from './linkRules';
+import type { Rule } from './rule';
+import {
+  checkCuttingRound,
+  checkDigRecord,
+  checkStockMove,
+} from './storageRules';
+
+export interface EditContext {
+  /** The last day that is not in the future. */
+  today: Day;
+  isMember: boolean;
+  /** Whether a variety or picture exists. Only the server can tell. */
+  exists?: (link: Link) => boolean;
+  /** Set by the Market alone, which writes the claims on stock. */
+  writesClaims?: boolean;
+}
+
+const RULES: { [Type in RecordType]?: Rule<Type> } = {
+  plant: checkPlant,
+  seasonRecord: checkSeasonRecord,
+  cross: checkCross,
+  sowing: checkSowing,
+  seedling: checkSeedling,
+  verdict: checkVerdict,
+  digRecord: checkDigRecord,
+  stockMove: checkStockMove,
+  cuttingRound: checkCuttingRound,
+  placement: checkPlacement,
+};
+
+/** Throws the first `Refusal` that a drafted edit earns. */
+export function checkDraft(draft: Draft, context: EditContext): void {
+  const revisions = draft.revisions();
+  let first: Refusal | undefined;
+  for (const revision of revisions) {
+    // Every record is checked even after a refusal, so that the server learns
+    // in one pass all that it has to load.
+    try {
+      checkRevision(draft, revision, context);
+    } catch (error) {
+      if (!(error instanceof Refusal)) throw error;
+      first ??= error;
+    }
+  }
+  if (first) throw first;
+  if (!context.isMember) checkFreeLimits(draft, revisions);
+}
+
+function checkRevision(
+  garden: Draft,
+  revision: Revision,
+  { today, isMember, exists = () => true, writesClaims }: EditContext
+): void {
+  const { before, after } = revision;
+  const changed = (...names: string[]) =>
+    !before ||
+    names.some(
+      name => !dequal(fieldsByName(before)[name], fieldsByName(after)[name])
+    );
+
+  if (after.type === 'stockClaim' && !writesClaims) {
+    // Merging plants, and undoing that, may still move a claim.
+    if (changed('count', 'shippedOn') || before?.deleted !== after.deleted) {
+      throw new Refusal('invalid', 'Only the Market changes what is listed.');
+    }
+  }
+  checkLinks(garden, revision, exists);
+  if (after.deleted) return checkRemoval(garden, after);
+
+  const rule = RULES[after.type] as Rule<RecordType> | undefined;
+  const { fields } = after;
+  rule?.({ record: after, fields, garden, changed, today, isMember });
+}

@@ -1,0 +1,75 @@
+import { dequal } from 'dequal/lite';
+import { z } from 'zod';
+import { instantSchema } from '../common/days';
+import { idSchema } from '../common/ids';
+import { LIMITS } from '../common/limits';
+import {
+  fieldsByName,
+  RECORD_TYPES,
+  type FieldsOf,
+  type GardenRecord,
+  type NewFieldsOf,
+  type RecordOf,
+  type RecordType,
+} from '../records/record';
+
+const changeSchema = z
+  .object({
+    type: z.enum(RECORD_TYPES, 'This is not a type of garden record.'),
+    id: idSchema,
+    /** Only the fields that the grower touched. */
+    fields: z.record(z.string(), z.unknown()).optional(),
+    deleted: z.boolean().optional(),
+  })
+  .refine(
+    change => change.fields !== undefined || change.deleted !== undefined,
+    'A change needs "fields" or "deleted".'
+  );
+export type Change = z.infer<typeof changeSchema>;
+
+export const TOO_MANY_CHANGES = 'One edit can change at most 5,000 records.';
+
+/** One action by the grower, applied whole or not at all. */
+export const editSchema = z.object({
+  id: idSchema,
+  at: instantSchema,
+  changes: z.array(changeSchema).max(LIMITS.changesPerEdit, TOO_MANY_CHANGES),
+});
+export type Edit = z.infer<typeof editSchema>;
+
+/** Makes a record, or brings back the one that had this derived id. */
+export const add = <Type extends RecordType>(
+  type: Type,
+  id: string,
+  fields: NewFieldsOf<Type>
+): Change => ({ type, id, fields: withoutUndefined(fields), deleted: false });
+
+/** Sets those of the fields that differ, so the rest keep another's edits. */
+export function update<Type extends RecordType>(
+  record: RecordOf<Type>,
+  fields: Partial<FieldsOf<Type>>
+): Change {
+  const current = fieldsByName(record as GardenRecord);
+  const touched = Object.entries(withoutUndefined(fields)).filter(
+    ([name, value]) => !dequal(value, current[name])
+  );
+  return {
+    type: record.type,
+    id: record.id,
+    fields: Object.fromEntries(touched),
+  };
+}
+
+export const remove = ({ type, id }: GardenRecord): Change => ({
+  type,
+  id,
+  deleted: true,
+});
+
+export const changesSomething = (change: Change): boolean =>
+  change.deleted !== undefined || Object.keys(change.fields ?? {}).length > 0;
+
+const withoutUndefined = (fields: object): Record<string, unknown> =>
+  Object.fromEntries(
+    Object.entries(fields).filter(([, value]) => value !== undefined)
+  );

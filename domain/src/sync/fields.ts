@@ -1,0 +1,75 @@
+import type { z } from 'zod';
+import { daySchema, storeSeasonOf, utcDayOf, yearOf } from '../common/days';
+import { Refusal } from '../common/refusal';
+import { RECORD_SCHEMAS, type RecordType } from '../records/record';
+
+export type Fields = Record<string, unknown>;
+
+const shapeOf = (type: RecordType): Record<string, z.ZodType> =>
+  RECORD_SCHEMAS[type].shape;
+
+function readField(type: RecordType, name: string, value: unknown): unknown {
+  const shape = shapeOf(type);
+  const result = Object.hasOwn(shape, name) && shape[name]?.safeParse(value);
+  if (!result) {
+    throw new Refusal('invalid', `A ${type} has no field "${name}".`, name);
+  }
+  if (result.success) return result.data;
+  const message =
+    value === undefined
+      ? `A new ${type} needs "${name}".`
+      : (result.error.issues[0]?.message ?? 'Check this value.');
+  throw new Refusal('invalid', message, name);
+}
+
+/** The fields that a change names, checked and tidied. */
+export function readFields(type: RecordType, given: Fields): Fields {
+  const fields: Fields = {};
+  for (const [name, value] of Object.entries(given)) {
+    fields[name] = readField(type, name, value);
+  }
+  return fields;
+}
+
+/** A new record's fields: those given, and the defaults of the rest. */
+export function withDefaults(
+  type: RecordType,
+  given: Fields,
+  at: string
+): Fields {
+  const implied = impliedFields(type, given, at);
+  const fields: Fields = {};
+  for (const name of Object.keys(shapeOf(type))) {
+    fields[name] =
+      name in given ? given[name] : readField(type, name, implied[name]);
+  }
+  return fields;
+}
+
+/** Defaults that follow from the record's own dates, or from the edit's. */
+function impliedFields(type: RecordType, given: Fields, at: string): Fields {
+  const editDay = utcDayOf(at);
+  const dayOf = (name: string) => daySchema.catch(editDay).parse(given[name]);
+  switch (type) {
+    case 'digRecord':
+      return { year: storeSeasonOf(dayOf('dugOn')) };
+    case 'seasonRecord':
+      return { year: yearOf(dayOf('plantedOn')) };
+    case 'cross':
+      return { year: yearOf(dayOf('crossedOn')) };
+    case 'seedling':
+    case 'cuttingRound':
+      return { year: yearOf(editDay) };
+    case 'verdict':
+      return { on: editDay };
+    case 'photo':
+      return {
+        takenAt: at,
+        uploadState: given.mediaId ? 'uploaded' : 'queued',
+      };
+    case 'wishlistItem':
+      return { addedAt: at };
+    default:
+      return {};
+  }
+}

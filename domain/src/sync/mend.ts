@@ -1,0 +1,46 @@
+import { isGardenLink, linksOf } from '../records/links';
+import { survivorOf } from '../records/merged';
+import type { GardenRecord } from '../records/record';
+import type { Draft } from './draft';
+
+/**
+ * Work is never orphaned: what named a merged plant now names its survivor,
+ * and a deleted record comes back when something is added to it.
+ */
+export function mendLinks(draft: Draft): void {
+  const waiting: string[] = [];
+  const removedHere = new Set<string>();
+  for (const { before, after } of draft.revisions()) {
+    waiting.push(after.id);
+    if (after.deleted && !before?.deleted) removedHere.add(after.id);
+    if (after.type === 'plant' && after.fields.mergedInto) {
+      for (const { id } of draft.referrers(after.id)) waiting.push(id);
+    }
+  }
+
+  for (const id of waiting) {
+    const found = draft.lookUp(id);
+    if (!found || found.deleted) continue;
+    const record = followMerges(draft, found);
+    if (record !== found) draft.put(record);
+
+    for (const link of linksOf(record).filter(isGardenLink)) {
+      const target = draft.lookUp(link.id);
+      // A removal in this same edit is left for the rules to refuse.
+      if (!target?.deleted || removedHere.has(target.id)) continue;
+      draft.put({ ...target, deleted: false });
+      waiting.push(target.id);
+    }
+  }
+}
+
+function followMerges(draft: Draft, record: GardenRecord): GardenRecord {
+  let followed = record;
+  for (const link of linksOf(record)) {
+    const survivor = link.to === 'plant' ? survivorOf(draft, link.id) : link.id;
+    if (survivor === link.id) continue;
+    const fields = { ...followed.fields, [link.field]: survivor };
+    followed = { ...followed, fields } as GardenRecord;
+  }
+  return followed;
+}
