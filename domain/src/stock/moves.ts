@@ -1,0 +1,103 @@
+import type { StockMove } from '../records/record';
+import { carryOverId } from './carryOver';
+import {
+  countOf,
+  lotsAt,
+  lotsStartingAt,
+  take,
+  withLot,
+  type Lots,
+  type Taking,
+} from './lots';
+import { NO_PLACE } from './places';
+
+/** A move's fields, with its places in their first spelling. */
+export type Move = StockMove['fields'] & {
+  readonly id: string;
+  /** The season of whatever it brings in. */
+  readonly season: number;
+};
+
+export interface MoveEffect extends Taking {
+  readonly difference?: number;
+  readonly carriedFrom?: number;
+}
+
+const bringIn = (
+  lots: Lots,
+  { id, unit, season }: Move,
+  lot: { count: number; place: string; packing: string }
+): Taking => ({
+  lots: withLot(lots, { ...lot, sourceId: id, unit, season, dugHere: false }),
+  taken: [],
+  short: 0,
+});
+
+function receive(lots: Lots, move: Move, dropped: Lots): MoveEffect {
+  const leftover = [...dropped, ...lots].find(
+    lot => carryOverId(lot) === move.id
+  );
+  // If the dig that dropped them was undone, they must not count twice.
+  const others = lots.filter(lot => carryOverId(lot) !== move.id);
+  return {
+    ...bringIn(others, move, {
+      count: move.count,
+      place: move.location ?? NO_PLACE,
+      packing: leftover?.packing ?? '',
+    }),
+    carriedFrom: leftover?.season,
+  };
+}
+
+function divide(lots: Lots, move: Move): MoveEffect {
+  const clumps = lotsStartingAt(lots, 'clump', move.location);
+  const taking = take(lots, clumps, move.count);
+  const [first] = taking.taken;
+  if (!first) return taking;
+  return {
+    ...taking,
+    lots: withLot(taking.lots, {
+      ...first,
+      sourceId: move.id,
+      unit: 'tuber',
+      count: move.tubers ?? 0,
+      place: move.toLocation ?? first.place,
+    }),
+  };
+}
+
+function recount(lots: Lots, move: Move): MoveEffect {
+  const { unit, location } = move;
+  const counted = lotsAt(lots, unit, location);
+  const difference = move.count - countOf(counted, unit);
+  if (difference < 0)
+    return { ...take(lots, counted, -difference), difference };
+  const newest = counted.at(-1) ?? (location === null ? lots.at(-1) : null);
+  const surplus = {
+    count: difference,
+    place: location ?? newest?.place ?? NO_PLACE,
+    packing: newest?.packing ?? '',
+  };
+  return { ...bringIn(lots, move, surplus), difference };
+}
+
+/** What a move does to the store. `dropped` is what may be carried over. */
+export function applyMove(lots: Lots, move: Move, dropped: Lots): MoveEffect {
+  const { unit, count, location, toLocation } = move;
+  switch (move.kind) {
+    case 'received':
+      return receive(lots, move, dropped);
+    case 'lost':
+    case 'given':
+    case 'potted':
+      return take(lots, lotsStartingAt(lots, unit, location), count);
+    case 'divided':
+      return divide(lots, move);
+    case 'moved': {
+      const there = lotsAt(lots, unit, location ?? NO_PLACE);
+      return take(lots, there, count, toLocation ?? NO_PLACE);
+    }
+    case 'recount':
+      return recount(lots, move);
+  }
+}

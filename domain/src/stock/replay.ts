@@ -1,0 +1,163 @@
+import { storeSeasonOf, type Day } from '../common/days';
+import type { DigRecord, StockClaim, StockMove } from '../records/record';
+import { withCarryOvers } from './carryOver';
+import type { Planting, StockEvent } from './events';
+import type { HistoryLine } from './history';
+import {
+  amountOf,
+  canBePlanted,
+  groupLots,
+  lotsAt,
+  take,
+  withLot,
+  type Lots,
+  type Taking,
+} from './lots';
+import { applyMove } from './moves';
+import { firstSpellings } from './places';
+import { uncountedClumpsOf } from './yields';
+
+export interface Replay {
+  readonly lots: Lots;
+  readonly history: readonly HistoryLine[];
+  readonly latestDigYear: number | null;
+}
+
+/** The working state of one replay. */
+interface Books {
+  lots: Lots;
+  dropped: Lots;
+  latestDigYear: number | null;
+  readonly history: HistoryLine[];
+  readonly spell: (place: string) => string;
+}
+
+/** The season of a lot that comes in on a day, other than by a dig. */
+export const seasonReceived = (on: Day, latestDigYear: number | null): number =>
+  Math.max(storeSeasonOf(on), latestDigYear ?? 0);
+
+/** Makes `lots` the store, and gives the figures for its line of history. */
+function post(
+  books: Books,
+  key: string,
+  on: Day,
+  { lots, taken = [], short = 0 }: Partial<Taking> & { lots: Lots }
+) {
+  const before = amountOf(books.lots);
+  const after = amountOf(lots);
+  books.lots = lots;
+  const change = {
+    tubers: after.tubers - before.tubers,
+    clumps: after.clumps - before.clumps,
+  };
+  return { key, on, change, after, short, taken };
+}
+
+function dropOlderLots(books: Books, record: DigRecord): void {
+  const { year, dugOn } = record.fields;
+  const older = books.lots.filter(lot => lot.season < year);
+  books.dropped = [...books.dropped, ...older];
+  for (const [season, taken] of groupLots(older, lot => lot.season)) {
+    const lots = books.lots.filter(lot => lot.season !== season);
+    books.history.push({
+      ...post(books, `${record.id} ${season}`, dugOn, { lots, taken }),
+      kind: 'dropped',
+      record,
+      season,
+      carriedOver: false,
+      toCarry: taken,
+    });
+  }
+}
+
+function dig(books: Books, record: DigRecord): void {
+  const { year, dugOn, yieldCount, location, packing } = record.fields;
+  if (books.latestDigYear === null || year > books.latestDigYear) {
+    dropOlderLots(books, record);
+    books.latestDigYear = year;
+  }
+  const yieldOnly = year < books.latestDigYear;
+  const lots = yieldOnly
+    ? books.lots
+    : withLot(books.lots, {
+        sourceId: record.id,
+        unit: yieldCount === null ? 'clump' : 'tuber',
+        count: yieldCount ?? uncountedClumpsOf(record),
+        place: books.spell(location),
+        packing,
+        season: year,
+        dugHere: true,
+      });
+  books.history.push({
+    ...post(books, record.id, dugOn, { lots }),
+    kind: 'dug',
+    record,
+    yieldOnly,
+  });
+}
+
+function move(books: Books, record: StockMove): void {
+  const { on, location, toLocation } = record.fields;
+  const effect = applyMove(
+    books.lots,
+    {
+      ...record.fields,
+      id: record.id,
+      season: seasonReceived(on, books.latestDigYear),
+      location: location && books.spell(location),
+      toLocation: toLocation && books.spell(toLocation),
+    },
+    books.dropped
+  );
+  books.history.push({
+    ...post(books, record.id, on, effect),
+    kind: 'move',
+    record,
+    difference: effect.difference ?? null,
+    carriedFrom: effect.carriedFrom ?? null,
+  });
+}
+
+function plant(books: Books, { record, on, unit, count }: Planting): void {
+  const sources = lotsAt(books.lots, unit, null).filter(lot =>
+    canBePlanted(lot, record.fields.year)
+  );
+  books.history.push({
+    ...post(books, record.id, on, take(books.lots, sources, count)),
+    kind: 'planted',
+    record,
+  });
+}
+
+function ship(books: Books, record: StockClaim, on: Day): void {
+  const tubers = lotsAt(books.lots, 'tuber', null);
+  const taking = take(books.lots, tubers, record.fields.count);
+  books.history.push({
+    ...post(books, record.id, on, taking),
+    kind: 'shipped',
+    record,
+  });
+}
+
+/** Plays one plant's events, in order, on an empty store. */
+export function replay(events: readonly StockEvent[]): Replay {
+  const books: Books = {
+    lots: [],
+    dropped: [],
+    latestDigYear: null,
+    history: [],
+    spell: firstSpellings(),
+  };
+  for (const event of events) {
+    if (event.kind === 'dug') dig(books, event.record);
+    else if (event.kind === 'move') move(books, event.record);
+    else if (event.kind === 'planted') plant(books, event);
+    else ship(books, event.record, event.on);
+  }
+  const { lots, history, latestDigYear } = books;
+  return {
+    lots,
+    history: withCarryOvers(history, latestDigYear),
+    latestDigYear,
+  };
+}

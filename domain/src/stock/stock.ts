@@ -1,0 +1,118 @@
+import type { Day } from '../common/days';
+import type { GardenRecord, StockClaim } from '../records/record';
+import type { GardenView } from '../records/view';
+import { byCreation, eventsOf, type Planting } from './events';
+import { amountsByPlace, type StockFigures } from './figures';
+import type { DropLine, HistoryLine } from './history';
+import {
+  amountOf,
+  canBePlanted,
+  countOf,
+  type Lots,
+  type StockUnit,
+} from './lots';
+import { replay, seasonReceived } from './replay';
+import { yieldsOf, type SeasonYield } from './yields';
+
+/** A plant's store on a day, with everything that explains the figures. */
+export interface Stock extends Readonly<StockFigures> {
+  /** How many more tubers are listed and planned than are there. */
+  readonly overPromised: number;
+  /** Oldest first. */
+  readonly history: readonly HistoryLine[];
+  /** The lines of history that offer `carryOverMoves`. */
+  readonly leftovers: readonly DropLine[];
+  /** What is in store, in the order that it would be taken. */
+  readonly lots: Lots;
+  /** Plantings still ahead that set stock aside. `planned` is their tubers. */
+  readonly plans: readonly Planting[];
+  /** Listings and unshipped orders. `listed` is their sum. */
+  readonly claims: readonly StockClaim[];
+  readonly seasons: readonly SeasonYield[];
+  readonly latestDigYear: number | null;
+}
+
+/** Only the next spring's plantings can be meant for what is in store now. */
+const drawsOnThisStore = (
+  year: number,
+  on: Day,
+  latestDigYear: number | null
+): boolean =>
+  year > (latestDigYear ?? 0) && year <= seasonReceived(on, latestDigYear) + 1;
+
+const openClaimsOf = (records: readonly GardenRecord[], on: Day) =>
+  records
+    .filter(record => record.type === 'stockClaim')
+    .filter(
+      ({ fields: { count, shippedOn } }) =>
+        count > 0 && (shippedOn === null || shippedOn > on)
+    )
+    .sort(byCreation);
+
+function deriveStock(records: readonly GardenRecord[], on: Day): Stock {
+  const events = eventsOf(records);
+  const { lots, history, latestDigYear } = replay(
+    events.filter(event => event.on <= on)
+  );
+  const plans = events
+    .filter(event => event.kind === 'planted')
+    .filter(
+      plan =>
+        plan.on > on &&
+        drawsOnThisStore(plan.record.fields.year, on, latestDigYear)
+    );
+  const claims = openClaimsOf(records, on);
+  const seasons = yieldsOf(history);
+
+  const { tubers, clumps } = amountOf(lots);
+  const listed = claims.reduce((sum, claim) => sum + claim.fields.count, 0);
+  const planned = countOf(plans, 'tuber');
+  return {
+    stored: Math.max(0, tubers - listed - planned),
+    tubers,
+    clumps,
+    listed,
+    planned,
+    byLocation: amountsByPlace(lots),
+    yieldByYear: Object.fromEntries(
+      seasons.flatMap(season =>
+        season.tubers === null ? [] : [[season.year, season.tubers]]
+      )
+    ),
+    overPromised: Math.max(0, listed + planned - tubers),
+    history,
+    leftovers: history
+      .filter(line => line.kind === 'dropped')
+      .filter(line => line.toCarry.length > 0),
+    lots,
+    plans,
+    claims,
+    seasons,
+    latestDigYear,
+  };
+}
+
+const NO_STOCK = deriveStock([], '2000-01-01');
+const remembered = new WeakMap<readonly GardenRecord[], Map<Day, Stock>>();
+
+/** The same object comes back until one of the plant's records changes. */
+export function stockOf(garden: GardenView, plantId: string, on: Day): Stock {
+  const records = garden.referrers(plantId);
+  // Gardens share one empty list, under which days would pile up for ever.
+  if (records.length === 0) return NO_STOCK;
+  const byDay = remembered.get(records) ?? new Map<Day, Stock>();
+  const stock = byDay.get(on) ?? deriveStock(records, on);
+  remembered.set(records, byDay.set(on, stock));
+  return stock;
+}
+
+/** How many a planting of this year can take before it falls short. */
+export const plantableOf = (
+  stock: Stock,
+  year: number,
+  unit: StockUnit
+): number =>
+  countOf(
+    stock.lots.filter(lot => canBePlanted(lot, year)),
+    unit
+  );
