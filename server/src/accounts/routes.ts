@@ -1,0 +1,100 @@
+import {
+  codeRequestSchema,
+  sessionSchema,
+  verifyRequestSchema,
+} from '@dahlia/domain/accounts/signIn';
+import { userSchema } from '@dahlia/domain/accounts/user';
+import { z } from 'zod';
+import { callerOf, userOf } from '../http/access';
+import type { Feature } from '../platform/feature';
+import { dropOldCodes, redeemCode, sendCode } from './codes';
+import {
+  dropExpiredSessions,
+  endSession,
+  renewSession,
+  startSession,
+} from './sessions';
+import { accountFor, toUser } from './users';
+
+/** Per network address, with room for a club meeting on one connection. */
+const signInRate = (max: number) => ({ max, timeWindow: '1 hour' });
+
+export const accounts: Feature = {
+  routes(api, services) {
+    api.post(
+      '/auth/code',
+      {
+        config: { access: 'guest', rateLimit: signInRate(60) },
+        schema: {
+          summary: 'Mail a sign-in code',
+          body: codeRequestSchema,
+          response: { 200: z.object({}) },
+        },
+      },
+      async ({ body }) => {
+        await sendCode(services, body.email);
+        return {};
+      }
+    );
+
+    api.post(
+      '/auth/verify',
+      {
+        config: { access: 'guest', rateLimit: signInRate(180) },
+        schema: {
+          summary: 'Sign in with a mailed code',
+          body: verifyRequestSchema,
+          response: { 200: sessionSchema },
+        },
+      },
+      async ({ body }) => {
+        await redeemCode(services, body.email, body.code);
+        return startSession(services, await accountFor(services, body.email));
+      }
+    );
+
+    api.post(
+      '/auth/renew',
+      {
+        config: { access: 'user' },
+        schema: {
+          summary: 'Get a fresh token',
+          response: { 200: sessionSchema },
+        },
+      },
+      request => renewSession(services, callerOf(request))
+    );
+
+    api.post(
+      '/auth/sign-out',
+      {
+        config: { access: 'user' },
+        schema: {
+          summary: "End this device's tokens",
+          response: { 200: z.object({}) },
+        },
+      },
+      async request => {
+        await endSession(services, callerOf(request));
+        return {};
+      }
+    );
+
+    api.get(
+      '/me',
+      {
+        config: { access: 'user' },
+        schema: {
+          summary: 'The signed-in user',
+          response: { 200: userSchema },
+        },
+      },
+      async request => toUser(userOf(request), services)
+    );
+  },
+
+  sweeps: [
+    { name: 'sessions', schedule: '7 * * * *', run: dropExpiredSessions },
+    { name: 'codes', schedule: '*/10 * * * *', run: dropOldCodes },
+  ],
+};

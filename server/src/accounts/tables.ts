@@ -1,0 +1,52 @@
+import {
+  bigint,
+  boolean,
+  index,
+  integer,
+  pgTable,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { instant } from '../db/columns';
+
+export const users = pgTable('users', {
+  id: uuid().primaryKey().defaultRandom(),
+  /** In lower case. */
+  email: text().notNull().unique(),
+  displayName: text().notNull().default(''),
+  state: text().notNull().default(''),
+  role: text({ enum: ['grower', 'moderator'] })
+    .notNull()
+    .default('grower'),
+  showsGarden: boolean().notNull().default(false),
+  /** Read it through `memberUntilOf`, which knows which stores count. */
+  memberUntil: instant(),
+  memberStore: text({ enum: ['local', 'apple', 'google'] }),
+  createdAt: instant().notNull(),
+});
+export type UserRow = typeof users.$inferSelect;
+
+/** One signed-in device. Its tokens work only while this row stands. */
+export const sessions = pgTable(
+  'sessions',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    expiresAt: instant().notNull(),
+  },
+  table => [index('sessions_user').on(table.userId)]
+);
+
+export const signInCodes = pgTable(
+  'sign_in_codes',
+  {
+    id: bigint({ mode: 'number' }).primaryKey().generatedAlwaysAsIdentity(),
+    email: text().notNull(),
+    hash: text().notNull(),
+    triesLeft: integer().notNull(),
+    createdAt: instant().notNull(),
+  },
+  table => [index('sign_in_codes_email').on(table.email)]
+);

@@ -1,0 +1,64 @@
+import compress from '@fastify/compress';
+import Fastify, { type FastifyInstance } from 'fastify';
+import {
+  serializerCompiler,
+  validatorCompiler,
+} from 'fastify-type-provider-zod';
+import { accounts } from './accounts/routes';
+import { guardRoutes } from './http/access';
+import { errorHandler } from './http/errors';
+import { describeApi } from './http/openApi';
+import { limitRates, protectSite } from './http/protection';
+import { serveWebApp } from './http/webApp';
+import { mail } from './mail/mailer';
+import { membership } from './membership/routes';
+import { MINUTE_MS } from './platform/clock';
+import type { Api, Feature } from './platform/feature';
+import { platform } from './platform/routes';
+import type { Services } from './platform/services';
+
+// prettier-ignore
+const FEATURES: Feature[] = [
+  platform,
+  mail,
+  accounts,
+  membership,
+];
+
+export const SWEEPS = FEATURES.flatMap(feature => feature.sweeps ?? []);
+
+async function addApi(root: FastifyInstance, services: Services) {
+  root.addHook('onRequest', async (_request, reply) => {
+    reply.header('cache-control', 'no-store');
+  });
+  guardRoutes(root, services);
+  await limitRates(root, services.settings);
+  await describeApi(root);
+  // Each feature has a scope of its own, for its parsers and hooks.
+  for (const feature of FEATURES)
+    await root.register(async (api: Api) => feature.routes?.(api, services));
+}
+
+export async function buildApp(
+  services: Services,
+  webRoot?: string
+): Promise<FastifyInstance> {
+  const { settings, log } = services;
+  const onError = errorHandler(log);
+  const app = Fastify({
+    trustProxy: settings.mode === 'production' && settings.TRUST_PROXY,
+    // Long enough for a full-size photo from a field with one bar of signal.
+    requestTimeout: 10 * MINUTE_MS,
+    frameworkErrors: onError,
+  });
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(onError);
+  app.decorate('routeAccess', []);
+
+  await protectSite(app, settings);
+  await app.register(compress, { globalDecompression: false });
+  await serveWebApp(app, webRoot);
+  await app.register(root => addApi(root, services), { prefix: '/api' });
+  return app;
+}

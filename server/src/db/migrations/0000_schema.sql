@@ -1,0 +1,99 @@
+CREATE EXTENSION IF NOT EXISTS pg_trgm;
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sign_in_codes" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "sign_in_codes_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"email" text NOT NULL,
+	"hash" text NOT NULL,
+	"tries_left" integer NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"email" text NOT NULL,
+	"display_name" text DEFAULT '' NOT NULL,
+	"state" text DEFAULT '' NOT NULL,
+	"role" text DEFAULT 'grower' NOT NULL,
+	"shows_garden" boolean DEFAULT false NOT NULL,
+	"member_until" timestamp (3) with time zone,
+	"member_store" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "users_email_unique" UNIQUE("email")
+);
+--> statement-breakpoint
+CREATE TABLE "library_state" (
+	"id" boolean PRIMARY KEY DEFAULT true NOT NULL,
+	"revision" bigint DEFAULT 0 NOT NULL,
+	"starter_hash" text
+);
+--> statement-breakpoint
+CREATE TABLE "varieties" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"name" text NOT NULL,
+	"name_key" text COLLATE "C" NOT NULL,
+	"name_words" text COLLATE "C" NOT NULL,
+	"name_sort" text COLLATE "C" NOT NULL,
+	"hybridizer" text,
+	"hybridizer_key" text COLLATE "C",
+	"year" integer,
+	"form" text,
+	"form_name" text,
+	"colors" text[] DEFAULT '{}' NOT NULL,
+	"size_class" text,
+	"unverified" boolean DEFAULT false NOT NULL,
+	"imported" boolean DEFAULT false NOT NULL,
+	"imported_facts" text[] DEFAULT '{}' NOT NULL,
+	"active_listing_count" integer DEFAULT 0 NOT NULL,
+	"thumbnail_id" uuid,
+	"revision" bigint DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "queued_mail" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "queued_mail_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"recipient" text NOT NULL,
+	"subject" text NOT NULL,
+	"body" text NOT NULL,
+	"attempts" integer DEFAULT 0 NOT NULL,
+	"due_at" timestamp (3) with time zone NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "sign_in_codes_email" ON "sign_in_codes" USING btree ("email");--> statement-breakpoint
+CREATE INDEX "varieties_order" ON "varieties" USING btree ("name_sort","id");--> statement-breakpoint
+CREATE INDEX "varieties_key" ON "varieties" USING gin ("name_key" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "varieties_words" ON "varieties" USING gin ("name_words" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "varieties_hybridizer" ON "varieties" USING btree ("hybridizer_key");--> statement-breakpoint
+CREATE INDEX "varieties_revision" ON "varieties" USING btree ("revision");--> statement-breakpoint
+CREATE INDEX "queued_mail_due" ON "queued_mail" USING btree ("due_at");
+--> statement-breakpoint
+INSERT INTO library_state DEFAULT VALUES;
+--> statement-breakpoint
+-- Writers hold the counter's row until they commit, so revisions become
+-- visible in order and no change can slip behind a reader's cursor.
+CREATE FUNCTION raise_library_revision() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  UPDATE library_state SET revision = revision + 1;
+  RETURN NULL;
+END $$;
+--> statement-breakpoint
+CREATE TRIGGER raise_revision BEFORE INSERT OR UPDATE ON varieties
+FOR EACH STATEMENT EXECUTE FUNCTION raise_library_revision();
+--> statement-breakpoint
+CREATE FUNCTION stamp_variety() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  IF NEW IS DISTINCT FROM OLD THEN
+    SELECT revision INTO NEW.revision FROM library_state;
+  END IF;
+  RETURN NEW;
+END $$;
+--> statement-breakpoint
+CREATE TRIGGER stamp_revision BEFORE INSERT OR UPDATE ON varieties
+FOR EACH ROW EXECUTE FUNCTION stamp_variety();

@@ -1,0 +1,36 @@
+import { derivedId } from '@dahlia/domain/common/ids';
+import { foldName, matchKey, sortKey } from '@dahlia/domain/common/text';
+import type { Variety } from '@dahlia/domain/library/variety';
+import { type Database, onlyRow } from '../db/database';
+import { libraryState, type VarietyRow } from './tables';
+
+export const varietyIdOf = (name: string): string =>
+  derivedId('variety', matchKey(name));
+
+/** The columns that follow from a variety's name. */
+export const namedVariety = (name: string) => ({
+  id: varietyIdOf(name),
+  name,
+  nameKey: matchKey(name),
+  nameWords: foldName(name),
+  nameSort: sortKey(name),
+});
+
+export const toVariety = (row: VarietyRow): Variety => ({
+  id: row.id,
+  name: row.name,
+  nameSort: row.nameSort,
+  hybridizer: row.hybridizer,
+  year: row.year,
+  form: row.form,
+  formName: row.formName,
+  colors: row.colors,
+  sizeClass: row.sizeClass,
+  unverified: row.unverified,
+  activeListingCount: row.activeListingCount,
+  thumbnailId: row.thumbnailId,
+});
+
+/** Read it before the varieties: whatever changes later gets a higher one. */
+export const libraryRevision = async (db: Database): Promise<number> =>
+  onlyRow(await db.select().from(libraryState)).revision;

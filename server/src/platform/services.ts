@@ -1,0 +1,54 @@
+import { mkdir } from 'node:fs/promises';
+import type { Connection, Database } from '../db/database';
+import { openEmbedded } from '../db/embedded';
+import { openPostgres } from '../db/postgres';
+import { Mailer } from '../mail/mailer';
+import { mailTransport } from '../mail/transport';
+import { type Clock, systemClock } from './clock';
+import { type Log, terminalLog } from './log';
+import type { Settings } from './settings';
+import { loadSigningKey } from './signingKey';
+
+/** What routes, sweeps and commands work with. */
+export interface Services {
+  db: Database;
+  settings: Settings;
+  clock: Clock;
+  log: Log;
+  mail: Mailer;
+  signingKey: Uint8Array;
+  close(): Promise<void>;
+}
+
+export interface ServiceOverrides {
+  clock?: Clock;
+  log?: Log;
+  connection?: Connection;
+}
+
+export async function openServices(
+  settings: Settings,
+  { clock = systemClock, log = terminalLog, connection }: ServiceOverrides = {}
+): Promise<Services> {
+  await mkdir(settings.DATA_DIR, { recursive: true, mode: 0o700 });
+  const signingKey = await loadSigningKey(settings);
+  const { db, close } =
+    connection ??
+    (settings.DATABASE_URL
+      ? await openPostgres(settings.DATABASE_URL, log)
+      : await openEmbedded(settings.DATA_DIR));
+  const mail = new Mailer(db, clock, log, mailTransport(settings));
+
+  return {
+    db,
+    settings,
+    clock,
+    log,
+    mail,
+    signingKey,
+    async close() {
+      await mail.stop();
+      await close();
+    },
+  };
+}

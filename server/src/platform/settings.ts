@@ -1,0 +1,96 @@
+import { BlockList, isIPv6 } from 'node:net';
+import path from 'node:path';
+import { z } from 'zod';
+import { SetupError } from './setupError';
+
+const portMessage = 'must be a port number, 0 to 65535';
+
+const variablesSchema = z.object({
+  PORT: z.coerce
+    .number(portMessage)
+    .int(portMessage)
+    .min(0, portMessage)
+    .max(65_535, portMessage)
+    .default(3000),
+  HOST: z.string().optional(),
+  DATA_DIR: z.string().default('data'),
+  DATABASE_URL: z
+    .string()
+    .regex(/^postgres(ql)?:\/\//, 'must start with postgres://')
+    .optional(),
+  PUBLIC_URL: z
+    .url({
+      protocol: /^https?$/,
+      error: 'must be an https:// address',
+      abort: true,
+    })
+    .refine(url => new URL(url).pathname === '/', 'must have no path')
+    .transform(url => new URL(url).origin)
+    .optional(),
+  SMTP_URL: z
+    .url({
+      protocol: /^smtps?$/,
+      error: 'must be an smtp:// or smtps:// address',
+    })
+    .optional(),
+  MAIL_FROM: z.string().includes('@', 'must be an e-mail address').optional(),
+  SIGNING_KEY: z.string().min(32, 'must be 32 characters or more').optional(),
+  TRUST_PROXY: z.string().default('loopback,linklocal,uniquelocal'),
+});
+type Variables = z.output<typeof variablesSchema>;
+
+export interface Settings extends Variables {
+  mode: 'local' | 'production';
+  HOST: string;
+  /** Local mode, opened to the local network for trying a phone. */
+  lan: boolean;
+}
+
+const loopback = new BlockList();
+loopback.addSubnet('127.0.0.0', 8);
+loopback.addAddress('::1', 'ipv6');
+
+export const isLoopback = (host: string): boolean =>
+  host === 'localhost' || loopback.check(host, isIPv6(host) ? 'ipv6' : 'ipv4');
+
+function modeProblems(settings: Settings): string[] {
+  if (settings.mode === 'local')
+    return settings.lan || isLoopback(settings.HOST)
+      ? []
+      : [
+          'HOST reaches beyond this machine. Pass --lan to try a phone, or set PUBLIC_URL for production',
+        ];
+  const problems = (['SMTP_URL', 'SIGNING_KEY'] as const)
+    .filter(name => !settings[name])
+    .map(name => `${name} is needed once PUBLIC_URL is set`);
+  if (settings.lan) problems.push('--lan is for local mode; set HOST instead');
+  return problems;
+}
+
+const refuse = (problems: string[]) =>
+  new SetupError(problems.map(problem => `${problem}.`).join('\n'));
+
+/** Checks the environment once. A variable that is blank counts as unset. */
+export function readSettings(
+  environment: Record<string, string | undefined>,
+  { lan = false } = {}
+): Settings {
+  const { data, error } = variablesSchema.safeParse(
+    Object.fromEntries(Object.entries(environment).filter(([, value]) => value))
+  );
+  if (error)
+    throw refuse(
+      error.issues.map(issue => `${issue.path.join()} ${issue.message}`)
+    );
+
+  const settings: Settings = {
+    ...data,
+    mode: data.PUBLIC_URL ? 'production' : 'local',
+    lan,
+    HOST: data.HOST ?? (lan ? '0.0.0.0' : '127.0.0.1'),
+    DATA_DIR: path.resolve(data.DATA_DIR),
+  };
+  const problems = modeProblems(settings);
+  if (problems.length > 0) throw refuse(problems);
+  return settings;
+}
