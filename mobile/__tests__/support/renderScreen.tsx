@@ -1,0 +1,34 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { render } from '@testing-library/react-native';
+import { OverlayHost } from '@/components/layout/OverlayHost';
+import { appNavigation } from '@/services/navigation';
+import { useQuestions } from '@/stores/questions';
+import { dismissToast } from '@/stores/toasts';
+
+const Stack = createStackNavigator();
+const Blank = () => null;
+
+/** Renders an element as a pushed screen, with sheets, questions and toasts. */
+export function renderScreen(element) {
+  dismissToast();
+  useQuestions.setState([], true);
+  return render(
+    <NavigationContainer
+      ref={appNavigation}
+      initialState={{
+        index: 1,
+        routes: [{ name: 'Tabs' }, { name: 'Tested' }],
+      }}
+    >
+      <OverlayHost>
+        <Stack.Navigator
+          screenOptions={{ headerShown: false, animation: 'none' }}
+        >
+          <Stack.Screen name="Tabs" component={Blank} />
+          <Stack.Screen name="Tested">{() => element}</Stack.Screen>
+        </Stack.Navigator>
+      </OverlayHost>
+    </NavigationContainer>
+  );
+}

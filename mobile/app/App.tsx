@@ -1,0 +1,49 @@
+import '@/locales/i18n';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { OverlayHost } from '@/components/layout/OverlayHost';
+import { useChosenScheme } from '@/hooks/useChosenScheme';
+import { appNavigation } from '@/services/navigation';
+import { keepAppOffline } from '@/services/offlineApp';
+import { palettes } from '@/theme/palette';
+import { SchemeContext } from '@/theme/styles';
+import { AppNavigator } from './navigation/AppNavigator';
+import { linking } from './navigation/linking';
+
+export function App() {
+  const { t } = useTranslation();
+  const scheme = useChosenScheme();
+  const theme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark: scheme === 'dark',
+      colors: { ...DefaultTheme.colors, background: palettes[scheme].page },
+    }),
+    [scheme]
+  );
+  useEffect(keepAppOffline, []);
+
+  return (
+    <SchemeContext value={scheme}>
+      <SafeAreaProvider>
+        <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+        <NavigationContainer
+          ref={appNavigation}
+          linking={linking}
+          theme={theme}
+          documentTitle={{
+            formatter: options =>
+              [options?.title, t('common.appName')].filter(Boolean).join(' · '),
+          }}
+        >
+          <OverlayHost>
+            <AppNavigator />
+          </OverlayHost>
+        </NavigationContainer>
+      </SafeAreaProvider>
+    </SchemeContext>
+  );
+}

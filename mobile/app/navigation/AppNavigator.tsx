@@ -1,0 +1,60 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { createStackNavigator } from '@react-navigation/stack';
+import { Platform, StyleSheet, View } from 'react-native';
+import { useIsWide } from '@/hooks/useIsWide';
+import { lazyScreen } from './lazyScreen';
+import { stackRoutes, tabRoutes } from './registry';
+import { Sidebar } from './Sidebar';
+import { TabBar } from './TabBar';
+
+const Stack = createStackNavigator();
+const Tab = createBottomTabNavigator();
+
+// A detached page would lose its lists' scroll positions on the web.
+const detachInactiveScreens = Platform.OS !== 'web';
+
+const tabScreens = tabRoutes.map(([name, route]) => (
+  <Tab.Screen key={name} name={name} component={lazyScreen(route)} />
+));
+const stackScreens = stackRoutes.map(([name, route]) => (
+  <Stack.Screen key={name} name={name} component={lazyScreen(route)} />
+));
+
+function Tabs() {
+  const wide = useIsWide();
+  return (
+    <Tab.Navigator
+      initialRouteName="Library"
+      backBehavior="history"
+      detachInactiveScreens={detachInactiveScreens}
+      screenOptions={{ headerShown: false }}
+      tabBar={props => (wide ? null : <TabBar {...props} />)}
+    >
+      {tabScreens}
+    </Tab.Navigator>
+  );
+}
+
+export function AppNavigator() {
+  const wide = useIsWide();
+  return (
+    <Stack.Navigator
+      detachInactiveScreens={detachInactiveScreens}
+      screenOptions={{ headerShown: false, cardStyle: styles.fill }}
+      layout={({ children }) => (
+        <View style={styles.columns}>
+          {wide && <Sidebar />}
+          <View style={styles.fill}>{children}</View>
+        </View>
+      )}
+    >
+      <Stack.Screen name="Tabs" component={Tabs} />
+      {stackScreens}
+    </Stack.Navigator>
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: { flex: 1, flexDirection: 'row' },
+  fill: { flex: 1, overflow: 'hidden' },
+});

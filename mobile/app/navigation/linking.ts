@@ -1,0 +1,35 @@
+import {
+  getStateFromPath,
+  type LinkingOptions,
+} from '@react-navigation/native';
+import { createURL } from 'expo-linking';
+import type { StackParams } from './params';
+import {
+  routesByName,
+  stackRoutes,
+  tabRoutes,
+  type AnyRoute,
+} from './registry';
+
+const pathsOf = (routes: [string, AnyRoute][]) =>
+  Object.fromEntries(
+    routes.map(([name, { path, parse }]) => [name, { path, parse }])
+  );
+
+export const linking: LinkingOptions<StackParams> = {
+  prefixes: [createURL('/')],
+  config: {
+    screens: { Tabs: { screens: pathsOf(tabRoutes) }, ...pathsOf(stackRoutes) },
+  },
+  // A linked screen opens on top of its tab, so that Back has somewhere to go.
+  getStateFromPath(path, config) {
+    const state = getStateFromPath(path, config);
+    const linked = state?.routes[0];
+    const tab = linked && routesByName[linked.name]?.tab;
+    if (!tab) return state;
+    return {
+      index: 1,
+      routes: [{ name: 'Tabs', state: { routes: [{ name: tab }] } }, linked],
+    };
+  },
+};

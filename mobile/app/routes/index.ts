@@ -1,0 +1,2 @@
+// One line for each feature's file of routes.
+export * from './tabs';

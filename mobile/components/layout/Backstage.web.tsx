@@ -1,0 +1,31 @@
+import { useEffect, useRef, type CSSProperties } from 'react';
+import type { BackstageProps } from './Backstage';
+
+/** Keeps covered content from the keyboard and readers, then refocuses it. */
+export function Backstage({ hidden, unseen, children }: BackstageProps) {
+  const lastFocused = useRef<HTMLElement>(null);
+  useEffect(() => {
+    if (!hidden && !unseen) lastFocused.current?.focus({ preventScroll: true });
+  }, [hidden, unseen]);
+
+  return (
+    <div
+      inert={hidden}
+      aria-hidden={hidden || undefined}
+      onFocus={event => {
+        lastFocused.current = event.target;
+      }}
+      style={hidden && unseen ? invisible : fill}
+    >
+      {children}
+    </div>
+  );
+}
+
+const fill: CSSProperties = {
+  position: 'absolute',
+  inset: 0,
+  display: 'flex',
+  flexDirection: 'column',
+};
+const invisible: CSSProperties = { ...fill, visibility: 'hidden' };

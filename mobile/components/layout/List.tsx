@@ -1,0 +1,102 @@
+import {
+  FlashList,
+  type FlashListProps,
+  type FlashListRef,
+} from '@shopify/flash-list';
+import {
+  useContext,
+  useState,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { SheetContext } from '@/components/ui/sheetContext';
+import { size, space, type Space } from '@/theme/tokens';
+
+type Passed<Item> = Omit<
+  FlashListProps<Item>,
+  | 'renderItem'
+  | 'numColumns'
+  | 'ListHeaderComponent'
+  | 'ListFooterComponent'
+  | 'ListEmptyComponent'
+>;
+
+interface Props<Item> extends Passed<Item> {
+  /** `width` is the room that the item has, for sizing a picture. */
+  renderItem: (info: {
+    item: Item;
+    index: number;
+    width: number;
+  }) => ReactElement | null;
+  keyExtractor: (item: Item, index: number) => string;
+  /** Makes a grid of as many columns as fit at this width or more. */
+  minItemWidth?: number;
+  gap?: Space;
+  header?: ReactNode;
+  footer?: ReactNode;
+  empty?: ReactNode;
+  ref?: Ref<FlashListRef<Item>>;
+}
+
+/** Rows or a grid, drawn only near the screen. It brings its own gutters. */
+export function List<Item>({
+  renderItem,
+  minItemWidth,
+  gap = minItemWidth ? 'md' : 'sm',
+  header,
+  footer,
+  empty,
+  ...rest
+}: Props<Item>) {
+  const window = useWindowDimensions();
+  const [measured, setMeasured] = useState<number>();
+  const sheet = useContext(SheetContext);
+  const half = space[gap] / 2;
+  const gutter = space.lg - half;
+  const room = (measured ?? Math.min(window.width, size.page)) - 2 * gutter;
+  const columns = minItemWidth
+    ? Math.max(
+        1,
+        Math.floor(room / (minItemWidth * window.fontScale + 2 * half))
+      )
+    : 1;
+  const width = Math.floor(room / columns - 2 * half);
+  const cell = { padding: half, flexGrow: 1 };
+  const padded = (part: ReactNode) =>
+    part ? <View style={[styles.part, { padding: half }]}>{part}</View> : null;
+
+  return (
+    <View
+      style={styles.fill}
+      onLayout={({ nativeEvent }) =>
+        setMeasured(nativeEvent.layout.width || undefined)
+      }
+    >
+      <FlashList
+        numColumns={columns}
+        renderItem={({ item, index }) => (
+          <View style={cell}>{renderItem({ item, index, width })}</View>
+        )}
+        ListHeaderComponent={padded(header)}
+        ListFooterComponent={padded(footer)}
+        ListEmptyComponent={padded(empty)}
+        contentContainerStyle={{
+          paddingHorizontal: gutter,
+          paddingBottom: space.xl,
+        }}
+        keyboardShouldPersistTaps="handled"
+        // Otherwise a row added at the top would arrive out of sight.
+        maintainVisibleContentPosition={{ disabled: true }}
+        renderScrollComponent={sheet?.ListScroller}
+        {...rest}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  part: { gap: space.md },
+});

@@ -1,0 +1,117 @@
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, type ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsWide } from '@/hooks/useIsWide';
+import { useKeyboardOpen } from '@/hooks/useKeyboardOpen';
+import { useToastClearance } from '@/hooks/useToastClearance';
+import { themedStyles } from '@/theme/styles';
+import { size, space } from '@/theme/tokens';
+import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+
+interface Props extends ScreenHeaderProps {
+  children?: ReactNode;
+  /** Pads, spaces and scrolls the children. Turn it off for a List or canvas. */
+  scroll?: boolean;
+  /** `page` suits forms and details, `wide` grids, and `full` a canvas. */
+  width?: 'page' | 'wide' | 'full';
+  /** Stays under the header: a search box, filter chips. */
+  toolbar?: ReactNode;
+  /** Stays at the foot and above the keyboard: Save. */
+  footer?: ReactNode;
+}
+
+const MAX_WIDTHS = { page: size.page, wide: size.widePage, full: undefined };
+
+export function Screen({
+  children,
+  scroll = true,
+  width = 'page',
+  toolbar,
+  footer,
+  ...header
+}: Props) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const wide = useIsWide();
+  const keyboardOpen = useKeyboardOpen();
+  const inTab = useContext(NavigationContext)?.getState().type === 'tab';
+  const bottom = keyboardOpen || (inTab && !wide) ? 0 : insets.bottom;
+  const column = [styles.column, { maxWidth: MAX_WIDTHS[width] }];
+  const safeArea = {
+    paddingTop: insets.top,
+    paddingLeft: wide ? 0 : insets.left,
+    paddingRight: insets.right,
+  };
+
+  return (
+    <KeyboardAvoidingView
+      role="main"
+      behavior="padding"
+      style={[styles.page, safeArea]}
+    >
+      <View style={column}>
+        <ScreenHeader {...header} />
+        {!!toolbar && <View style={styles.toolbar}>{toolbar}</View>}
+      </View>
+      {scroll ? (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[column, styles.content]}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={[column, styles.fill]}>{children}</View>
+      )}
+      {footer ? (
+        <Footer bottom={bottom}>
+          <View style={[column, styles.footerContent]}>{footer}</View>
+        </Footer>
+      ) : (
+        <View style={{ height: bottom }} />
+      )}
+    </KeyboardAvoidingView>
+  );
+}
+
+function Footer({ bottom, children }: { bottom: number; children: ReactNode }) {
+  const styles = useStyles();
+  const onLayout = useToastClearance();
+  return (
+    <View
+      onLayout={onLayout}
+      style={[styles.footer, { paddingBottom: bottom }]}
+    >
+      {children}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(palette => ({
+  page: { flex: 1, backgroundColor: palette.page },
+  fill: { flex: 1 },
+  column: { width: '100%', alignSelf: 'center' },
+  toolbar: {
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingBottom: space.sm,
+  },
+  content: {
+    flexGrow: 1,
+    gap: space.lg,
+    paddingHorizontal: space.lg,
+    paddingTop: space.xs,
+    paddingBottom: space.xxl,
+  },
+  footer: {
+    backgroundColor: palette.card,
+    borderTopWidth: 1,
+    borderColor: palette.border,
+  },
+  footerContent: {
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+  },
+}));

@@ -1,0 +1,74 @@
+import { NavigationContext } from '@react-navigation/native';
+import { createContext, useContext, useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { IconButton } from '@/components/ui/IconButton';
+import { Text } from '@/components/ui/Text';
+import { size, space } from '@/theme/tokens';
+import { Row } from './Row';
+
+/** A small sign that every header shows before its actions. */
+export const HeaderSignContext = createContext<ReactNode>(null);
+
+export interface ScreenHeaderProps {
+  title: string;
+  subtitle?: string;
+  /** Icon buttons, or one small button. */
+  actions?: ReactNode;
+  /** Replaces going back, as when Back should end a selection. */
+  onBack?: () => void;
+}
+
+export function ScreenHeader({
+  title,
+  subtitle,
+  actions,
+  onBack,
+}: ScreenHeaderProps) {
+  const { t } = useTranslation();
+  const sign = useContext(HeaderSignContext);
+  const navigation = useContext(NavigationContext);
+  const pushed = navigation?.getState().type === 'stack';
+  const goBack = onBack ?? (pushed ? () => navigation.goBack() : undefined);
+  useEffect(() => navigation?.setOptions({ title }), [navigation, title]);
+
+  return (
+    <Row gap="none" style={[styles.header, goBack && styles.withBack]}>
+      {goBack && (
+        <IconButton
+          icon="chevron-back"
+          label={t('common.back')}
+          onPress={goBack}
+        />
+      )}
+      <View style={styles.titles}>
+        <Text
+          variant={goBack ? 'title' : 'pageTitle'}
+          heading={1}
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.4}
+        >
+          {title}
+        </Text>
+        {!!subtitle && (
+          <Text variant="small" tone="faint" numberOfLines={1}>
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      {sign}
+      <Row gap="xs">{actions}</Row>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    minHeight: size.target + space.lg,
+    paddingVertical: space.sm,
+    paddingLeft: space.lg,
+    paddingRight: space.md,
+  },
+  withBack: { paddingLeft: space.xs },
+  titles: { flex: 1, marginRight: space.sm },
+});

@@ -1,0 +1,46 @@
+import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+import { inkColor, type Ink } from '@/theme/palette';
+import { usePalette } from '@/theme/styles';
+import { typography, type TextVariant } from '@/theme/tokens';
+
+interface Props extends TextProps {
+  variant?: TextVariant;
+  tone?: Ink;
+  /** Makes it a heading of this level. A screen's title is level 1. */
+  heading?: 1 | 2 | 3;
+  bold?: boolean;
+  center?: boolean;
+}
+
+export function Text({
+  variant = 'body',
+  tone = 'main',
+  heading,
+  bold,
+  center,
+  style,
+  ...rest
+}: Props) {
+  const color = inkColor(usePalette(), tone);
+  return (
+    <NativeText
+      {...(heading && { role: 'heading', 'aria-level': heading })}
+      style={[
+        styles.text,
+        styles[variant],
+        { color },
+        bold && styles.bold,
+        center && styles.center,
+        style,
+      ]}
+      {...rest}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  ...typography,
+  text: { flexShrink: 1 },
+  bold: { fontWeight: '700' },
+  center: { textAlign: 'center' },
+});

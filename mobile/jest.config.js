@@ -1,0 +1,35 @@
+// Packages published as ES modules or with JSX, which Jest must compile.
+const COMPILED = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@shopify',
+  '@gorhom',
+  '@react-navigation',
+  'standard-navigation',
+  'uuid',
+];
+
+const project = platform => {
+  const preset = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/__tests__/**/*.test.{ts,tsx}'],
+    resolver: 'react-native-worklets/jest/resolver.js',
+    moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+    transform: preset.transform,
+    transformIgnorePatterns: [`/node_modules/(?!${COMPILED.join('|')})`],
+    setupFiles: [
+      'react-native-gesture-handler/jestSetup.js',
+      '@shopify/flash-list/jestSetup.js',
+    ],
+    setupFilesAfterEnv: ['<rootDir>/__tests__/support/setup.ts'],
+  };
+};
+
+module.exports = {
+  projects: [project('ios'), project('android')],
+  testTimeout: 60_000,
+};

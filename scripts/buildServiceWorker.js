@@ -1,0 +1,30 @@
+import { fileURLToPath } from 'node:url';
+import { generateSW } from 'workbox-build';
+
+const dist = fileURLToPath(new URL('../mobile/dist/', import.meta.url));
+
+const { warnings } = await generateSW({
+  globDirectory: dist,
+  // The map's 8 MB of WebAssembly is cached when first used, not up front.
+  globPatterns: ['**/*.{html,js,css,ttf,png,svg}'],
+  // Expo exports fonts under assets/node_modules, which the default skips.
+  globIgnores: [],
+  maximumFileSizeToCacheInBytes: 10 * 1024 * 1024,
+  swDest: `${dist}sw.js`,
+  inlineWorkboxRuntime: true,
+  sourcemap: false,
+  // A new version waits until old tabs close, as they still need their chunks.
+  clientsClaim: true,
+  cleanupOutdatedCaches: true,
+  navigateFallback: '/index.html',
+  navigateFallbackDenylist: [/^\/(api|pay)(\/|\?|$)/],
+  runtimeCaching: [
+    {
+      urlPattern: /\.wasm(\?|$)/,
+      handler: 'StaleWhileRevalidate',
+      options: { cacheName: 'wasm' },
+    },
+  ],
+});
+
+if (warnings.length > 0) throw new Error(warnings.join('\n'));
