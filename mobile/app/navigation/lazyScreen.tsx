@@ -1,13 +1,17 @@
 import { useIsFocused } from '@react-navigation/native';
-import { lazy, Suspense, type ComponentType } from 'react';
+import type { ComponentType } from 'react';
 import { Backstage } from '@/components/layout/Backstage';
 import { CrashBoundary } from '@/components/layout/CrashBoundary';
+import { loadOnDemand } from '@/components/layout/loadOnDemand';
 import { Loading } from '@/components/ui/Loading';
 import type { AnyRoute } from './registry';
 
 /** Loads a route's screen when it is first shown, and contains its failures. */
 export function lazyScreen(route: AnyRoute): ComponentType {
-  const Loaded = lazy(route.load as () => Promise<{ default: ComponentType }>);
+  const Loaded = loadOnDemand(
+    route.load as () => Promise<{ default: ComponentType }>,
+    <Loading />
+  );
 
   return function LazyScreen(props) {
     const focused = useIsFocused();
@@ -15,9 +19,7 @@ export function lazyScreen(route: AnyRoute): ComponentType {
     const screen = <Loaded {...props} />;
     return (
       <Backstage hidden={!focused} unseen>
-        <CrashBoundary>
-          <Suspense fallback={<Loading />}>{screen}</Suspense>
-        </CrashBoundary>
+        <CrashBoundary>{screen}</CrashBoundary>
       </Backstage>
     );
   };

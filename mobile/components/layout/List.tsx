@@ -3,15 +3,8 @@ import {
   type FlashListProps,
   type FlashListRef,
 } from '@shopify/flash-list';
-import {
-  useContext,
-  useState,
-  type ReactElement,
-  type ReactNode,
-  type Ref,
-} from 'react';
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { SheetContext } from '@/components/ui/sheetContext';
 import { size, space, type Space } from '@/theme/tokens';
 
 type Passed<Item> = Omit<
@@ -52,7 +45,6 @@ export function List<Item>({
 }: Props<Item>) {
   const window = useWindowDimensions();
   const [measured, setMeasured] = useState<number>();
-  const sheet = useContext(SheetContext);
   const half = space[gap] / 2;
   const gutter = space.lg - half;
   const room = (measured ?? Math.min(window.width, size.page)) - 2 * gutter;
@@ -89,7 +81,6 @@ export function List<Item>({
         keyboardShouldPersistTaps="handled"
         // Otherwise a row added at the top would arrive out of sight.
         maintainVisibleContentPosition={{ disabled: true }}
-        renderScrollComponent={sheet?.ListScroller}
         {...rest}
       />
     </View>
