@@ -17,13 +17,17 @@ const knownIds = new WeakMap<Lot, string>();
  * dig that dropped it, so two phones make one move, and correcting that dig or
  * merging the plant does not offer the lot again.
  */
-export function carryOverId(lot: Lot): string {
+function carryOverId(lot: Lot): string {
   const id =
     knownIds.get(lot) ??
     derivedId('carryOver', lot.sourceId, placeKey(lot.place));
   knownIds.set(lot, id);
   return id;
 }
+
+/** Derived ids are version 5 UUIDs, so an ordinary receipt costs no hashing. */
+export const carriesOver = (moveId: string, lot: Lot): boolean =>
+  moveId[14] === '5' && moveId === carryOverId(lot);
 
 /**
  * The receipts that put a line's leftovers back in the count. They bear the

@@ -76,7 +76,9 @@ export function take(
       left.push({ ...lot, count: share, place: toPlace });
     remains.set(lot, left);
   }
-  return { lots: lots.flatMap(lot => remains.get(lot) ?? lot), taken, short };
+  const after: Lot[] = [];
+  for (const lot of lots) after.push(...(remains.get(lot) ?? [lot]));
+  return { lots: after, taken, short };
 }
 
 /** The lots of a unit at a place, or everywhere if none is named. */

@@ -1,18 +1,22 @@
 import type { StockMove } from '../records/record';
-import { carryOverId } from './carryOver';
+import { carriesOver } from './carryOver';
 import {
   countOf,
   lotsAt,
   lotsStartingAt,
   take,
   withLot,
+  type Lot,
   type Lots,
   type Taking,
 } from './lots';
 import { NO_PLACE } from './places';
 
 /** A move's fields, with its places in their first spelling. */
-export type Move = StockMove['fields'] & {
+export type Move = Pick<
+  StockMove['fields'],
+  'kind' | 'unit' | 'count' | 'tubers' | 'location' | 'toLocation'
+> & {
   readonly id: string;
   /** The season of whatever it brings in. */
   readonly season: number;
@@ -28,17 +32,16 @@ const bringIn = (
   { id, unit, season }: Move,
   lot: { count: number; place: string; packing: string }
 ): Taking => ({
-  lots: withLot(lots, { ...lot, sourceId: id, unit, season, dugHere: false }),
+  lots: withLot(lots, { sourceId: id, unit, season, dugHere: false, ...lot }),
   taken: [],
   short: 0,
 });
 
 function receive(lots: Lots, move: Move, dropped: Lots): MoveEffect {
-  const leftover = [...dropped, ...lots].find(
-    lot => carryOverId(lot) === move.id
-  );
+  const isCarried = (lot: Lot) => carriesOver(move.id, lot);
+  const leftover = dropped.find(isCarried) ?? lots.find(isCarried);
   // If the dig that dropped them was undone, they must not count twice.
-  const others = lots.filter(lot => carryOverId(lot) !== move.id);
+  const others = lots.filter(lot => !isCarried(lot));
   return {
     ...bringIn(others, move, {
       count: move.count,

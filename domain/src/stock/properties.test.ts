@@ -180,14 +180,12 @@ describe('whatever is recorded', () => {
   it('carrying over restores what was dropped, and ends the offer', () =>
     always((all, on) => {
       const { leftovers } = stockOn(on, ...all);
-      const moves = leftovers
-        .flatMap(carryOverMoves)
-        .map(({ id, fields }) => ({
-          type: 'stockMove',
-          id,
-          ...fields,
-          createdAt: '2030-01-01T00:00:00Z',
-        }));
+      const moves = leftovers.flatMap(carryOverMoves).map(({ id, fields }) => ({
+        type: 'stockMove',
+        id,
+        ...fields,
+        createdAt: '2030-01-01T00:00:00Z',
+      }));
       const stock = stockOn(on, ...all, ...moves);
       const restored = stock.history
         .filter(line => line.carriedFrom)

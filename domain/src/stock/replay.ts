@@ -60,12 +60,12 @@ function dropOlderLots(books: Books, record: DigRecord): void {
   for (const [season, taken] of groupLots(older, lot => lot.season)) {
     const lots = books.lots.filter(lot => lot.season !== season);
     books.history.push({
-      ...post(books, `${record.id} ${season}`, dugOn, { lots, taken }),
       kind: 'dropped',
       record,
       season,
       carriedOver: false,
       toCarry: taken,
+      ...post(books, `${record.id} ${season}`, dugOn, { lots, taken }),
     });
   }
 }
@@ -89,20 +89,23 @@ function dig(books: Books, record: DigRecord): void {
         dugHere: true,
       });
   books.history.push({
-    ...post(books, record.id, dugOn, { lots }),
     kind: 'dug',
     record,
     yieldOnly,
+    ...post(books, record.id, dugOn, { lots }),
   });
 }
 
 function move(books: Books, record: StockMove): void {
-  const { on, location, toLocation } = record.fields;
+  const { on, kind, unit, count, tubers, location, toLocation } = record.fields;
   const effect = applyMove(
     books.lots,
     {
-      ...record.fields,
       id: record.id,
+      kind,
+      unit,
+      count,
+      tubers,
       season: seasonReceived(on, books.latestDigYear),
       location: location && books.spell(location),
       toLocation: toLocation && books.spell(toLocation),
@@ -110,11 +113,11 @@ function move(books: Books, record: StockMove): void {
     books.dropped
   );
   books.history.push({
-    ...post(books, record.id, on, effect),
     kind: 'move',
     record,
     difference: effect.difference ?? null,
     carriedFrom: effect.carriedFrom ?? null,
+    ...post(books, record.id, on, effect),
   });
 }
 
@@ -123,9 +126,9 @@ function plant(books: Books, { record, on, unit, count }: Planting): void {
     canBePlanted(lot, record.fields.year)
   );
   books.history.push({
-    ...post(books, record.id, on, take(books.lots, sources, count)),
     kind: 'planted',
     record,
+    ...post(books, record.id, on, take(books.lots, sources, count)),
   });
 }
 
@@ -133,9 +136,9 @@ function ship(books: Books, record: StockClaim, on: Day): void {
   const tubers = lotsAt(books.lots, 'tuber', null);
   const taking = take(books.lots, tubers, record.fields.count);
   books.history.push({
-    ...post(books, record.id, on, taking),
     kind: 'shipped',
     record,
+    ...post(books, record.id, on, taking),
   });
 }
 
