@@ -42,7 +42,8 @@ export const tabs = {
 export const fields = {
   choose: 'Choose…',
   chooseDate: 'Choose a date',
-  clear: 'Clear {{label}}',
+  clearDate: 'Clear date',
+  useDate: 'Use {{day}}',
   decrease: 'One fewer',
   increase: 'One more',
   notWhole: 'Enter a whole number.',

@@ -1,0 +1,66 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Row } from '@/components/layout/Row';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import type { FieldProps } from './field';
+
+interface Props extends Pick<
+  FieldProps<unknown>,
+  'label' | 'error' | 'hint' | 'hideLabel' | 'grow'
+> {
+  children: ReactNode;
+  /** Under the error or hint: suggestion chips. */
+  below?: ReactNode;
+}
+
+/** A label above any input, and its error or hint beneath. */
+export function FieldFrame({
+  label,
+  error,
+  hint,
+  hideLabel,
+  grow,
+  children,
+  below,
+}: Props) {
+  return (
+    <View style={[styles.field, grow && styles.grow]}>
+      {!hideLabel && (
+        <Text variant="label" tone="second">
+          {label}
+        </Text>
+      )}
+      {children}
+      {error ? (
+        <Row
+          accessible
+          role="alert"
+          aria-live="polite"
+          gap="xs"
+          align="flex-start"
+        >
+          <View style={styles.icon}>
+            <Icon name="alert-circle" size={16} tone="bad" />
+          </View>
+          <Text variant="small" tone="bad">
+            {error}
+          </Text>
+        </Row>
+      ) : (
+        !!hint && (
+          <Text variant="small" tone="faint">
+            {hint}
+          </Text>
+        )
+      )}
+      {below}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: 6 },
+  grow: { flexGrow: 1, flexShrink: 1, flexBasis: 150, alignSelf: 'flex-start' },
+  icon: { paddingTop: 2 },
+});

@@ -1,0 +1,93 @@
+import BottomSheet, {
+  BottomSheetView,
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
+import { useRef, useState, type ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { themedStyles } from '@/theme/styles';
+import { radius, space } from '@/theme/tokens';
+
+interface Props {
+  tall: boolean;
+  onPulledDown: () => void;
+  children: ReactNode;
+}
+
+const HANDLE_HEIGHT = 20;
+const SLIDE = { duration: 200 };
+
+/**
+ * The sliding part of a Sheet, loaded on first use. Only its handle drags, and
+ * its parent makes room for the keyboard, so plain inputs and lists work in it.
+ */
+export default function SheetSlider({ tall, onPulledDown, children }: Props) {
+  const styles = useStyles();
+  const sheet = useRef<BottomSheet>(null);
+  const [room, setRoom] = useState(useWindowDimensions().height);
+  const limit = room - HANDLE_HEIGHT - space.xl;
+
+  return (
+    <GestureHandlerRootView
+      style={styles.room}
+      onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}
+    >
+      <BottomSheet
+        ref={sheet}
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        animationConfigs={SLIDE}
+        enablePanDownToClose
+        enableContentPanningGesture={false}
+        backgroundComponent={Background}
+        handleComponent={Handle}
+        onClose={() => {
+          onPulledDown();
+          // It comes back unless its owner closes it, which may ask first.
+          sheet.current?.expand();
+        }}
+      >
+        <BottomSheetView
+          style={tall ? { height: limit } : { maxHeight: limit }}
+        >
+          {children}
+        </BottomSheetView>
+      </BottomSheet>
+    </GestureHandlerRootView>
+  );
+}
+
+function Background({ style }: BottomSheetBackgroundProps) {
+  return <View style={[style, useStyles().background]} />;
+}
+
+function Handle() {
+  const styles = useStyles();
+  return (
+    <View style={styles.handle}>
+      <View style={styles.grip} />
+    </View>
+  );
+}
+
+const useStyles = themedStyles(palette => ({
+  room: { flex: 1, pointerEvents: 'box-none' },
+  background: {
+    backgroundColor: palette.card,
+    borderTopLeftRadius: radius.panel,
+    borderTopRightRadius: radius.panel,
+    boxShadow: `0 -1px 0 ${palette.border}`,
+  },
+  handle: {
+    height: HANDLE_HEIGHT,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  grip: {
+    width: 36,
+    height: 4,
+    borderRadius: radius.round,
+    backgroundColor: palette.chipBorder,
+  },
+}));

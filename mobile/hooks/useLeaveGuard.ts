@@ -1,0 +1,42 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { t } from 'i18next';
+import { useEffect, useRef } from 'react';
+import { Platform } from 'react-native';
+import { askConfirm } from '@/stores/questions';
+
+export const askToDiscard = (): Promise<boolean> =>
+  askConfirm({
+    title: t('fields.discardTitle'),
+    message: t('fields.discardMessage'),
+    confirmLabel: t('fields.discard'),
+    cancelLabel: t('fields.keepEditing'),
+    danger: true,
+  });
+
+/**
+ * Asks before a screen with unsaved changes is left. After saving, call the
+ * returned `leave()` to go back unasked, or `leave(() => ...)` to go elsewhere.
+ */
+export function useLeaveGuard(dirty: boolean): (go?: () => void) => void {
+  const navigation = useNavigation();
+  const saved = useRef(false);
+
+  usePreventRemove(dirty, async ({ data }) => {
+    if (saved.current || (await askToDiscard()))
+      navigation.dispatch(data.action);
+  });
+
+  useEffect(() => {
+    if (!dirty || Platform.OS !== 'web') return undefined;
+    const warn = (event: Event) => {
+      if (!saved.current) event.preventDefault();
+    };
+    window.addEventListener('beforeunload', warn);
+    return () => window.removeEventListener('beforeunload', warn);
+  }, [dirty]);
+
+  return (go = () => navigation.goBack()) => {
+    saved.current = true;
+    go();
+  };
+}
