@@ -42,12 +42,12 @@ export function bud(marking: Marking): Layer[] {
     { d: stem, part: 'leaf', depth: 0.4 },
     { d: leaves.map(leaf).join(''), part: 'leaf', depth: 0 },
     { d: sepals.join(''), part: 'leaf', depth: 0.3 },
-    { d: upright(1.1, 0.24), part: 'heart', depth: 0.8 },
-    { d: pair(0.5, 1.08, 0.2, 0.34), part: side, depth: 0.5 },
-    { d: pair(0.95, 0.92, 0.21, 0.46), part: 'heart', depth: 0.25 },
-    { d: upright(0.88, 0.26), part: 'heart', depth: 0.05 },
-    { d: pair(0.62, 0.76, 0.19, 0.2), part: side, depth: -0.15 },
-    { d: pair(1.35, 0.58, 0.15, 0.3), part: 'heart', depth: -0.35 },
+    { d: upright(1.06, 0.22), part: 'heart', depth: 0.8 },
+    { d: pair(0.55, 1.02, 0.2, 0.28), part: side, depth: 0.5 },
+    { d: pair(1.12, 0.88, 0.23, 0.46), part: 'heart', depth: 0.25 },
+    { d: upright(0.86, 0.25), part: 'heart', depth: 0.05 },
+    { d: pair(0.7, 0.77, 0.2, 0.2), part: side, depth: -0.15 },
+    { d: pair(1.48, 0.61, 0.16, 0.3), part: 'heart', depth: -0.35 },
     { d: upright(0.56, 0.2), part: 'heart', depth: -0.55 },
   ];
 }
