@@ -10,6 +10,7 @@ import { errorHandler } from './http/errors';
 import { describeApi } from './http/openApi';
 import { limitRates, protectSite } from './http/protection';
 import { serveWebApp } from './http/webApp';
+import { library } from './library/routes';
 import { mail } from './mail/mailer';
 import { membership } from './membership/routes';
 import { MINUTE_MS } from './platform/clock';
@@ -23,6 +24,7 @@ const FEATURES: Feature[] = [
   mail,
   accounts,
   membership,
+  library,
 ];
 
 export const SWEEPS = FEATURES.flatMap(feature => feature.sweeps ?? []);

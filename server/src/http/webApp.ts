@@ -24,7 +24,7 @@ export async function serveWebApp(
   if (root)
     await app.register(staticFiles, {
       root,
-      preCompressed: true,
+      dotfiles: 'ignore',
       cacheControl: false,
       setHeaders: (reply, file) =>
         reply.header(

@@ -30,9 +30,10 @@ export function scheduleSweeps(
 export async function runSweeps(
   sweeps: Sweep[],
   services: Services,
-  names: string[] = sweeps.map(sweep => sweep.name)
+  names: string[]
 ): Promise<void> {
-  for (const name of names) {
+  const chosen = names.length > 0 ? names : sweeps.map(sweep => sweep.name);
+  for (const name of chosen) {
     const sweep = sweeps.find(each => each.name === name);
     if (!sweep) throw new Error(`There is no sweep named ${name}.`);
     await sweep.run(services);

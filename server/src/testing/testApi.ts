@@ -69,8 +69,7 @@ export async function startTestApi(
     withToken: (token: string) => clientOf(app, token),
     mailTo: (email: string) => mailTo(services, email),
     mailedCode: (email: string) => mailedCode(services, email),
-    sweep: (...names: string[]) =>
-      runSweeps(SWEEPS, services, names.length > 0 ? names : undefined),
+    sweep: (...names: string[]) => runSweeps(SWEEPS, services, names),
 
     /** Without an address, it makes a new account. */
     async signIn(email = `${randomUUID()}@example.com`): Promise<TestAccount> {

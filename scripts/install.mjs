@@ -1,0 +1,32 @@
+// Installs the dependencies when the lockfile has changed. It runs before
+// there are any, so it is plain JavaScript and uses only Node.
+import { spawnSync } from 'node:child_process';
+import { createHash } from 'node:crypto';
+import { existsSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+
+const STAMP = 'node_modules/.lockfile-hash';
+
+const [major = 0, minor = 0] = process.versions.node.split('.').map(Number);
+if (major < 20 || (major === 20 && minor < 19)) {
+  console.error(`This needs Node 20.19 or later, not ${process.version}.`);
+  process.exit(1);
+}
+
+const hash = createHash('sha256')
+  .update(readFileSync('package-lock.json'))
+  .digest('hex');
+
+if (!existsSync(STAMP) || readFileSync(STAMP, 'utf8') !== hash) {
+  console.error('Installing dependencies...');
+  const command = existsSync('node_modules') ? 'install --no-save' : 'ci';
+  rmSync(STAMP, { force: true });
+  const { status } = spawnSync(
+    `npm ${command} --include=dev --no-audit --no-fund`,
+    {
+      shell: true,
+      stdio: 'inherit',
+    }
+  );
+  if (status !== 0) process.exit(status ?? 1);
+  writeFileSync(STAMP, hash);
+}

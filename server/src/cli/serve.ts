@@ -1,0 +1,43 @@
+import { networkInterfaces } from 'node:os';
+import { outboxOf } from '../mail/transport';
+import type { Settings } from '../platform/settings';
+import { type RunningServer, startServer } from '../server';
+import { withServices } from './withServices';
+
+const lanAddresses = (port: number) =>
+  Object.values(networkInterfaces())
+    .flatMap(addresses => addresses ?? [])
+    .filter(({ family, internal }) => family === 'IPv4' && !internal)
+    .map(({ address }) => `http://${address}:${port}`);
+
+function greeting(settings: Settings, server: RunningServer): string {
+  const lines = [`Dahlia Grower Companion is running at ${server.url}`];
+  if (settings.mode === 'production')
+    lines.push(`Production mode, for ${settings.PUBLIC_URL}`);
+  else
+    lines.push(
+      'Local mode: sign-in codes are printed here, and no money moves.',
+      ...(settings.SMTP_URL ? [] : [`Mail is written to ${outboxOf(settings)}`])
+    );
+  if (settings.lan)
+    lines.push(
+      ...lanAddresses(server.port).map(url => `On this network: ${url}`)
+    );
+  if (!server.servesWebApp)
+    lines.push(
+      'Only the API is served. `npm run build:web` builds the web app.'
+    );
+  return lines.join('\n');
+}
+
+const stopSignal = () =>
+  new Promise(resolve => process.on('SIGINT', resolve).on('SIGTERM', resolve));
+
+export const serve = (options: { lan?: boolean }) =>
+  withServices(async services => {
+    const server = await startServer(services);
+    const stopped = stopSignal();
+    services.log.info(greeting(services.settings, server));
+    await stopped;
+    await server.stop();
+  }, options);

@@ -1,0 +1,133 @@
+import { LIMITS } from '@dahlia/domain/common/limits';
+import { Refusal } from '@dahlia/domain/common/refusal';
+import { matchKey } from '@dahlia/domain/common/text';
+import { readCsvRows } from './csvRows';
+import { type Entry, entrySchema, type Fact, FACTS } from './entry';
+
+type Column = 'name' | Fact;
+
+/** The headings that each column goes by, as match keys. */
+const HEADINGS: Record<Column, string[]> = {
+  name: ['name', 'variety', 'varietyname', 'cultivar'],
+  form: ['form'],
+  colors: ['colors', 'color', 'colours', 'colour'],
+  sizeClass: ['sizeclass', 'size'],
+  hybridizer: ['hybridizer', 'hybridiser', 'originator', 'raiser', 'breeder'],
+  year: ['year', 'introduced', 'yearintroduced'],
+};
+const COLUMNS = Object.keys(HEADINGS) as Column[];
+const PROBLEMS_SHOWN = 20;
+
+const columnOf = (heading: string) =>
+  COLUMNS.find(column => HEADINGS[column].includes(matchKey(heading)));
+
+function countHeadings(cells: string[]): number {
+  const columns = cells.map(columnOf).filter(Boolean);
+  return columns.includes('name') ? columns.length : 0;
+}
+
+const tidy = (cell = '') => cell.normalize().replace(/\s+/g, ' ').trim();
+
+export interface VarietyList {
+  entries: Entry[];
+  /** Headings that name nothing the Library keeps. */
+  ignoredColumns: string[];
+}
+
+function findHeader(rows: string[][]) {
+  const index = rows.findIndex(countHeadings);
+  const headings = rows[index]?.map(tidy);
+  if (!headings)
+    throw new Refusal(
+      'invalid',
+      `No header row was found. It needs a "name" column, and may have ${FACTS.join(', ')}.`
+    );
+  const columns = headings.map(columnOf);
+  const repeated = columns.find(
+    (column, at) => column && columns.indexOf(column) < at
+  );
+  if (repeated)
+    throw new Refusal(
+      'invalid',
+      `Row ${index + 1} has two columns for ${repeated}. Keep one.`
+    );
+  return { index, headings, columns };
+}
+
+/** A name listed twice is one variety, unless its rows disagree. */
+function combine(first: Entry, second: Entry): Entry | Fact {
+  const combined = { ...first, formName: first.formName ?? second.formName };
+  for (const fact of FACTS) {
+    if (first[fact] === null) Object.assign(combined, { [fact]: second[fact] });
+    else if (
+      second[fact] !== null &&
+      matchKey(`${first[fact]}`) !== matchKey(`${second[fact]}`)
+    )
+      return fact;
+  }
+  return combined;
+}
+
+function refusalOf(problems: string[]): Refusal {
+  const unshown = problems.length - PROBLEMS_SHOWN;
+  const lines = [
+    ...problems.slice(0, PROBLEMS_SHOWN),
+    ...(unshown > 0 ? [`And ${unshown} more.`] : []),
+  ];
+  return new Refusal('invalid', [...lines, 'Nothing was imported.'].join('\n'));
+}
+
+/** Reads a whole list, or refuses it and names the rows at fault. */
+export function readVarietyList(bytes: Uint8Array): VarietyList {
+  const rows = readCsvRows(bytes, countHeadings);
+  const { index, headings, columns } = findHeader(rows);
+  if (rows.length - index - 2 > LIMITS.sheetRows)
+    throw new Refusal(
+      'too_large',
+      `A list can have at most ${LIMITS.sheetRows.toLocaleString('en-US')} rows.`
+    );
+
+  const found = new Map<string, { row: number; entry: Entry }>();
+  const problems: string[] = [];
+  rows.forEach((untidy, at) => {
+    const cells = untidy.map(tidy);
+    const isHeader = cells.join() === headings.join();
+    if (at < index || isHeader || !cells.some(Boolean)) return;
+    const row = at + 1;
+    if (cells.slice(columns.length).some(Boolean)) {
+      problems.push(
+        `Row ${row} has more cells than the header. Put quotes around a cell that holds the separator.`
+      );
+      return;
+    }
+
+    const typed = Object.fromEntries(
+      COLUMNS.map(column => [column, cells[columns.indexOf(column)] ?? ''])
+    );
+    const { data: entry, error } = entrySchema.safeParse(typed);
+    if (error) {
+      for (const { path, message } of error.issues) {
+        const column = String(path[0]);
+        problems.push(
+          `Row ${row}, ${column} ${JSON.stringify(typed[column]?.slice(0, 60))}: ${message}`
+        );
+      }
+      return;
+    }
+
+    const key = matchKey(entry.name);
+    const earlier = found.get(key);
+    const combined = earlier ? combine(earlier.entry, entry) : entry;
+    if (typeof combined === 'string')
+      problems.push(
+        `Row ${row} gives ${entry.name} another ${combined} than row ${earlier?.row}. Keep one, or tell the names apart.`
+      );
+    else found.set(key, { row: earlier?.row ?? row, entry: combined });
+  });
+  if (problems.length > 0) throw refusalOf(problems);
+
+  return {
+    entries: [...found.values()].map(({ entry }) => entry),
+    ignoredColumns: headings.filter((heading, at) => heading && !columns[at]),
+  };
+}

@@ -1,0 +1,32 @@
+import { Refusal } from '@dahlia/domain/common/refusal';
+import { Command } from 'commander';
+import { importLibrary } from './cli/importLibrary';
+import { serve } from './cli/serve';
+import { SetupError } from './platform/setupError';
+
+const program = new Command('dahlia')
+  .description(
+    'Dahlia Grower Companion. With no command, it serves the API and the web app.'
+  )
+  .option('--lan', 'in local mode, answer phones on the same network too')
+  .showHelpAfterError()
+  .action(serve);
+
+program
+  .command('library')
+  .description('manage the variety Library')
+  .command('import')
+  .description('add or update varieties from a list; safe to repeat')
+  .argument(
+    '<file>',
+    'CSV with a name column, and any of form, colors, sizeClass, hybridizer and year'
+  )
+  .action(importLibrary);
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  if (!(error instanceof SetupError || error instanceof Refusal)) throw error;
+  console.error(error.message);
+  process.exit(1);
+}

@@ -1,0 +1,53 @@
+import { existsSync } from 'node:fs';
+import { fileURLToPath } from 'node:url';
+import { buildApp, SWEEPS } from './app';
+import { loadStarterList } from './library/load';
+import type { Services } from './platform/services';
+import { SetupError } from './platform/setupError';
+import { scheduleSweeps } from './platform/sweeps';
+
+const WEB_ROOT = fileURLToPath(new URL('../../mobile/dist', import.meta.url));
+/** How long requests in flight get to finish when the server stops. */
+const GRACE_MS = 5_000;
+
+export interface RunningServer {
+  /** The address on this machine. */
+  url: string;
+  port: number;
+  servesWebApp: boolean;
+  /** Leaves the services open, for whoever opened them to close. */
+  stop(): Promise<void>;
+}
+
+export async function startServer(services: Services): Promise<RunningServer> {
+  const { HOST, PORT } = services.settings;
+  await loadStarterList(services.db);
+  const servesWebApp = existsSync(`${WEB_ROOT}/index.html`);
+  const app = await buildApp(services, servesWebApp ? WEB_ROOT : undefined);
+
+  const url = await app
+    .listen({ host: HOST, port: PORT })
+    .catch((error: NodeJS.ErrnoException) => {
+      if (!error.syscall) throw error;
+      throw new SetupError(
+        error.code === 'EADDRINUSE'
+          ? `Port ${PORT} is in use. Stop the program on it, or set PORT to another.`
+          : `The server cannot listen on ${HOST}, port ${PORT} (${error.code}). Check HOST and PORT.`
+      );
+    });
+  const stopSweeps = scheduleSweeps(SWEEPS, services);
+
+  return {
+    url,
+    port: PORT || Number(new URL(url).port),
+    servesWebApp,
+    async stop() {
+      const cutOff = setTimeout(
+        () => app.server.closeAllConnections(),
+        GRACE_MS
+      );
+      await Promise.all([stopSweeps(), app.close()]);
+      clearTimeout(cutOff);
+    },
+  };
+}
