@@ -13,14 +13,21 @@ const config: ExpoConfig = {
   slug: 'dahlia-grower-companion',
   scheme: 'dahlia',
   version: '0.1.0',
+  icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
   ios: {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
     usesAppleSignIn: true,
   },
-  android: { package: APP_ID },
-  web: { output: 'single' },
+  android: {
+    package: APP_ID,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      backgroundColor: '#182d49',
+    },
+  },
+  web: { output: 'single', favicon: './assets/favicon.png' },
   plugins: [
     'expo-apple-authentication',
     ['expo-secure-store', { faceIDPermission: false }],
