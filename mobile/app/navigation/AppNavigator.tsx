@@ -10,8 +10,8 @@ import { TabBar } from './TabBar';
 const Stack = createStackNavigator();
 const Tab = createBottomTabNavigator();
 
-// A detached page would lose its lists' scroll positions on the web.
-const detachInactiveScreens = Platform.OS !== 'web';
+// On the web a detached screen has no size, so its lists would lose their place.
+const detachPreviousScreen = Platform.OS === 'web' ? false : undefined;
 
 const tabScreens = tabRoutes.map(([name, route]) => (
   <Tab.Screen key={name} name={name} component={lazyScreen(route)} />
@@ -26,7 +26,6 @@ function Tabs() {
     <Tab.Navigator
       initialRouteName="Library"
       backBehavior="history"
-      detachInactiveScreens={detachInactiveScreens}
       screenOptions={{ headerShown: false }}
       tabBar={props => (wide ? null : <TabBar {...props} />)}
     >
@@ -39,8 +38,11 @@ export function AppNavigator() {
   const wide = useIsWide();
   return (
     <Stack.Navigator
-      detachInactiveScreens={detachInactiveScreens}
-      screenOptions={{ headerShown: false, cardStyle: styles.fill }}
+      screenOptions={{
+        headerShown: false,
+        cardStyle: styles.fill,
+        detachPreviousScreen,
+      }}
       layout={({ children }) => (
         <View style={styles.columns}>
           {wide && <Sidebar />}
