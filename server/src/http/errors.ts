@@ -76,7 +76,10 @@ function refusalFor(
         message: `This request can be at most ${sizeLimitOf(request)}.`,
       },
     ];
-  if (statusCode < 400 || statusCode >= 500 || !code?.startsWith('FST_'))
+  // A provider's error can carry a 4xx too, which is not the caller's fault.
+  const isCallersFault =
+    code?.startsWith('FST_') || 'expose' in error || request.raw.errored;
+  if (statusCode < 400 || statusCode >= 500 || !isCallersFault)
     return undefined;
   const known = Object.keys(STATUS_BY_CODE).find(
     each => statusOf(each) === statusCode

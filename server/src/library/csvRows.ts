@@ -1,6 +1,8 @@
 import { Refusal } from '@dahlia/domain/common/refusal';
 import Papa from 'papaparse';
 
+/** How far down a header may stand, under titles and notes. */
+export const HEADER_ROWS = 50;
 const SEPARATORS = [',', ';', '\t', '|'];
 
 /** How many of a row's cells are column headings. */
@@ -11,9 +13,10 @@ function separatorOf(text: string, headings: HeadingCount): string {
   const scores = SEPARATORS.map(delimiter =>
     Math.max(
       0,
-      ...Papa.parse<string[]>(text, { delimiter, preview: 50 }).data.map(
-        headings
-      )
+      ...Papa.parse<string[]>(text, {
+        delimiter,
+        preview: HEADER_ROWS,
+      }).data.map(headings)
     )
   );
   return SEPARATORS[scores.indexOf(Math.max(...scores))] ?? ',';

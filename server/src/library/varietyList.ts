@@ -1,7 +1,7 @@
 import { LIMITS } from '@dahlia/domain/common/limits';
 import { Refusal } from '@dahlia/domain/common/refusal';
 import { matchKey } from '@dahlia/domain/common/text';
-import { readCsvRows } from './csvRows';
+import { HEADER_ROWS, readCsvRows } from './csvRows';
 import { type Entry, entrySchema, type Fact, FACTS } from './entry';
 
 type Column = 'name' | Fact;
@@ -35,7 +35,8 @@ export interface VarietyList {
 }
 
 function findHeader(rows: string[][]) {
-  const index = rows.findIndex(countHeadings);
+  const scores = rows.slice(0, HEADER_ROWS).map(countHeadings);
+  const index = scores.indexOf(Math.max(1, ...scores));
   const headings = rows[index]?.map(tidy);
   if (!headings)
     throw new Refusal(

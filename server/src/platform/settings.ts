@@ -5,6 +5,15 @@ import { SetupError } from './setupError';
 
 const portMessage = 'must be a port number, 0 to 65535';
 
+const PRIVATE_NETWORKS = ['loopback', 'linklocal', 'uniquelocal'];
+const proxySchema = z.union([
+  z.enum(PRIVATE_NETWORKS),
+  z.ipv4(),
+  z.ipv6(),
+  z.cidrv4(),
+  z.cidrv6(),
+]);
+
 const variablesSchema = z.object({
   PORT: z.coerce
     .number(portMessage)
@@ -35,7 +44,14 @@ const variablesSchema = z.object({
     .optional(),
   MAIL_FROM: z.string().includes('@', 'must be an e-mail address').optional(),
   SIGNING_KEY: z.string().min(32, 'must be 32 characters or more').optional(),
-  TRUST_PROXY: z.string().default('loopback,linklocal,uniquelocal'),
+  TRUST_PROXY: z
+    .string()
+    .transform(list => list.split(',').map(proxy => proxy.trim()))
+    .refine(
+      list => list.every(proxy => proxySchema.safeParse(proxy).success),
+      'must list IP addresses or ranges, separated by commas'
+    )
+    .default(PRIVATE_NETWORKS),
 });
 type Variables = z.output<typeof variablesSchema>;
 

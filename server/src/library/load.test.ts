@@ -1,0 +1,138 @@
+import { readFileSync } from 'node:fs';
+import { eq, gt } from 'drizzle-orm';
+import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
+import { realDataFile } from '../testing/realData';
+import { startTestApi, type TestApi } from '../testing/testApi';
+import { importVarieties, loadStarterList } from './load';
+import { libraryState, varieties } from './tables';
+import { libraryRevision, varietyIdOf } from './varieties';
+
+let api: TestApi;
+beforeAll(async () => {
+  api = await startTestApi();
+});
+afterAll(() => api.close());
+beforeEach(async () => {
+  await api.db.delete(varieties);
+  await api.db.update(libraryState).set({ starterHash: null });
+});
+
+const listOf = rows =>
+  Buffer.from(
+    ['name,form,colors,sizeClass,hybridizer,year', ...rows].join('\n')
+  );
+const load = (...rows) => importVarieties(api.db, listOf(rows));
+const start = (...rows) => loadStarterList(api.db, listOf(rows));
+const variety = async name =>
+  (await api.guest.get(`/varieties/${varietyIdOf(name)}`)).json();
+
+test('an import can be repeated, and blanks nothing', async () => {
+  expect(await load('Café One,stellar,red,small,Test Farm,1999')).toMatchObject(
+    { added: 1 }
+  );
+  await api.addVariety('Café One', { activeListingCount: 3 });
+  const before = await variety('Café One');
+  expect(await load('CAFE-ONE,other')).toMatchObject({
+    added: 0,
+    updated: 0,
+    unchanged: 1,
+    total: 1,
+  });
+  expect(await variety('Café One')).toEqual(before);
+
+  await load('Cafe One,ball');
+  expect(await variety('Café One')).toEqual({
+    ...before,
+    form: 'ball',
+    formName: null,
+  });
+});
+
+test('a list with a bad row adds nothing', async () => {
+  await expect(load('Good,ball', 'Bad,round')).rejects.toThrow(
+    'Row 3, form "round"'
+  );
+  expect(await api.db.$count(varieties)).toBe(0);
+});
+
+test('a starter variety is verified once imports have given all its facts', async () => {
+  await start('One,ball,red', 'Bare');
+  expect((await variety('Bare')).unverified).toBe(true);
+  await load('One,ball', 'Bare');
+  expect(await variety('One')).toMatchObject({
+    colors: ['red'],
+    unverified: true,
+  });
+  expect((await variety('Bare')).unverified).toBe(false);
+  await load('One,,white');
+  expect(await variety('One')).toMatchObject({
+    form: 'ball',
+    colors: ['white'],
+    unverified: false,
+  });
+});
+
+test('a new starter list corrects its own facts, and no imported one', async () => {
+  await start('One,ball,red,small');
+  await load('One,cactus');
+  await start('One,single,white', 'Two');
+  expect(await variety('One')).toMatchObject({
+    form: 'cactus',
+    colors: ['white'],
+    sizeClass: null,
+    unverified: true,
+  });
+  expect(await api.db.$count(varieties)).toBe(2);
+});
+
+test('only a row that changes gets a new revision', async () => {
+  const changedBy = async change => {
+    const revision = await libraryRevision(api.db);
+    await change();
+    const rows = await api.db
+      .select()
+      .from(varieties)
+      .where(gt(varieties.revision, revision));
+    return rows.map(row => row.name).sort();
+  };
+  expect(await changedBy(() => load('One,ball', 'Two,ball'))).toEqual([
+    'One',
+    'Two',
+  ]);
+  expect(await changedBy(() => load('One,ball', 'Two,single'))).toEqual([
+    'Two',
+  ]);
+  expect(
+    await changedBy(() =>
+      api.db.update(varieties).set({ activeListingCount: 0 })
+    )
+  ).toEqual([]);
+  expect(
+    await changedBy(() =>
+      api.db
+        .update(varieties)
+        .set({ activeListingCount: 1 })
+        .where(eq(varieties.name, 'One'))
+    )
+  ).toEqual(['One']);
+});
+
+test('the starter list loads, all unverified', async () => {
+  await loadStarterList(api.db);
+  expect(await api.db.$count(varieties)).toBeGreaterThanOrEqual(500);
+  expect(await api.db.$count(varieties, eq(varieties.unverified, false))).toBe(
+    0
+  );
+});
+
+const realList = realDataFile('library/varieties.csv');
+test.runIf(realList)('a real list gives its known counts', async () => {
+  const count = async query =>
+    (await api.guest.get('/varieties', query)).json().count;
+  await importVarieties(api.db, readFileSync(realList));
+  expect([
+    await count({}),
+    await count({ q: 'cafe' }),
+    await count({ form: 'ball' }),
+  ]).toEqual([2122, 7, 87]);
+});
