@@ -35,8 +35,10 @@ export function useLeaveGuard(dirty: boolean): (go?: () => void) => void {
     return () => window.removeEventListener('beforeunload', warn);
   }, [dirty]);
 
-  return (go = () => navigation.goBack()) => {
+  return go => {
     saved.current = true;
-    go();
+    if (go) go();
+    // A second tap on Save must not close the screen underneath too.
+    else if (navigation.isFocused()) navigation.goBack();
   };
 }

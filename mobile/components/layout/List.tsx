@@ -24,7 +24,7 @@ interface Props<Item> extends Passed<Item> {
     width: number;
   }) => ReactElement | null;
   keyExtractor: (item: Item, index: number) => string;
-  /** Makes a grid of as many columns as fit at this width or more. */
+  /** Makes a grid of as many columns as fit at this width, two or more. */
   minItemWidth?: number;
   gap?: Space;
   header?: ReactNode;
@@ -48,9 +48,11 @@ export function List<Item>({
   const half = space[gap] / 2;
   const gutter = space.lg - half;
   const room = (measured ?? Math.min(window.width, size.page)) - 2 * gutter;
+  // Even the narrowest phone shows two columns, unless its text is enlarged.
+  const fewest = window.fontScale > 1.3 ? 1 : 2;
   const columns = minItemWidth
     ? Math.max(
-        1,
+        fewest,
         Math.floor(room / (minItemWidth * window.fontScale + 2 * half))
       )
     : 1;

@@ -1,5 +1,5 @@
 import { NavigationContext } from '@react-navigation/native';
-import { useContext, type ReactNode } from 'react';
+import { useContext, useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsWide } from '@/hooks/useIsWide';
@@ -35,6 +35,7 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const wide = useIsWide();
   const keyboardOpen = useKeyboardOpen();
+  const [scrolled, setScrolled] = useState(false);
   const inTab = useContext(NavigationContext)?.getState().type === 'tab';
   const bottom = keyboardOpen || (inTab && !wide) ? 0 : insets.bottom;
   const column = [styles.column, { maxWidth: MAX_WIDTHS[width] }];
@@ -57,6 +58,11 @@ export function Screen({
       {scroll ? (
         <ScrollView
           keyboardShouldPersistTaps="handled"
+          scrollEventThrottle={100}
+          onScroll={({ nativeEvent }) =>
+            setScrolled(nativeEvent.contentOffset.y > 0)
+          }
+          style={[styles.scroller, scrolled && styles.scrolled]}
           contentContainerStyle={[column, styles.content]}
         >
           {children}
@@ -91,6 +97,8 @@ function Footer({ bottom, children }: { bottom: number; children: ReactNode }) {
 const useStyles = themedStyles(palette => ({
   page: { flex: 1, backgroundColor: palette.page },
   fill: { flex: 1 },
+  scroller: { borderTopWidth: 1, borderColor: palette.page },
+  scrolled: { borderColor: palette.border },
   column: { width: '100%', alignSelf: 'center' },
   toolbar: {
     gap: space.sm,

@@ -26,6 +26,8 @@ export function InputOutline({
   const styles = useStyles();
   return (
     <View
+      // A phone may otherwise rebuild it as the style changes, dropping focus.
+      collapsable={false}
       style={[
         styles.box,
         style,

@@ -3,8 +3,9 @@ import BottomSheet, {
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import { useRef, useState, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { Platform, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useKeyboardOpen } from '@/hooks/useKeyboardOpen';
 import { themedStyles } from '@/theme/styles';
 import { radius, space } from '@/theme/tokens';
 
@@ -15,6 +16,8 @@ interface Props {
 }
 
 const HANDLE_HEIGHT = 20;
+/** Left free above the sheet, so that a toast does not cover its title. */
+const TOAST_ROOM = 72;
 const SLIDE = { duration: 200 };
 
 /**
@@ -25,7 +28,8 @@ export default function SheetSlider({ tall, onPulledDown, children }: Props) {
   const styles = useStyles();
   const sheet = useRef<BottomSheet>(null);
   const [room, setRoom] = useState(useWindowDimensions().height);
-  const limit = room - HANDLE_HEIGHT - space.xl;
+  const limit =
+    room - HANDLE_HEIGHT - (useKeyboardOpen() ? space.sm : TOAST_ROOM);
 
   return (
     <GestureHandlerRootView
@@ -38,6 +42,9 @@ export default function SheetSlider({ tall, onPulledDown, children }: Props) {
         accessibilityRole={null}
         accessibilityLabel={null}
         animationConfigs={SLIDE}
+        // Leaves the clipping to `room`.
+        detached
+        enableOverDrag={false}
         enablePanDownToClose
         enableContentPanningGesture={false}
         backgroundComponent={Background}
@@ -72,7 +79,12 @@ function Handle() {
 }
 
 const useStyles = themedStyles(palette => ({
-  room: { flex: 1, pointerEvents: 'box-none' },
+  room: {
+    flex: 1,
+    pointerEvents: 'box-none',
+    // A browser would scroll a `hidden` box to an input focused mid-slide.
+    overflow: Platform.OS === 'web' ? ('clip' as 'hidden') : 'hidden',
+  },
   background: {
     backgroundColor: palette.card,
     borderTopLeftRadius: radius.panel,

@@ -40,7 +40,7 @@ export function Text({
 
 const styles = StyleSheet.create({
   ...typography,
-  text: { flexShrink: 1 },
+  text: { flexShrink: 1, minWidth: 0 },
   bold: { fontWeight: '700' },
   center: { textAlign: 'center' },
 });

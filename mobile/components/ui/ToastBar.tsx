@@ -52,7 +52,7 @@ export function ToastBar({ overSheet }: { overSheet: boolean }) {
             name={toast.failed ? 'alert-circle' : 'checkmark-circle'}
             color={toast.failed ? palette.toastAction : palette.onToast}
           />
-          <Text variant="small" style={styles.message}>
+          <Text variant="small" numberOfLines={6} style={styles.message}>
             {toast.message}
           </Text>
           {toast.action && (
