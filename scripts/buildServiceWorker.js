@@ -6,7 +6,7 @@ const dist = fileURLToPath(new URL('../mobile/dist/', import.meta.url));
 const { warnings } = await generateSW({
   globDirectory: dist,
   // The map's 8 MB of WebAssembly is cached when first used, not up front.
-  globPatterns: ['**/*.{html,js,css,ttf,png,svg}'],
+  globPatterns: ['**/*.{html,js,css,ttf,png,ico}'],
   // Expo exports fonts under assets/node_modules, which the default skips.
   globIgnores: [],
   maximumFileSizeToCacheInBytes: 10 * 1024 * 1024,
