@@ -57,7 +57,7 @@ const yearMessage = `Use a year from ${FIRST_INTRODUCTION} to ${LAST_YEAR}.`;
 export const entrySchema = z
   .object({
     name: nameSchema.refine(
-      name => matchKey(name) !== '',
+      name => name === '' || matchKey(name) !== '',
       'A name needs a letter or a digit.'
     ),
     form: fact(
