@@ -30,8 +30,15 @@ function greeting(settings: Settings, server: RunningServer): string {
   return lines.join('\n');
 }
 
+const PARENT = process.ppid;
+
 const stopSignal = () =>
-  new Promise(resolve => process.on('SIGINT', resolve).on('SIGTERM', resolve));
+  new Promise<void>(stop => {
+    process.on('SIGINT', stop).on('SIGTERM', stop);
+    // npm passes a signal only to its shell, which dies without passing it on.
+    if (process.env.npm_lifecycle_script?.includes('main.ts'))
+      setInterval(() => process.ppid !== PARENT && stop(), 200).unref();
+  });
 
 export const serve = (options: { lan?: boolean }) =>
   withServices(async services => {
