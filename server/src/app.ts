@@ -17,6 +17,8 @@ import { MINUTE_MS } from './platform/clock';
 import type { Api, Feature } from './platform/feature';
 import { platform } from './platform/routes';
 import type { Services } from './platform/services';
+import { stock } from './stock/routes';
+import { sync } from './sync/routes';
 
 // prettier-ignore
 const FEATURES: Feature[] = [
@@ -24,6 +26,8 @@ const FEATURES: Feature[] = [
   mail,
   accounts,
   membership,
+  sync,
+  stock,
   library,
 ];
 

@@ -64,7 +64,53 @@ CREATE TABLE "queued_mail" (
 	"expires_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "media" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "applied_edits" (
+	"owner_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	CONSTRAINT "applied_edits_owner_id_id_pk" PRIMARY KEY("owner_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "gardens" (
+	"owner_id" uuid PRIMARY KEY NOT NULL,
+	"seq" bigint DEFAULT 0 NOT NULL,
+	"latest_edit_at" bigint DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "record_links" (
+	"target_id" uuid NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"record_id" uuid NOT NULL,
+	CONSTRAINT "record_links_target_id_owner_id_record_id_pk" PRIMARY KEY("target_id","owner_id","record_id")
+);
+--> statement-breakpoint
+CREATE TABLE "records" (
+	"owner_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"type" text NOT NULL,
+	"deleted" boolean NOT NULL,
+	"fields" jsonb NOT NULL,
+	"stamps" jsonb NOT NULL,
+	"seq" bigint NOT NULL,
+	CONSTRAINT "records_owner_id_id_pk" PRIMARY KEY("owner_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "sync_state" (
+	"id" boolean PRIMARY KEY DEFAULT true NOT NULL,
+	"epoch" uuid DEFAULT gen_random_uuid() NOT NULL
+);
+--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "media" ADD CONSTRAINT "media_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "applied_edits" ADD CONSTRAINT "applied_edits_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "gardens" ADD CONSTRAINT "gardens_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "record_links" ADD CONSTRAINT "record_links_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "records" ADD CONSTRAINT "records_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sign_in_codes_email" ON "sign_in_codes" USING btree ("email");--> statement-breakpoint
 CREATE INDEX "varieties_order" ON "varieties" USING btree ("name_sort","id");--> statement-breakpoint
@@ -72,7 +118,9 @@ CREATE INDEX "varieties_key" ON "varieties" USING gin ("name_key" gin_trgm_ops);
 CREATE INDEX "varieties_words" ON "varieties" USING gin ("name_words" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "varieties_hybridizer" ON "varieties" USING btree ("hybridizer_key");--> statement-breakpoint
 CREATE INDEX "varieties_revision" ON "varieties" USING btree ("revision");--> statement-breakpoint
-CREATE INDEX "queued_mail_due" ON "queued_mail" USING btree ("due_at");
+CREATE INDEX "queued_mail_due" ON "queued_mail" USING btree ("due_at");--> statement-breakpoint
+CREATE INDEX "records_changes" ON "records" USING btree ("owner_id","seq");--> statement-breakpoint
+CREATE INDEX "records_types" ON "records" USING btree ("type","owner_id","deleted");
 --> statement-breakpoint
 INSERT INTO library_state DEFAULT VALUES;
 --> statement-breakpoint
@@ -97,3 +145,5 @@ END $$;
 --> statement-breakpoint
 CREATE TRIGGER stamp_revision BEFORE INSERT OR UPDATE ON varieties
 FOR EACH ROW EXECUTE FUNCTION stamp_variety();
+--> statement-breakpoint
+INSERT INTO sync_state DEFAULT VALUES;

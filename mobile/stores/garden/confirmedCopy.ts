@@ -1,0 +1,167 @@
+import type { Variety } from '@dahlia/domain/library/variety';
+import type { GardenRecord } from '@dahlia/domain/records/record';
+import type { KeyValueStore } from './ports';
+
+/** Android holds 2 MB an entry, which this many keep well clear of. */
+const BUCKETS = 256;
+
+/** What the server said: one page of a pull, or several joined. */
+export interface Pulled {
+  records: GardenRecord[];
+  varieties: Variety[];
+  cursor: string;
+  latestEditAt: number;
+}
+
+/** What to show anew after the copy has changed. */
+export interface Arrivals {
+  recordIds: string[];
+  varieties: Variety[];
+}
+
+interface Head {
+  cursor: string | null;
+  latestEditAt: number;
+  /** Raised at each write of a bucket, so that another tab rereads just it. */
+  revisions: Record<number, number>;
+}
+
+interface StoredBucket {
+  records: GardenRecord[];
+  varieties: Variety[];
+}
+
+function bucketOf(id: string): number {
+  let hash = 0;
+  for (let i = 0; i < id.length; i++) {
+    hash = (hash * 31 + id.charCodeAt(i)) % 1_000_003;
+  }
+  return hash % BUCKETS;
+}
+
+function withNewer<Item extends { id: string }>(old: Item[], newer: Item[]) {
+  return Array.from(new Map([...old, ...newer].map(x => [x.id, x])).values());
+}
+
+/** The garden as the server last told it, in memory and on the device. */
+export class ConfirmedCopy {
+  private head: Head = { cursor: null, latestEditAt: 0, revisions: {} };
+  private readonly buckets = new Map<number, StoredBucket>();
+  private readonly records = new Map<string, GardenRecord>();
+
+  constructor(
+    private readonly store: KeyValueStore,
+    private readonly prefix: string
+  ) {}
+
+  get cursor(): string | null {
+    return this.head.cursor;
+  }
+
+  get latestEditAt(): number {
+    return this.head.latestEditAt;
+  }
+
+  /** False until the first pull, when an empty garden may not be empty. */
+  get isFilled(): boolean {
+    return Object.keys(this.head.revisions).length > 0 || !!this.head.cursor;
+  }
+
+  lookUp(id: string): GardenRecord | undefined {
+    return this.records.get(id);
+  }
+
+  /** Reads what the device holds that memory does not. */
+  async load(): Promise<Arrivals> {
+    const [text] = await this.store.read([`${this.prefix}head`]);
+    const head = text
+      ? (JSON.parse(text) as Head)
+      : { ...this.head, cursor: null };
+    const stale = Object.keys(head.revisions)
+      .map(Number)
+      .filter(bucket => head.revisions[bucket] !== this.head.revisions[bucket]);
+    const texts = await this.store.read(stale.map(n => this.keyOf(n)));
+    const buckets = new Map<number, StoredBucket>();
+    stale.forEach((bucket, index) => {
+      const stored = texts[index];
+      if (stored) buckets.set(bucket, JSON.parse(stored) as StoredBucket);
+    });
+    return this.adopt(head, buckets);
+  }
+
+  /** Stores a pull. One made without a cursor replaces all that was here. */
+  async save(pulled: Pulled): Promise<Arrivals> {
+    const isAfresh = this.head.cursor === null;
+    const fresh = new Map<number, StoredBucket>();
+    const freshIn = (bucket: number) => {
+      const contents = fresh.get(bucket) ?? { records: [], varieties: [] };
+      fresh.set(bucket, contents);
+      return contents;
+    };
+    if (isAfresh) for (const bucket of this.buckets.keys()) freshIn(bucket);
+    for (const one of pulled.records)
+      freshIn(bucketOf(one.id)).records.push(one);
+    for (const one of pulled.varieties) {
+      freshIn(bucketOf(one.id)).varieties.push(one);
+    }
+
+    const revisions = { ...this.head.revisions };
+    const buckets = new Map<number, StoredBucket>();
+    for (const [bucket, newer] of fresh) {
+      const old = isAfresh ? undefined : this.buckets.get(bucket);
+      revisions[bucket] = (revisions[bucket] ?? 0) + 1;
+      buckets.set(bucket, {
+        records: withNewer(old?.records ?? [], newer.records),
+        varieties: withNewer(old?.varieties ?? [], newer.varieties),
+      });
+    }
+    await this.store.write(
+      Array.from(buckets, ([n, bucket]) => [
+        this.keyOf(n),
+        JSON.stringify(bucket),
+      ])
+    );
+    // The head goes last: if the app dies between, the pull is just repeated.
+    const { cursor, latestEditAt } = pulled;
+    const head = { cursor, latestEditAt, revisions };
+    await this.writeHead(head);
+    return this.adopt(head, buckets);
+  }
+
+  /** Keeps the records on show, but makes the next pull a full one. */
+  async forgetCursor(): Promise<void> {
+    const head = { ...this.head, cursor: null };
+    await this.writeHead(head);
+    this.head = head;
+  }
+
+  private writeHead(head: Head): Promise<void> {
+    return this.store.write([[`${this.prefix}head`, JSON.stringify(head)]]);
+  }
+
+  private keyOf(bucket: number): string {
+    return `${this.prefix}${bucket}`;
+  }
+
+  private adopt(head: Head, buckets: Map<number, StoredBucket>): Arrivals {
+    const arrivals: Arrivals = { recordIds: [], varieties: [] };
+    for (const [bucket, contents] of buckets) {
+      const old = this.buckets.get(bucket);
+      const kept = new Set<unknown>(old && contents.records);
+      for (const record of old?.records ?? []) {
+        if (kept.has(record)) continue;
+        this.records.delete(record.id);
+        arrivals.recordIds.push(record.id);
+      }
+      for (const record of contents.records) {
+        if (this.records.has(record.id)) continue;
+        this.records.set(record.id, record);
+        arrivals.recordIds.push(record.id);
+      }
+      arrivals.varieties.push(...contents.varieties);
+      this.buckets.set(bucket, contents);
+    }
+    this.head = head;
+    return arrivals;
+  }
+}

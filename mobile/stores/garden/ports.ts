@@ -1,0 +1,38 @@
+import type { Problem } from '@dahlia/domain/common/refusal';
+import type { Edit } from '@dahlia/domain/sync/edit';
+import type { PulledPage } from '@dahlia/domain/sync/protocol';
+
+/** Lasting storage on the device: many small texts, by key. */
+export interface KeyValueStore {
+  keys(prefix: string): Promise<string[]>;
+  read(keys: string[]): Promise<(string | undefined)[]>;
+  write(entries: [key: string, value: string][]): Promise<void>;
+  remove(keys: string[]): Promise<void>;
+}
+
+/** The restore of a backup has made the phone's cursor meaningless. */
+export class NewEpoch extends Error {}
+
+/** Both calls reject with `NewEpoch`, or with any failure worth retrying. */
+export interface SyncServer {
+  /** Resolves with the refusal that stopped the batch, if one did. */
+  push(edits: Edit[], cursor: string): Promise<Problem | undefined>;
+  pull(cursor: string | null): Promise<PulledPage>;
+}
+
+/** All that one account's garden needs of the world around it. */
+export interface ReplicaPorts {
+  accountId: string;
+  store: KeyValueStore;
+  server: SyncServer;
+  now(): number;
+  newId(): string;
+  /** Runs a job while no other tab on this device runs one. */
+  exclusively(job: () => Promise<void>): Promise<void>;
+  /** Runs before old edits go to a restored server, to send photos first. */
+  beforeResend(): Promise<void>;
+  /** The garden or its queue has changed in memory. */
+  onChange(gardenChanged: boolean): void;
+  /** Something was written that other tabs should read. */
+  onStored(): void;
+}

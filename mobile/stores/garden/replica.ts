@@ -1,0 +1,183 @@
+import { LIMITS } from '@dahlia/domain/common/limits';
+import { Refusal, type Problem } from '@dahlia/domain/common/refusal';
+import type { Variety } from '@dahlia/domain/library/variety';
+import type { Garden } from '@dahlia/domain/records/view';
+import type { EditContext } from '@dahlia/domain/rules/checkDraft';
+import { applyEdit } from '@dahlia/domain/sync/applyEdit';
+import type { Revision } from '@dahlia/domain/sync/draft';
+import { TOO_MANY_CHANGES, type Change } from '@dahlia/domain/sync/edit';
+import { nextEditTime } from '@dahlia/domain/sync/stamps';
+import { ConfirmedCopy, type Arrivals, type Pulled } from './confirmedCopy';
+import { EditQueue, type QueuedEdit } from './editQueue';
+import type { ReplicaPorts } from './ports';
+import { ShownGarden } from './shownGarden';
+import { triage, type HeldEdit } from './triage';
+
+/** The most characters sure to fit one sync call, at three bytes each. */
+export const CALL_CHARACTERS = Math.floor(LIMITS.syncBytes / 3) - 10_000;
+
+const NOTHING: Arrivals = { recordIds: [], varieties: [] };
+
+/** The "1" is the format of all that is stored under this prefix. */
+export const accountPrefix = (accountId: string): string =>
+  `garden/1/${accountId}/`;
+
+export interface NewEdit {
+  changes: Change[];
+  label: string;
+  varieties?: Variety[];
+}
+
+/** One account's garden on this device. It never waits for the network. */
+export class Replica {
+  /** Edits that can be sent, oldest first. */
+  ready: QueuedEdit[] = [];
+  held: HeldEdit[] = [];
+
+  private readonly confirmed: ConfirmedCopy;
+  private readonly queue: EditQueue;
+  private readonly shown: ShownGarden;
+  private lastEditAt = 0;
+  private lastJob: Promise<unknown> = Promise.resolve();
+
+  constructor(private readonly ports: ReplicaPorts) {
+    const prefix = accountPrefix(ports.accountId);
+    this.confirmed = new ConfirmedCopy(ports.store, `${prefix}copy/`);
+    this.queue = new EditQueue(ports.store, prefix);
+    this.shown = new ShownGarden(this.confirmed);
+  }
+
+  get garden(): Garden {
+    return this.shown.index;
+  }
+
+  get cursor(): string | null {
+    return this.confirmed.cursor;
+  }
+
+  get isFilled(): boolean {
+    return this.confirmed.isFilled;
+  }
+
+  /** Reads the device: at the start, and after another tab has written. */
+  load(): Promise<void> {
+    return this.inTurn(async () => {
+      // The queue is read first: an edit leaves it only after the copy has it.
+      const queueDiffers = await this.queue.load();
+      const arrivals = await this.confirmed.load();
+      if (
+        queueDiffers ||
+        arrivals.recordIds.length + arrivals.varieties.length
+      ) {
+        this.rebuild(arrivals);
+      }
+    });
+  }
+
+  /** Checks an edit, stores it and shows it, or rejects having done nothing. */
+  save(
+    build: (garden: Garden) => NewEdit,
+    context: EditContext
+  ): Promise<Revision[]> {
+    return this.inTurn(async () => {
+      const { changes, label, varieties = [] } = build(this.garden);
+      if (changes.length === 0) return [];
+      const latest = Math.max(this.lastEditAt, this.confirmed.latestEditAt);
+      const time = nextEditTime(this.ports.now(), latest);
+      const at = new Date(time).toISOString();
+      const edit = { id: this.ports.newId(), at, changes };
+      const entry = { edit, label, varieties };
+      refuseOversize(entry);
+      const revisions = applyEdit(this.garden, edit, context);
+
+      await this.queue.add(entry);
+      this.lastEditAt = time;
+      this.ready = [...this.ready, entry];
+      // A derived id can name a record that a refused edit was to make.
+      if (this.held.length > 0) this.rebuild(NOTHING);
+      else {
+        this.shown.lay(entry, revisions);
+        this.ports.onChange(true);
+      }
+      this.ports.onStored();
+      return revisions;
+    });
+  }
+
+  retry({ entry }: HeldEdit): Promise<void> {
+    return this.changeQueue(() => this.queue.retry(entry));
+  }
+
+  discard({ entry, dependents }: HeldEdit): Promise<void> {
+    return this.changeQueue(() => this.queue.discard([...dependents, entry]));
+  }
+
+  markRefused(entry: QueuedEdit, why: Problem): Promise<void> {
+    return this.changeQueue(() => this.queue.refuse(entry, why));
+  }
+
+  /** Takes in a pull that was made after the server accepted these edits. */
+  absorb(pulled: Pulled, accepted: QueuedEdit[]): Promise<void> {
+    return this.inTurn(async () => {
+      const wasFilled = this.isFilled;
+      if (pulled.cursor === this.cursor && accepted.length === 0) return;
+      const arrivals = await this.confirmed.save(pulled);
+      try {
+        await this.queue.settle(accepted, this.ports.now());
+      } finally {
+        this.rebuild(arrivals, !wasFilled);
+        this.ports.onStored();
+      }
+    });
+  }
+
+  /** The server was restored: queue the recent edits again, and pull afresh. */
+  startOver(): Promise<void> {
+    return this.changeQueue(async () => {
+      await this.queue.requeueSent();
+      await this.confirmed.forgetCursor();
+    });
+  }
+
+  pruneSent(): Promise<void> {
+    return this.inTurn(() => this.queue.pruneSent(this.ports.now()));
+  }
+
+  private changeQueue(change: () => Promise<void>): Promise<void> {
+    return this.inTurn(async () => {
+      await change();
+      this.rebuild(NOTHING);
+      this.ports.onStored();
+    });
+  }
+
+  private rebuild(arrivals: Arrivals, isNews = false): void {
+    const { entries } = this.queue;
+    const { ready, held } = triage(
+      entries,
+      entry => this.queue.refusalOf(entry),
+      id => this.confirmed.lookUp(id) !== undefined
+    );
+    this.ready = ready;
+    this.held = held;
+    const lastQueuedAt = Date.parse(entries[entries.length - 1]?.edit.at ?? '');
+    this.lastEditAt = Math.max(this.lastEditAt, lastQueuedAt || 0);
+    this.ports.onChange(this.shown.rebuild(ready, arrivals) || isNews);
+  }
+
+  /** Jobs on the device's storage run one at a time, in the order asked. */
+  private inTurn<Result>(job: () => Promise<Result>): Promise<Result> {
+    const result = this.lastJob.then(job);
+    this.lastJob = result.catch(() => undefined);
+    return result;
+  }
+}
+
+function refuseOversize(entry: QueuedEdit): void {
+  if (entry.edit.changes.length > LIMITS.changesPerEdit) {
+    throw new Refusal('too_large', TOO_MANY_CHANGES);
+  }
+  if (JSON.stringify(entry).length > CALL_CHARACTERS) {
+    throw new Refusal('too_large', 'That is too much at once. Do it in parts.');
+  }
+}

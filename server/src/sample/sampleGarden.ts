@@ -1,0 +1,64 @@
+import { yearOf, type Day } from '@dahlia/domain/common/days';
+import { COLORS, FORMS } from '@dahlia/domain/library/variety';
+import { add, type Change } from '@dahlia/domain/sync/edit';
+import { Chance } from './chance';
+import { sampleBreeding } from './sampleBreeding';
+import { sampleSeasons } from './sampleSeasons';
+
+export const GARDEN_SIZES = {
+  ordinary: { plants: 80, seasons: 3, seedlings: 20, photos: 200 },
+  serious: { plants: 300, seasons: 8, seedlings: 3_000, photos: 3_000 },
+  tenTimes: { plants: 3_000, seasons: 8, seedlings: 30_000, photos: 30_000 },
+};
+export type GardenSize = (typeof GARDEN_SIZES)['ordinary'];
+
+export interface SampleRequest {
+  size: GardenSize;
+  seed: number;
+  today: Day;
+  /** Library varieties to grow. Plants past these get names of their own. */
+  varietyIds: string[];
+  /** The account's pictures, used in turn. Without any there are no photos. */
+  mediaIds: string[];
+}
+
+/** A made-up garden, as changes in which parents come before children. */
+export function sampleGarden(request: SampleRequest): Change[] {
+  const { size, today, mediaIds } = request;
+  const chance = new Chance(request.seed);
+  const lastYear = yearOf(today) - (today.slice(5) < '05-24' ? 1 : 0);
+  const years = Array.from(
+    { length: size.seasons },
+    (_, index) => lastYear - size.seasons + 1 + index
+  );
+
+  const unused = [...request.varietyIds];
+  const plants = Array.from({ length: size.plants }, (_, index) => {
+    const [varietyId] =
+      unused.length > 0
+        ? unused.splice(chance.between(0, unused.length - 1), 1)
+        : [];
+    const ownName = {
+      label: `Unnamed no. ${index + 1}`,
+      form: chance.oneOf(FORMS),
+      colors: [chance.oneOf(COLORS)],
+    };
+    return add('plant', chance.id(), varietyId ? { varietyId } : ownName);
+  });
+  const plantIds = plants.map(({ id }) => id);
+  const photos = Array.from({ length: mediaIds.length && size.photos }, () => {
+    const day = chance.dayAfter(`${chance.oneOf(years)}-07-20`, 0, 80);
+    return add('photo', chance.id(), {
+      plantId: chance.oneOf(plantIds),
+      mediaId: chance.oneOf(mediaIds),
+      takenAt: `${day < today ? day : today}T17:00:00Z`,
+    });
+  });
+
+  return [
+    ...plants,
+    ...plantIds.flatMap(id => sampleSeasons(chance, id, years, today)),
+    ...sampleBreeding(chance, plantIds, size.seedlings, years, today),
+    ...photos,
+  ];
+}

@@ -1,0 +1,89 @@
+import { isMembersEdit } from '@dahlia/domain/accounts/membership';
+import { addDays, utcDayOf } from '@dahlia/domain/common/days';
+import { Refusal, type Problem } from '@dahlia/domain/common/refusal';
+import { applyEdit } from '@dahlia/domain/sync/applyEdit';
+import { Draft, type Revision } from '@dahlia/domain/sync/draft';
+import type { Edit } from '@dahlia/domain/sync/edit';
+import {
+  restamp,
+  stampOf,
+  trustedTime,
+  type Stamps,
+} from '@dahlia/domain/sync/stamps';
+import type { StoredGarden } from './storedGarden';
+
+/** The refusal that stopped a batch. The edits before it stand. */
+export class EditRefusal extends Refusal {
+  constructor(
+    { code, message, field }: Problem,
+    readonly editId: string | undefined
+  ) {
+    super(code, message, field);
+  }
+
+  override toProblem(): Problem {
+    return { ...super.toProblem(), editId: this.editId };
+  }
+}
+
+export interface MergeTerms {
+  now: number;
+  latestEditAt: number;
+  memberUntil: string | null;
+  writesClaims?: boolean;
+}
+
+export interface Merged {
+  editIds: string[];
+  revisions: (Revision & { stamps: Stamps })[];
+  latestEditAt: number;
+  refusal?: EditRefusal;
+}
+
+/** What edits do to a garden, in order, up to the first that is refused. */
+export function mergeEdits(
+  garden: StoredGarden,
+  edits: Edit[],
+  { now, latestEditAt, memberUntil, writesClaims }: MergeTerms
+): Merged {
+  // The phone's day may be a day ahead of the server's.
+  const today = addDays(utcDayOf(now), 1);
+  const batch = new Draft(garden);
+  const stamps = new Map<string, Stamps>();
+  const stampsOf = (id: string) => stamps.get(id) ?? garden.stampsOf(id);
+  const editIds: string[] = [];
+  let refusal: EditRefusal | undefined;
+
+  for (const sent of edits) {
+    const time = trustedTime(Date.parse(sent.at), now, latestEditAt);
+    const edit = { ...sent, at: new Date(time).toISOString() };
+    const isMember = isMembersEdit(memberUntil, edit.at, now);
+    const context = { today, isMember, writesClaims, exists: garden.exists };
+    const stamp = stampOf(edit);
+    const won = new Map<string, Stamps>();
+    const wins = (id: string, field: string) => {
+      const next = restamp(won.get(id) ?? stampsOf(id), field, stamp);
+      if (next) won.set(id, next);
+      return next !== null;
+    };
+
+    try {
+      const revisions = applyEdit(batch, edit, context, wins);
+      for (const { after } of revisions) batch.put(after);
+    } catch (error) {
+      if (!(error instanceof Refusal)) throw error;
+      // While answers are missing, go on to learn what the rest will need.
+      if (garden.isLacking) continue;
+      refusal = new EditRefusal(error, edit.id);
+      break;
+    }
+    for (const [id, next] of won) stamps.set(id, next);
+    editIds.push(edit.id);
+    latestEditAt = Math.max(latestEditAt, time);
+  }
+
+  const revisions = batch
+    .revisions()
+    .map(revision => ({ ...revision, stamps: stampsOf(revision.after.id) }));
+  return { editIds, revisions, latestEditAt, refusal };
+}

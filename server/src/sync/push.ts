@@ -1,0 +1,98 @@
+import { randomUUID } from 'node:crypto';
+import { idSchema } from '@dahlia/domain/common/ids';
+import type { Revision } from '@dahlia/domain/sync/draft';
+import type { Change, Edit } from '@dahlia/domain/sync/edit';
+import { nextEditTime } from '@dahlia/domain/sync/stamps';
+import { and, eq } from 'drizzle-orm';
+import type { UserRow } from '../accounts/tables';
+import { amongIds } from '../db/amongIds';
+import { type Database, onlyRow } from '../db/database';
+import { memberUntilOf } from '../membership/memberUntil';
+import type { Services } from '../platform/services';
+import { type Merged, mergeEdits } from './mergeEdits';
+import { StoredGarden } from './storedGarden';
+import { storeMerged } from './storeMerged';
+import { appliedEdits, type GardenRow, gardens } from './tables';
+
+type Surroundings = Pick<Services, 'clock' | 'settings'>;
+
+/** Keeps other writers out of a garden until the transaction ends. */
+export const lockGarden = (tx: Database, ownerId: string): Promise<GardenRow> =>
+  tx
+    .insert(gardens)
+    .values({ ownerId })
+    .onConflictDoUpdate({ target: gardens.ownerId, set: { ownerId } })
+    .returning()
+    .then(onlyRow);
+
+/** Applies a phone's edits, each once, up to the first that is refused. */
+export async function pushEdits(
+  tx: Database,
+  services: Surroundings,
+  owner: UserRow,
+  edits: Edit[]
+): Promise<Merged> {
+  const head = await lockGarden(tx, owner.id);
+  const ids = edits.map(edit => edit.id);
+  const applied = await tx
+    .select({ id: appliedEdits.id })
+    .from(appliedEdits)
+    .where(
+      and(eq(appliedEdits.ownerId, owner.id), amongIds(appliedEdits.id, ids))
+    );
+  const seen = new Set(applied.map(({ id }) => id));
+  const fresh = edits.filter(({ id }) => !seen.has(id) && seen.add(id));
+  return mergeAndStore(tx, services, owner, head, fresh);
+}
+
+/** An edit of the server's own, by the same checks. It throws if refused. */
+export async function writeChanges(
+  tx: Database,
+  services: Surroundings,
+  owner: UserRow,
+  changes: Change[],
+  { writesClaims = false } = {}
+): Promise<Revision[]> {
+  const head = await lockGarden(tx, owner.id);
+  const time = nextEditTime(services.clock.now().getTime(), head.latestEditAt);
+  const edit = { id: randomUUID(), at: new Date(time).toISOString(), changes };
+  const merged = await mergeAndStore(
+    tx,
+    services,
+    owner,
+    head,
+    [edit],
+    writesClaims
+  );
+  if (merged.refusal) throw merged.refusal;
+  return merged.revisions;
+}
+
+async function mergeAndStore(
+  tx: Database,
+  { clock, settings }: Surroundings,
+  owner: UserRow,
+  head: GardenRow,
+  edits: Edit[],
+  writesClaims = false
+): Promise<Merged> {
+  const garden = new StoredGarden(tx, owner.id);
+  // Asking at once for all that the edits name saves a pass for each.
+  for (const { id, fields = {} } of edits.flatMap(edit => edit.changes)) {
+    garden.lookUp(id);
+    for (const [name, value] of Object.entries(fields)) {
+      const linked =
+        name.endsWith('Id') && value && idSchema.safeParse(value).data;
+      if (linked) garden.lookUp(linked as string);
+    }
+  }
+  const terms = {
+    now: clock.now().getTime(),
+    latestEditAt: head.latestEditAt,
+    memberUntil: memberUntilOf(owner, settings),
+    writesClaims,
+  };
+  const merged = await garden.read(() => mergeEdits(garden, edits, terms));
+  await storeMerged(tx, head, merged);
+  return merged;
+}
