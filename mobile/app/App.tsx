@@ -1,17 +1,25 @@
 import '@/locales/i18n';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { AccountPrompts } from '@/components/account/AccountPrompts';
 import { OverlayHost } from '@/components/layout/OverlayHost';
+import { HeaderSignContext } from '@/components/layout/ScreenHeader';
+import { UnsentSign } from '@/components/sync/UnsentSign';
 import { useChosenScheme } from '@/hooks/useChosenScheme';
 import { appNavigation } from '@/services/navigation';
 import { keepAppOffline } from '@/services/offlineApp';
+import { queryClient } from '@/services/queryClient';
+import { startUp } from '@/stores/startUp';
 import { palettes } from '@/theme/palette';
 import { SchemeContext } from '@/theme/styles';
 import { AppNavigator } from './navigation/AppNavigator';
 import { linking } from './navigation/linking';
+
+const unsentSign = <UnsentSign />;
 
 export function App() {
   const { t } = useTranslation();
@@ -24,6 +32,7 @@ export function App() {
     }),
     [scheme]
   );
+  useEffect(startUp, []);
   useEffect(keepAppOffline, []);
 
   return (
@@ -39,9 +48,14 @@ export function App() {
               [options?.title, t('common.appName')].filter(Boolean).join(' · '),
           }}
         >
-          <OverlayHost>
-            <AppNavigator />
-          </OverlayHost>
+          <QueryClientProvider client={queryClient}>
+            <OverlayHost>
+              <HeaderSignContext value={unsentSign}>
+                <AppNavigator />
+              </HeaderSignContext>
+              <AccountPrompts />
+            </OverlayHost>
+          </QueryClientProvider>
         </NavigationContainer>
       </SafeAreaProvider>
     </SchemeContext>

@@ -1,5 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ComponentType } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccountGate } from '@/components/account/AccountGate';
 import { Backstage } from '@/components/layout/Backstage';
 import { CrashBoundary } from '@/components/layout/CrashBoundary';
 import { loadOnDemand } from '@/components/layout/loadOnDemand';
@@ -15,11 +17,17 @@ export function lazyScreen(route: AnyRoute): ComponentType {
 
   return function LazyScreen(props) {
     const focused = useIsFocused();
-    // Routes marked `needsAccount` are wrapped here.
+    const { t } = useTranslation();
     const screen = <Loaded {...props} />;
     return (
       <Backstage hidden={!focused} unseen>
-        <CrashBoundary>{screen}</CrashBoundary>
+        <CrashBoundary>
+          {route.needsAccount ? (
+            <AccountGate title={t(`tabs.${route.tab}`)}>{screen}</AccountGate>
+          ) : (
+            screen
+          )}
+        </CrashBoundary>
       </Backstage>
     );
   };

@@ -1,2 +1,3 @@
 // One line for each feature's file of routes.
 export * from './tabs';
+export * from './sync';

@@ -9,12 +9,14 @@ export const Library: Route = {
 export const Garden: Route = {
   path: 'garden',
   tab: 'Garden',
+  needsAccount: true,
   load: () => import('@/app/screens/garden/GardenScreen'),
 };
 
 export const Map: Route = {
   path: 'map',
   tab: 'Map',
+  needsAccount: true,
   load: () => import('@/app/screens/map/MapScreen'),
 };
 

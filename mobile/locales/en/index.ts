@@ -1,1 +1,5 @@
 export * from './common';
+export * from './membership';
+export * from './signIn';
+export * from './sync';
+export * from './traits';

@@ -10,10 +10,7 @@ export interface KeyValueStore {
   remove(keys: string[]): Promise<void>;
 }
 
-/** The restore of a backup has made the phone's cursor meaningless. */
-export class NewEpoch extends Error {}
-
-/** Both calls reject with `NewEpoch`, or with any failure worth retrying. */
+/** A failed call rejects with an error, which holds any `problem` sent. */
 export interface SyncServer {
   /** Resolves with the refusal that stopped the batch, if one did. */
   push(edits: Edit[], cursor: string): Promise<Problem | undefined>;

@@ -1,7 +1,9 @@
 import { LIMITS } from '@dahlia/domain/common/limits';
+import type { Problem } from '@dahlia/domain/common/refusal';
+import { NEW_EPOCH } from '@dahlia/domain/sync/protocol';
 import type { Pulled } from './confirmedCopy';
 import type { QueuedEdit } from './editQueue';
-import { NewEpoch, type ReplicaPorts, type SyncServer } from './ports';
+import type { ReplicaPorts, SyncServer } from './ports';
 import { CALL_CHARACTERS, type Replica } from './replica';
 
 /**
@@ -14,7 +16,8 @@ export function syncRound(replica: Replica, ports: ReplicaPorts) {
     try {
       await exchange(replica, ports);
     } catch (error) {
-      if (!(error instanceof NewEpoch)) throw error;
+      const { problem } = error as { problem?: Problem };
+      if (problem?.code !== NEW_EPOCH) throw error;
       await replica.startOver();
       await exchange(replica, ports);
     }

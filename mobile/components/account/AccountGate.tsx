@@ -1,0 +1,47 @@
+import { Fragment, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Screen } from '@/components/layout/Screen';
+import { Button } from '@/components/ui/Button';
+import { LoadFailed } from '@/components/ui/LoadFailed';
+import { Loading } from '@/components/ui/Loading';
+import { NothingHere } from '@/components/ui/NothingHere';
+import { requireAccount } from '@/stores/access';
+import { useGardenState } from '@/stores/garden/gardenState';
+import { reopenGarden, syncNow } from '@/stores/garden/openGarden';
+import { useSignIn } from '@/stores/signIn';
+
+interface Props {
+  /** The screen's title while its children cannot show. */
+  title: string;
+  children: ReactNode;
+}
+
+/** Shows its children only while an account's garden is on hand. */
+export function AccountGate({ title, children }: Props) {
+  const { t } = useTranslation();
+  const isKnown = useSignIn(state => state.isKnown);
+  const accountId = useSignIn(state => state.session?.user.id);
+  const phase = useGardenState(state => state.phase);
+
+  // The key keeps what one account typed from showing to the next.
+  if (phase === 'open') return <Fragment key={accountId}>{children}</Fragment>;
+  return (
+    <Screen title={title}>
+      {phase === 'unfetched' ? (
+        <LoadFailed message={t('sync.unfetched')} onRetry={syncNow} />
+      ) : phase === 'unreadable' ? (
+        <LoadFailed message={t('sync.unreadable')} onRetry={reopenGarden} />
+      ) : isKnown && !accountId ? (
+        <NothingHere
+          icon="flower-outline"
+          title={t('signIn.gateTitle')}
+          message={t('signIn.why')}
+        >
+          <Button label={t('signIn.title')} onPress={() => requireAccount()} />
+        </NothingHere>
+      ) : (
+        <Loading />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,43 @@
+import type { Traits } from '@dahlia/domain/library/variety';
+import type { Photo } from '@dahlia/domain/records/record';
+import { use } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { bloomBackdrop } from '@/components/flower/coloring';
+import { FlowerDrawing } from '@/components/flower/FlowerDrawing';
+import { SchemeContext } from '@/theme/styles';
+
+interface Props {
+  /** What to draw when there is no photograph. */
+  traits: Traits;
+  /** One of the grower's own photos, which may not be uploaded yet. */
+  photo?: Photo;
+  /** A picture on the server, such as a variety's or a listing's. */
+  mediaId?: string | null;
+  size: number;
+  /** Square, unless this is given. */
+  height?: number;
+  /** Varies the drawing a little, the same way each time. */
+  seed?: string;
+}
+
+/** The picture of any dahlia: its photograph, or else a drawing. */
+export function FlowerPicture({ traits, size, height = size, seed }: Props) {
+  const backgroundColor = bloomBackdrop(
+    traits.colors,
+    use(SchemeContext) === 'dark'
+  );
+  return (
+    <View style={[styles.tile, { width: size, height, backgroundColor }]}>
+      <FlowerDrawing
+        form={traits.form}
+        colors={traits.colors}
+        size={Math.min(size, height) * 0.84}
+        seed={seed}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+});

@@ -1,0 +1,24 @@
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '@/components/ui/IconButton';
+import { appNavigation } from '@/services/navigation';
+import { useGardenState } from '@/stores/garden/gardenState';
+
+/** Shows only when work is stuck, so that an ordinary save does not flicker. */
+export function UnsentSign() {
+  const { t } = useTranslation();
+  const held = useGardenState(state => state.held.length);
+  const waiting = useGardenState(state => (state.failure ? state.unsent : 0));
+  if (held + waiting === 0) return null;
+  return (
+    <IconButton
+      icon={held ? 'alert-circle' : 'cloud-offline-outline'}
+      tone={held ? 'bad' : 'faint'}
+      label={
+        held
+          ? t('sync.heldCount', { count: held })
+          : t('sync.unsentCount', { count: waiting })
+      }
+      onPress={() => appNavigation.navigate('UnsentWork')}
+    />
+  );
+}

@@ -1,0 +1,13 @@
+export const membership = {
+  upgradeTitle: 'Upgrade to Garden+',
+  join: 'Join Garden+',
+  localPrice: 'One year. This is a local server, so no money moves.',
+  notSold: 'Garden+ is sold through the app stores, and is not set up here.',
+  benefits: {
+    stock: 'Count tubers at digging, and always know what is in store',
+    cuttings:
+      'Follow cuttings from taken to planted, and see the share in bloom',
+    limits: 'No limit on seedlings or on flowers on the map',
+    export: 'Download your whole collection as a spreadsheet',
+  },
+};

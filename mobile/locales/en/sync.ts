@@ -1,0 +1,32 @@
+export const connection = {
+  none: 'No connection. Try again when you have a signal.',
+  serverFailed: 'The server could not answer. Try again in a moment.',
+  deviceFailed:
+    'This device could not finish that. Check that it has free storage, then try again.',
+};
+
+export const sync = {
+  title: 'Unsent work',
+  unsentCount_one: '{{count}} change waiting to be sent',
+  unsentCount_other: '{{count}} changes waiting to be sent',
+  heldCount_one: '{{count}} change needs attention',
+  heldCount_other: '{{count}} changes need attention',
+  safeHere: 'Your work is saved on this device, and is sent by itself.',
+  sendNow: 'Send now',
+  needsAttention: 'Needs attention',
+  dependents_one: '{{count}} later change waits for it',
+  dependents_other: '{{count}} later changes wait for it',
+  discard: 'Discard',
+  discardTitle_one: 'Discard this change?',
+  discardTitle_other: 'Discard these {{count}} changes?',
+  discardMessage: 'This cannot be undone.',
+  allSent: 'Everything is sent',
+  allSentMessage: 'Your other devices get the same records.',
+  undoOf: 'Undo: {{label}}',
+  undone: 'Undone',
+  keptSince: 'That has changed since, so it was kept.',
+  unfetched:
+    'This device has not had your garden yet, and needs a connection to fetch it once.',
+  unreadable:
+    'The records on this device could not be read. Nothing has been deleted.',
+};

@@ -1,0 +1,27 @@
+export const traits = {
+  form: 'Form',
+  color: 'Color',
+  size: 'Size',
+  hybridizer: 'Hybridizer',
+  year: 'Year',
+  forms: {
+    decorative: 'Decorative',
+    ball: 'Ball',
+    pompon: 'Pompon',
+    cactus: 'Cactus',
+    'semi-cactus': 'Semi-cactus',
+    anemone: 'Anemone',
+    collarette: 'Collarette',
+    single: 'Single',
+    waterlily: 'Waterlily',
+    other: 'Other form',
+  },
+  sizes: {
+    giant: 'Giant',
+    large: 'Large',
+    medium: 'Medium',
+    small: 'Small',
+    miniature: 'Miniature',
+    mignon: 'Mignon',
+  },
+};

@@ -1,0 +1,13 @@
+import type { Session, Site } from '@dahlia/domain/accounts/signIn';
+import type { User } from '@dahlia/domain/accounts/user';
+import { api } from './api';
+
+export const accountService = {
+  site: async () => (await api.get<Site>('/site')).data,
+  sendCode: (email: string) => api.post('/auth/code', { email }),
+  verify: async (email: string, code: string) =>
+    (await api.post<Session>('/auth/verify', { email, code })).data,
+  renew: async () => (await api.post<Session>('/auth/renew', {})).data,
+  me: async () => (await api.get<User>('/me')).data,
+  signOut: () => api.post('/auth/sign-out', {}, { timeout: 4_000 }),
+};

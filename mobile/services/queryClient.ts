@@ -1,0 +1,12 @@
+import { onlineManager, QueryClient } from '@tanstack/react-query';
+import { watchConnection } from './connection';
+
+onlineManager.setEventListener(watchConnection);
+
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    // Offline a call fails at once, so that the screen can say why.
+    queries: { networkMode: 'always', retry: false, refetchOnReconnect: true },
+    mutations: { networkMode: 'always' },
+  },
+});

@@ -1,0 +1,20 @@
+import { gardenOpened } from './garden/openGarden';
+import { openPrompt } from './prompts';
+import { currentUser, isMemberNow, loadSession, useSignIn } from './signIn';
+
+/**
+ * Resolves true once someone is signed in and their garden is open. A guest is
+ * asked first, so `if (await requireAccount()) ...` resumes after signing in.
+ */
+export async function requireAccount(reason?: string): Promise<boolean> {
+  if (!useSignIn.getState().isKnown) await loadSession();
+  if (!currentUser() && !(await openPrompt('signIn', reason))) return false;
+  await gardenOpened();
+  return true;
+}
+
+/** Likewise for Garden+, with the upgrade sheet. */
+export async function requireMembership(reason?: string): Promise<boolean> {
+  if (!(await requireAccount())) return false;
+  return isMemberNow() || openPrompt('upgrade', reason);
+}

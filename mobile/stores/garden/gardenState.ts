@@ -1,0 +1,33 @@
+import { GardenIndex } from '@dahlia/domain/records/gardenIndex';
+import type { Garden } from '@dahlia/domain/records/view';
+import { create } from 'zustand';
+import type { HeldEdit } from './triage';
+
+export interface GardenState {
+  /** Empty for a guest. A new object after each change, for `useMemo`. */
+  garden: Garden;
+  /**
+   * `reading` the device, then `fetching` on a device that has never had this
+   * garden, or `unfetched` if that failed. `unreadable` is the device's fault.
+   */
+  phase:
+    'closed' | 'reading' | 'fetching' | 'unfetched' | 'open' | 'unreadable';
+  /** Edits that the server does not have yet, besides the held ones. */
+  unsent: number;
+  held: HeldEdit[];
+  /** Why the last attempt to sync failed, until one works. */
+  failure: string | null;
+}
+
+export const CLOSED_GARDEN: GardenState = {
+  garden: new GardenIndex(),
+  phase: 'closed',
+  unsent: 0,
+  held: [],
+  failure: null,
+};
+
+export const useGardenState = create<GardenState>(() => CLOSED_GARDEN);
+
+/** The garden as it stands, for event handlers. Components use `useGarden`. */
+export const currentGarden = (): Garden => useGardenState.getState().garden;

@@ -1,0 +1,141 @@
+import type { Garden } from '@dahlia/domain/records/view';
+import { watchChancesToSend } from '@/services/connection';
+import { deviceStore } from '@/services/deviceStore';
+import { newId } from '@/services/ids';
+import { problemOf } from '@/services/problems';
+import { syncService } from '@/services/sync.service';
+import { tabs } from '@/services/tabs';
+import { Repeater } from '../repeater';
+import { CLOSED_GARDEN, useGardenState, type GardenState } from './gardenState';
+import type { ReplicaPorts } from './ports';
+import { Replica } from './replica';
+import { syncRound } from './syncRound';
+
+/** Lets a burst of taps go as one call, and the screen draw first. */
+const AFTER_EDIT_MS = 400;
+const POLL_MS = 60_000;
+
+/** Jobs that a restored server needs done before old edits are sent again. */
+export const beforeResend = new Set<(accountId: string) => Promise<void>>();
+
+/** One account's garden while it is signed in: its replica, kept in sync. */
+class OpenGarden {
+  readonly replica: Replica;
+  readonly sync = new Repeater(() => this.syncOnce(), POLL_MS);
+  /** Settles when the garden is on hand, or cannot be had for now. */
+  readonly opened: Promise<void>;
+  private readonly ports: ReplicaPorts;
+  private readonly stops: (() => void)[] = [];
+  private isClosed = false;
+
+  constructor(readonly accountId: string) {
+    const topic = `garden/${accountId}`;
+    this.ports = {
+      accountId,
+      store: deviceStore,
+      // Calls carry the current token, which after closing is someone else's.
+      server: {
+        push: (...batch) => this.whileOpen(() => syncService.push(...batch)),
+        pull: cursor => this.whileOpen(() => syncService.pull(cursor)),
+      },
+      now: () => Date.now(),
+      newId,
+      exclusively: job => tabs.exclusively(topic, job),
+      beforeResend: async () => {
+        for (const job of beforeResend) await job(accountId);
+      },
+      onChange: gardenChanged => this.publish(gardenChanged),
+      onStored: () => tabs.announce(topic),
+    };
+    this.replica = new Replica(this.ports);
+    this.opened = this.open(topic);
+  }
+
+  editSaved(): void {
+    this.sync.soon(AFTER_EDIT_MS);
+  }
+
+  close(): void {
+    this.isClosed = true;
+    this.sync.stop();
+    for (const stop of this.stops) stop();
+  }
+
+  private async open(topic: string): Promise<void> {
+    const { replica, sync } = this;
+    this.set({ ...CLOSED_GARDEN, phase: 'reading' });
+    this.stops.push(tabs.listen(topic, () => void replica.load()));
+    try {
+      await replica.load();
+    } catch (error) {
+      return this.set({
+        phase: 'unreadable',
+        failure: problemOf(error).message,
+      });
+    }
+    if (this.isClosed) return;
+    this.set({ phase: replica.isFilled ? 'open' : 'fetching' });
+    const firstSync = sync.now();
+    this.stops.push(watchChancesToSend(() => void sync.now()));
+    void firstSync.then(() => replica.pruneSent()).catch(problemOf);
+    if (!replica.isFilled) await firstSync;
+  }
+
+  private async syncOnce(): Promise<void> {
+    try {
+      await syncRound(this.replica, this.ports);
+      this.set({ phase: 'open', failure: null });
+    } catch (error) {
+      if (this.isClosed) return;
+      const phase = this.replica.isFilled ? 'open' : 'unfetched';
+      this.set({ phase, failure: problemOf(error).message });
+      throw error;
+    }
+  }
+
+  private publish(gardenChanged: boolean): void {
+    const { garden, ready, held } = this.replica;
+    const before = useGardenState.getState();
+    this.set({
+      unsent: ready.length,
+      held: held.length + before.held.length > 0 ? held : before.held,
+      garden: gardenChanged ? freshHandle(garden) : before.garden,
+    });
+  }
+
+  private set(state: Partial<GardenState>): void {
+    if (!this.isClosed) useGardenState.setState(state);
+  }
+
+  private whileOpen<Reply>(call: () => Promise<Reply>): Promise<Reply> {
+    return this.isClosed ? Promise.reject(new Error('Signed out.')) : call();
+  }
+}
+
+/** The same garden under a new identity, which tells React that it changed. */
+const freshHandle = (garden: Garden): Garden => Object.create(garden) as Garden;
+
+let current: OpenGarden | undefined;
+
+/** Opens this account's garden, and closes any other. */
+export function switchGarden(accountId: string | undefined): void {
+  if (current?.accountId === accountId) return;
+  current?.close();
+  current = accountId ? new OpenGarden(accountId) : undefined;
+  if (!current) useGardenState.setState(CLOSED_GARDEN);
+}
+
+/** Tries the device again after it could not be read. */
+export function reopenGarden(): void {
+  const accountId = current?.accountId;
+  switchGarden(undefined);
+  switchGarden(accountId);
+}
+
+export const openGarden = (): OpenGarden | undefined => current;
+
+export const gardenOpened = async (): Promise<void> => current?.opened;
+
+/** Sends what is unsent and pulls. Resolves with whether that worked. */
+export const syncNow = async (): Promise<boolean> =>
+  (await current?.sync.now()) ?? false;
