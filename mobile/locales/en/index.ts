@@ -3,3 +3,4 @@ export * from './membership';
 export * from './signIn';
 export * from './sync';
 export * from './traits';
+export * from './stock';

@@ -1,0 +1,44 @@
+import { stockOf } from '@dahlia/domain/stock/stock';
+import { totalsOf } from '@dahlia/domain/stock/totals';
+import { clearStock } from '@dahlia/domain/storage/clearStock';
+import type { Change } from '@dahlia/domain/sync/edit';
+import { t } from 'i18next';
+import { describeAmount } from '@/locales/describeStock';
+import { localDayOf } from '@/locales/format';
+import { newId } from '@/services/ids';
+import { currentGarden } from './garden/gardenState';
+import { askChoice } from './questions';
+import { isMemberNow } from './signIn';
+
+/**
+ * Asks what became of the stock of plants that are being removed or culled,
+ * and gives the changes to save with that edit. Null means canceled.
+ */
+export async function askAboutStock(
+  plantIds: readonly string[]
+): Promise<Change[] | null> {
+  if (!isMemberNow()) return [];
+  const today = localDayOf(Date.now());
+  const totals = totalsOf(
+    plantIds.map(id => stockOf(currentGarden(), id, today))
+  );
+  if (totals.tubers + totals.clumps === 0) return [];
+
+  const fate = await askChoice({
+    icon: 'cube-outline',
+    title: t('stock.fate.title', { amount: describeAmount(totals) }),
+    message:
+      totals.listed > 0
+        ? t('stock.fate.listed', { count: totals.listed })
+        : t('stock.fate.message'),
+    options: [
+      { value: 'composted', label: t('stock.fate.composted') },
+      { value: 'given', label: t('stock.fate.given') },
+      { value: 'kept', label: t('stock.fate.kept') },
+    ],
+  });
+  if (fate === null) return null;
+  return fate === 'kept'
+    ? []
+    : clearStock(currentGarden(), plantIds, fate, today, newId);
+}
