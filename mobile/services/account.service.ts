@@ -1,5 +1,5 @@
 import type { Session, Site } from '@dahlia/domain/accounts/signIn';
-import type { User } from '@dahlia/domain/accounts/user';
+import type { Profile, User } from '@dahlia/domain/accounts/user';
 import { api } from './api';
 
 export const accountService = {
@@ -9,5 +9,7 @@ export const accountService = {
     (await api.post<Session>('/auth/verify', { email, code })).data,
   renew: async () => (await api.post<Session>('/auth/renew', {})).data,
   me: async () => (await api.get<User>('/me')).data,
+  updateMe: async (profile: Profile) =>
+    (await api.patch<User>('/me', profile)).data,
   signOut: () => api.post('/auth/sign-out', {}, { timeout: 4_000 }),
 };

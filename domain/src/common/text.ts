@@ -35,7 +35,9 @@ export const compareText = (a: string, b: string): number =>
 
 /** Tests match keys for every word of what was typed, in any order. */
 export function searchFor(typed: string): (key: string) => boolean {
-  const words = foldName(typed).split(' ');
+  // A code is one word: as two, "26-2" would find every code of 2026.
+  const joined = typed.replace(/(\d)[^\p{L}\p{N}\s]+(?=\d)/gu, '$1');
+  const words = foldName(joined).split(' ');
   return key => words.every(word => key.includes(word));
 }
 

@@ -58,11 +58,11 @@ interface StatusEvent {
 }
 
 /** The latest planting, dig or status set by hand. A plan changes nothing. */
-export function plantStatus(
+export function latestEntryOf(
   garden: GardenView,
   plant: Plant,
   today: Day
-): PlantStatus {
+): StatusEvent {
   const { status, statusSet } = plant.fields;
   let latest: StatusEvent = { on: '', at: '', ...statusSet, status };
   for (const record of garden.referrers(plant.id)) {
@@ -74,8 +74,14 @@ export function plantStatus(
       compareText(event.status, latest.status);
     if (order > 0) latest = event;
   }
-  return latest.status;
+  return latest;
 }
+
+export const plantStatus = (
+  garden: GardenView,
+  plant: Plant,
+  today: Day
+): PlantStatus => latestEntryOf(garden, plant, today).status;
 
 function statusEventOf(record: GardenRecord): StatusEvent | undefined {
   const at = record.fields.createdAt;

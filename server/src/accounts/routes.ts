@@ -3,7 +3,7 @@ import {
   sessionSchema,
   verifyRequestSchema,
 } from '@dahlia/domain/accounts/signIn';
-import { userSchema } from '@dahlia/domain/accounts/user';
+import { profileSchema, userSchema } from '@dahlia/domain/accounts/user';
 import { z } from 'zod';
 import { callerOf, userOf } from '../http/access';
 import type { Feature } from '../platform/feature';
@@ -14,7 +14,7 @@ import {
   renewSession,
   startSession,
 } from './sessions';
-import { accountFor, toUser } from './users';
+import { accountFor, changeProfile, toUser } from './users';
 
 /** Per network address, with room for a club meeting on one connection. */
 const signInRate = (max: number) => ({ max, timeWindow: '1 hour' });
@@ -90,6 +90,23 @@ export const accounts: Feature = {
         },
       },
       async request => toUser(userOf(request), services)
+    );
+
+    api.patch(
+      '/me',
+      {
+        config: { access: 'user' },
+        schema: {
+          summary: 'Change the display name, state or storefront switch',
+          body: profileSchema,
+          response: { 200: userSchema },
+        },
+      },
+      async request =>
+        toUser(
+          await changeProfile(services, userOf(request), request.body),
+          services
+        )
     );
   },
 

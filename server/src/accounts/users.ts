@@ -1,5 +1,6 @@
 import { isMemberAt } from '@dahlia/domain/accounts/membership';
-import type { User } from '@dahlia/domain/accounts/user';
+import type { Profile, User } from '@dahlia/domain/accounts/user';
+import { eq } from 'drizzle-orm';
 import { onlyRow } from '../db/database';
 import { memberUntilOf } from '../membership/memberUntil';
 import type { Services } from '../platform/services';
@@ -32,3 +33,17 @@ export const accountFor = (
     .onConflictDoUpdate({ target: users.email, set: { email } })
     .returning()
     .then(onlyRow);
+
+export async function changeProfile(
+  { db }: Services,
+  user: UserRow,
+  profile: Profile
+): Promise<UserRow> {
+  if (Object.keys(profile).length === 0) return user;
+  return db
+    .update(users)
+    .set(profile)
+    .where(eq(users.id, user.id))
+    .returning()
+    .then(onlyRow);
+}

@@ -1,0 +1,142 @@
+import type { Day } from '../common/days';
+import { compareText, matchKey, searchFor, sortKey } from '../common/text';
+import type { Traits } from '../library/variety';
+import type { PlantStatus } from '../records/catalogue';
+import type { Photo, Plant } from '../records/record';
+import { find, linkedTo, type Garden } from '../records/view';
+import { stockOf, type Stock } from '../stock/stock';
+import { pictureOf, plantName, plantStatus, plantTraits } from './plantFacts';
+
+/** What lists show of a plant. The getters cost nothing until they are read. */
+export class PlantSummary {
+  readonly id: string;
+  readonly name: string;
+  readonly sortKey: string;
+  /** Its name, its variety's name, and its code as a seedling. */
+  readonly searchKey: string;
+  readonly traits: Traits;
+  readonly hybridizer: string;
+  readonly status: PlantStatus;
+  /** Neither gone nor culled. */
+  readonly isActive: boolean;
+  private known: { years?: number[]; picture?: Photo | null } = {};
+
+  constructor(
+    private readonly garden: Garden,
+    readonly plant: Plant,
+    private readonly today: Day
+  ) {
+    const { seedlingId, varietyId, hybridizer } = plant.fields;
+    const seedling = find(garden, 'seedling', seedlingId)?.fields;
+    const variety = garden.variety(varietyId);
+    this.id = plant.id;
+    this.name = plantName(garden, plant);
+    this.sortKey = sortKey(this.name);
+    const names = [this.name, variety?.name, seedling?.name, seedling?.code];
+    this.searchKey = Array.from(new Set(names), name =>
+      name ? matchKey(name) : ''
+    ).join(' ');
+    this.traits = plantTraits(garden, plant);
+    this.hybridizer = hybridizer || variety?.hybridizer || '';
+    this.status = plantStatus(garden, plant, today);
+    this.isActive = this.status === 'growing' || this.status === 'stored';
+  }
+
+  /** The seasons in which it was planted or dug, newest first. */
+  get years(): readonly number[] {
+    this.known.years ??= Array.from(
+      new Set(
+        [
+          ...linkedTo(this.garden, this.id, 'seasonRecord'),
+          ...linkedTo(this.garden, this.id, 'digRecord'),
+        ].map(({ fields }) => fields.year)
+      )
+    ).sort((a, b) => b - a);
+    return this.known.years;
+  }
+
+  get picture(): Photo | undefined {
+    if (this.known.picture === undefined) {
+      this.known.picture = pictureOf(this.garden, this.plant) ?? null;
+    }
+    return this.known.picture ?? undefined;
+  }
+
+  get stock(): Stock {
+    return stockOf(this.garden, this.id, this.today);
+  }
+}
+
+const remembered = new WeakMap<
+  Plant,
+  { sources: unknown[]; summary: PlantSummary }
+>();
+
+/** The same object comes back until something that it shows has changed. */
+export function summaryOf(
+  garden: Garden,
+  plant: Plant,
+  today: Day
+): PlantSummary {
+  const { seedlingId, varietyId } = plant.fields;
+  const sources = [
+    today,
+    garden.referrers(plant.id),
+    garden.variety(varietyId),
+    seedlingId && garden.lookUp(seedlingId),
+    seedlingId && garden.referrers(seedlingId),
+  ];
+  const last = remembered.get(plant);
+  if (last?.sources.every((source, at) => source === sources[at])) {
+    return last.summary;
+  }
+  const summary = new PlantSummary(garden, plant, today);
+  remembered.set(plant, { sources, summary });
+  return summary;
+}
+
+interface Named {
+  id: string;
+  sortKey: string;
+}
+
+export const byName = (a: Named, b: Named): number =>
+  compareText(a.sortKey, b.sortKey) || compareText(a.id, b.id);
+
+interface Lists {
+  all: readonly PlantSummary[];
+  active: readonly PlantSummary[];
+}
+
+const lists = new WeakMap<readonly Plant[], Lists>();
+
+function listsOf(garden: Garden, today: Day): Lists {
+  const plants = garden.all('plant');
+  const last = lists.get(plants);
+  // Starting from the last order leaves the sort almost nothing to do.
+  const all = (last?.all.map(({ plant }) => plant) ?? plants).map(plant =>
+    summaryOf(garden, plant, today)
+  );
+  if (last?.all.every((summary, at) => summary === all[at])) return last;
+  all.sort(byName);
+  const fresh = { all, active: all.filter(summary => summary.isActive) };
+  lists.set(plants, fresh);
+  return fresh;
+}
+
+/** Every plant, by name. It is the same array until one of them changes. */
+export const plantSummaries = (garden: Garden, today: Day) =>
+  listsOf(garden, today).all;
+
+/** Likewise, without the gone and the culled. */
+export const activePlants = (garden: Garden, today: Day) =>
+  listsOf(garden, today).active;
+
+export function searchPlants<Item extends { searchKey: string }>(
+  items: readonly Item[],
+  typed: string
+): readonly Item[] {
+  if (typed.trim() === '') return items;
+  const matches = searchFor(typed);
+  return items.filter(item => matches(item.searchKey));
+}

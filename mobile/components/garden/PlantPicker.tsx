@@ -1,0 +1,90 @@
+import {
+  searchPlants,
+  type PlantSummary,
+} from '@dahlia/domain/garden/plantSummaries';
+import { useMemo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { List } from '@/components/layout/List';
+import { ListCard } from '@/components/ui/ListCard';
+import { NothingHere } from '@/components/ui/NothingHere';
+import { SearchBox } from '@/components/ui/SearchBox';
+import { Sheet } from '@/components/ui/Sheet';
+import { usePlants } from '@/hooks/usePlants';
+import { describeTraits } from '@/locales/describe';
+import { size } from '@/theme/tokens';
+import { PlantPicture } from './PlantPicture';
+import { statusBadge } from './PlantStatusBadge';
+
+interface Props {
+  open: boolean;
+  onClose: () => void;
+  title: string;
+  /** Called after the sheet has closed itself. */
+  onPick: (plant: PlantSummary) => void;
+  /** Narrows the plants on offer. */
+  only?: (plant: PlantSummary) => boolean;
+  includeGone?: boolean;
+  /** Above the plants: other things to choose. */
+  header?: ReactNode;
+}
+
+/** A searchable sheet of the grower's own plants. */
+export function PlantPicker({ open, ...rest }: Props) {
+  return open ? <OpenPicker {...rest} /> : null;
+}
+
+function OpenPicker({
+  onPick,
+  only,
+  includeGone,
+  header,
+  ...sheet
+}: Omit<Props, 'open'>) {
+  const { t } = useTranslation();
+  const [typed, setTyped] = useState('');
+  const plants = usePlants(includeGone);
+  const shown = useMemo(
+    () => searchPlants(only ? plants.filter(only) : plants, typed),
+    [plants, only, typed]
+  );
+
+  return (
+    <Sheet
+      {...sheet}
+      open
+      scroll={false}
+      toolbar={
+        <SearchBox
+          label={t('garden.search')}
+          value={typed}
+          onChange={setTyped}
+        />
+      }
+    >
+      <List
+        data={shown}
+        keyExtractor={plant => plant.id}
+        header={header}
+        renderItem={({ item }) => (
+          <ListCard
+            title={item.name}
+            subtitle={describeTraits(item.traits)}
+            picture={<PlantPicture plant={item} size={size.field} />}
+            badges={[!item.isActive && statusBadge(item.status)]}
+            onPress={() => {
+              sheet.onClose();
+              onPick(item);
+            }}
+          />
+        )}
+        empty={
+          <NothingHere
+            icon={typed ? 'search-outline' : 'flower-outline'}
+            title={t(typed ? 'garden.noMatches' : 'garden.picker.none')}
+            message={t(typed ? 'garden.picker.retype' : 'garden.picker.add')}
+          />
+        }
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,28 @@
+import type { ParseKeys } from 'i18next';
+import type { StackParams } from '@/app/navigation/params';
+import type { IconName } from '@/theme/icons';
+
+/** The screens that can open without being told of a record. */
+type JobRoute = {
+  [Name in keyof StackParams]: undefined extends StackParams[Name]
+    ? Name
+    : never;
+}[keyof StackParams];
+
+export interface GardenJob {
+  label: ParseKeys;
+  icon: IconName;
+  route: JobRoute;
+  /** When growers do it, from 1 for January. It then stands first. */
+  months: readonly number[];
+}
+
+/** The year's jobs, which the Garden tab links to. */
+export const GARDEN_JOBS: readonly GardenJob[] = [];
+
+/** The jobs in season come first, then those whose season is nearest. */
+export function jobsFor(month: number): GardenJob[] {
+  const wait = ({ months }: GardenJob) =>
+    Math.min(12, ...months.map(each => (each - month + 12) % 12));
+  return [...GARDEN_JOBS].sort((a, b) => wait(a) - wait(b));
+}
