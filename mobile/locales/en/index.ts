@@ -4,3 +4,4 @@ export * from './signIn';
 export * from './sync';
 export * from './traits';
 export * from './stock';
+export * from './garden';
