@@ -1,6 +1,7 @@
 import type { ParseKeys } from 'i18next';
-import type { StackParams } from '@/app/navigation/params';
 import type { IconName } from '@/theme/icons';
+
+type StackParams = ReactNavigation.RootParamList;
 
 /** The screens that can open without being told of a record. */
 type JobRoute = {
