@@ -62,6 +62,15 @@ export class PlantSummary {
     return this.known.picture ?? undefined;
   }
 
+  /** The first bloom of the latest season that had one. */
+  get firstBloomOn(): Day | undefined {
+    return linkedTo(this.garden, this.id, 'seasonRecord')
+      .flatMap(({ fields: { year, firstBloomOn: on } }) =>
+        on ? [{ year, on }] : []
+      )
+      .sort((a, b) => b.year - a.year || compareText(a.on, b.on))[0]?.on;
+  }
+
   get stock(): Stock {
     return stockOf(this.garden, this.id, this.today);
   }

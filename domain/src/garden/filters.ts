@@ -1,0 +1,58 @@
+import { COLORS, FORMS, type Form, type Traits } from '../library/variety';
+import type { PlantSummary } from './plantSummaries';
+
+export const STATUS_FILTERS = [
+  'all',
+  'growing',
+  'stored',
+  'seedling',
+  'gone',
+] as const;
+export type StatusFilter = (typeof STATUS_FILTERS)[number];
+
+/** Which plants each status filter shows. Seedlings are not plants yet. */
+export const SHOWS = {
+  all: plant => plant.isActive,
+  growing: plant => plant.status === 'growing',
+  stored: plant =>
+    plant.status === 'stored' ||
+    (plant.status === 'growing' && plant.stock.tubers + plant.stock.clumps > 0),
+  gone: plant => !plant.isActive,
+} satisfies Record<string, (plant: PlantSummary) => boolean>;
+
+export interface GardenFilters {
+  year?: number;
+  form?: Form;
+  color?: string;
+}
+
+interface Filterable {
+  traits: Traits;
+  years: readonly number[];
+}
+
+export function narrow<Item extends Filterable>(
+  items: readonly Item[],
+  { year, form, color }: GardenFilters
+): readonly Item[] {
+  if (!year && !form && !color) return items;
+  return items.filter(
+    item =>
+      (!form || item.traits.form === form) &&
+      (!color || item.traits.colors.includes(color)) &&
+      (!year || item.years.includes(year))
+  );
+}
+
+/** The seasons, forms and colors that these have, so no choice finds nothing. */
+export function filterChoices(items: readonly Filterable[]) {
+  const years = new Set(items.flatMap(item => item.years));
+  const forms = new Set(items.map(item => item.traits.form));
+  const colors = new Set(items.flatMap(item => item.traits.colors));
+  const classes = COLORS.filter(color => colors.has(color));
+  return {
+    years: Array.from(years).sort((a, b) => b - a),
+    forms: FORMS.filter(form => forms.has(form)),
+    colors: Array.from(new Set([...classes, ...Array.from(colors).sort()])),
+  };
+}

@@ -1,0 +1,91 @@
+import type { Day } from '../common/days';
+import { LIMITS } from '../common/limits';
+import { Refusal } from '../common/refusal';
+import type { Plant, RecordType } from '../records/record';
+import type { Garden } from '../records/view';
+import { stockOf } from '../stock/stock';
+import { totalsOf } from '../stock/totals';
+import { draftEdit } from '../sync/draftEdit';
+import { update, type Change } from '../sync/edit';
+import { relinkPlacements } from './editPlant';
+import { plantStatus } from './plantFacts';
+import { summaryOf } from './plantSummaries';
+
+/** A seedling's plant carries its parentage, so it must be the one that stays. */
+export const canAbsorb = (kept: Plant, absorbed: Plant): boolean =>
+  kept.id !== absorbed.id && absorbed.fields.seedlingId === null;
+
+/** One plant takes another's history, and fills its own gaps from it. */
+export function mergePlants(
+  garden: Garden,
+  kept: Plant,
+  absorbed: Plant,
+  today: Day
+): Change[] {
+  if (!canAbsorb(kept, absorbed)) {
+    throw new Refusal('invalid', 'A seedling cannot be merged away.');
+  }
+  const [ours, theirs] = [kept.fields, absorbed.fields];
+  const notes = Array.from(new Set([ours.notes, theirs.notes]))
+    .filter(Boolean)
+    .join('\n\n');
+  if (notes.length > LIMITS.notesLength) {
+    throw new Refusal(
+      'invalid',
+      'Together their notes pass 2,000 characters. Shorten one of them first.'
+    );
+  }
+
+  const { traits, hybridizer, isActive } = summaryOf(garden, kept, today);
+  const varietyId =
+    ours.varietyId ?? (ours.seedlingId ? null : theirs.varietyId);
+  // Stock that ended must not end the stock that lives on.
+  const revives = !isActive && summaryOf(garden, absorbed, today).isActive;
+  return [
+    ...relinkPlacements(garden, absorbed, varietyId),
+    update(absorbed, { mergedInto: kept.id }),
+    update(kept, {
+      varietyId,
+      notes,
+      ...(!traits.form && { form: theirs.form }),
+      ...(!traits.sizeClass && { sizeClass: theirs.sizeClass }),
+      ...(traits.colors.length === 0 && { colors: theirs.colors }),
+      ...(!hybridizer && { hybridizer: theirs.hybridizer }),
+      ...(revives && { status: theirs.status, statusSet: theirs.statusSet }),
+    }),
+  ];
+}
+
+/** What the one plant will hold, worked out from the merge itself. */
+export function previewMerge(
+  garden: Garden,
+  kept: Plant,
+  absorbed: Plant,
+  today: Day
+) {
+  const merged = draftEdit(garden, {
+    id: kept.id,
+    at: `${today}T00:00:00.000Z`,
+    changes: mergePlants(garden, kept, absorbed, today),
+  });
+  const records = merged.referrers(kept.id);
+  const count = (type: RecordType) =>
+    records.filter(record => record.type === type).length;
+  const stock = stockOf(merged, kept.id, today);
+  const apart = totalsOf(
+    [kept, absorbed].map(({ id }) => stockOf(garden, id, today))
+  );
+  return {
+    plantings: count('seasonRecord'),
+    digs: count('digRecord'),
+    photos: count('photo'),
+    crosses: count('cross'),
+    status: plantStatus(merged, merged.lookUp(kept.id) as Plant, today),
+    stock,
+    /** Set when one's digs or recounts change what counts of the other's. */
+    stockApart:
+      apart.tubers === stock.tubers && apart.clumps === stock.clumps
+        ? undefined
+        : apart,
+  };
+}

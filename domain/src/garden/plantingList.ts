@@ -1,0 +1,42 @@
+import { yearOf, type Day } from '../common/days';
+import type { SeasonRecord } from '../records/record';
+import { find, linkedTo, type Garden } from '../records/view';
+import { plantSummaries, type PlantSummary } from './plantSummaries';
+import { sortPlants, type PlantSort } from './sorting';
+
+export interface PlantingListRow {
+  plant: PlantSummary;
+  plantings: SeasonRecord[];
+  /** Where it stands on the map, which shows no past season. */
+  beds: string[];
+}
+
+/**
+ * A past season lists what was grown in it. This season and the next also list
+ * every plant still in the garden, so that the paper can be filled in.
+ */
+export function plantingList(
+  garden: Garden,
+  today: Day,
+  year: number,
+  sort: PlantSort
+): PlantingListRow[] {
+  const isPast = year < yearOf(today);
+  const plants = plantSummaries(garden, today).filter(
+    plant => plant.years.includes(year) || (plant.isActive && !isPast)
+  );
+  return sortPlants(plants, sort).map(plant => ({
+    plant,
+    plantings: linkedTo(garden, plant.id, 'seasonRecord').filter(
+      ({ fields }) => fields.year === year
+    ),
+    beds: isPast ? [] : bedsOf(garden, plant.id),
+  }));
+}
+
+function bedsOf(garden: Garden, plantId: string): string[] {
+  const names = linkedTo(garden, plantId, 'placement').flatMap(
+    ({ fields }) => find(garden, 'bed', fields.bedId)?.fields.name ?? []
+  );
+  return Array.from(new Set(names)).sort();
+}
