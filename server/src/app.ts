@@ -12,6 +12,7 @@ import { limitRates, protectSite } from './http/protection';
 import { serveWebApp } from './http/webApp';
 import { library } from './library/routes';
 import { mail } from './mail/mailer';
+import { pictures } from './media/routes';
 import { membership } from './membership/routes';
 import { MINUTE_MS } from './platform/clock';
 import type { Api, Feature } from './platform/feature';
@@ -27,6 +28,7 @@ const FEATURES: Feature[] = [
   accounts,
   membership,
   sync,
+  pictures,
   stock,
   library,
 ];

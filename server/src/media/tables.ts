@@ -1,11 +1,17 @@
-import { pgTable, uuid } from 'drizzle-orm/pg-core';
+import { index, pgTable, uuid } from 'drizzle-orm/pg-core';
 import { users } from '../accounts/tables';
 import { instant } from '../db/columns';
 
-export const media = pgTable('media', {
-  id: uuid().primaryKey(),
-  ownerId: uuid()
-    .notNull()
-    .references(() => users.id, { onDelete: 'cascade' }),
-  createdAt: instant().notNull(),
-});
+export const media = pgTable(
+  'media',
+  {
+    id: uuid().primaryKey(),
+    ownerId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    createdAt: instant().notNull(),
+    /** When the sweep first found nothing using it. */
+    unusedSince: instant(),
+  },
+  table => [index('media_owner').on(table.ownerId)]
+);

@@ -1,9 +1,11 @@
 import { mkdir } from 'node:fs/promises';
+import path from 'node:path';
 import type { Connection, Database } from '../db/database';
 import { openEmbedded } from '../db/embedded';
 import { openPostgres } from '../db/postgres';
 import { Mailer } from '../mail/mailer';
 import { mailTransport } from '../mail/transport';
+import { type FileStore, folderStore } from '../media/fileStore';
 import { type Clock, systemClock } from './clock';
 import { type Log, terminalLog } from './log';
 import type { Settings } from './settings';
@@ -16,6 +18,7 @@ export interface Services {
   clock: Clock;
   log: Log;
   mail: Mailer;
+  files: FileStore;
   signingKey: Uint8Array;
   close(): Promise<void>;
 }
@@ -45,6 +48,7 @@ export async function openServices(
     clock,
     log,
     mail,
+    files: folderStore(path.join(settings.DATA_DIR, 'media')),
     signingKey,
     async close() {
       await mail.stop();

@@ -67,7 +67,8 @@ CREATE TABLE "queued_mail" (
 CREATE TABLE "media" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"owner_id" uuid NOT NULL,
-	"created_at" timestamp (3) with time zone NOT NULL
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"unused_since" timestamp (3) with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "applied_edits" (
@@ -119,6 +120,7 @@ CREATE INDEX "varieties_words" ON "varieties" USING gin ("name_words" gin_trgm_o
 CREATE INDEX "varieties_hybridizer" ON "varieties" USING btree ("hybridizer_key");--> statement-breakpoint
 CREATE INDEX "varieties_revision" ON "varieties" USING btree ("revision");--> statement-breakpoint
 CREATE INDEX "queued_mail_due" ON "queued_mail" USING btree ("due_at");--> statement-breakpoint
+CREATE INDEX "media_owner" ON "media" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "records_changes" ON "records" USING btree ("owner_id","seq");--> statement-breakpoint
 CREATE INDEX "records_types" ON "records" USING btree ("type","owner_id","deleted");
 --> statement-breakpoint

@@ -1,0 +1,18 @@
+import { Refusal } from '../common/refusal';
+
+export const PICTURE_SIZES = ['thumb', 'full'] as const;
+export type PictureSize = (typeof PICTURE_SIZES)[number];
+
+/** In pixels: the longer side of a kept photo, and a thumbnail's shorter. */
+export const FULL_SIDE = 2560;
+export const THUMB_SIDE = 480;
+
+/** How long the server keeps an unused picture, and a phone a sent one. */
+export const PICTURE_KEEP_MS = 30 * 86_400_000;
+
+export const notAPhoto = () =>
+  new Refusal(
+    'unsupported_type',
+    'This file could not be read as a photo. Use a JPEG, PNG or WebP.',
+    'file'
+  );

@@ -1,0 +1,106 @@
+import { idSchema } from '@dahlia/domain/common/ids';
+import { LIMITS } from '@dahlia/domain/common/limits';
+import { Refusal } from '@dahlia/domain/common/refusal';
+import { PICTURE_SIZES } from '@dahlia/domain/photos/media';
+import multipart from '@fastify/multipart';
+import { and, eq, or, sql } from 'drizzle-orm';
+import type { FastifyRequest } from 'fastify';
+import { z } from 'zod';
+import { userOf } from '../http/access';
+import type { Feature } from '../platform/feature';
+import { fileKeyOf, keepPicture } from './pictures';
+import { sweepPictures } from './sweep';
+import { media } from './tables';
+import { MEDIA_USES } from './uses';
+
+/** Room for the form's boundaries and headers around the file. */
+const FORM_BYTES = 64 * 1024;
+
+const tooLarge = () =>
+  new Refusal(
+    'too_large',
+    `A photo can be at most ${LIMITS.photoBytes / 1024 ** 2} MB.`,
+    'file'
+  );
+
+const noFile = () =>
+  new Refusal(
+    'invalid',
+    'Send the photo as a multipart form, in a field named "file".',
+    'file'
+  );
+
+async function uploadIn(request: FastifyRequest): Promise<Buffer> {
+  const announced = Number(request.headers['content-length']);
+  if (announced > LIMITS.photoBytes + FORM_BYTES) throw tooLarge();
+  try {
+    const part = await request.file();
+    if (part?.fieldname !== 'file') throw noFile();
+    const bytes = await part.toBuffer();
+    if (part.file.truncated) throw tooLarge();
+    return bytes;
+  } catch (error) {
+    // The form's parser throws plain errors for a body that is cut short.
+    throw error instanceof Refusal ? error : noFile();
+  }
+}
+
+export const pictures: Feature = {
+  async routes(api, services) {
+    await api.register(multipart, {
+      limits: { fileSize: LIMITS.photoBytes, parts: 10, fieldSize: 1024 },
+      throwFileSizeLimit: false,
+    });
+
+    api.post(
+      '/media',
+      {
+        config: { access: 'user' },
+        schema: {
+          summary: 'Upload a photo, as the multipart field "file"',
+          consumes: ['multipart/form-data'],
+          response: { 200: z.object({ mediaId: z.string() }) },
+        },
+      },
+      async request => ({
+        mediaId: await keepPicture(
+          services,
+          userOf(request).id,
+          await uploadIn(request)
+        ),
+      })
+    );
+
+    api.get(
+      '/media/:id',
+      {
+        config: { access: 'optional' },
+        schema: {
+          summary: 'A picture as JPEG, for those who may see it',
+          params: z.object({ id: idSchema }),
+          querystring: z.object({
+            size: z.enum(PICTURE_SIZES).default('full'),
+          }),
+        },
+      },
+      async (request, reply) => {
+        const viewer = request.caller?.user;
+        const maySee = or(
+          viewer ? eq(media.ownerId, viewer.id) : sql`false`,
+          ...MEDIA_USES.map(use => use.showsTo?.(viewer))
+        );
+        const [picture] = await services.db
+          .select()
+          .from(media)
+          .where(and(eq(media.id, request.params.id), maySee));
+        const bytes =
+          picture &&
+          (await services.files.read(fileKeyOf(picture, request.query.size)));
+        if (!bytes) throw new Refusal('not_found', 'There is no such picture.');
+        return reply.type('image/jpeg').send(bytes);
+      }
+    );
+  },
+
+  sweeps: [{ name: 'pictures', schedule: '41 * * * *', run: sweepPictures }],
+};

@@ -1,0 +1,48 @@
+import { PICTURE_KEEP_MS } from '@dahlia/domain/photos/media';
+import { and, isNotNull, isNull, lte, not, sql } from 'drizzle-orm';
+import { amongIds } from '../db/amongIds';
+import { later } from '../platform/clock';
+import type { Services } from '../platform/services';
+import { fileKeyOf } from './pictures';
+import { media } from './tables';
+import { MEDIA_USES } from './uses';
+
+const PICTURES_PER_TURN = 50;
+
+/** Removes the pictures that nothing has used for 30 days. */
+export async function sweepPictures({ db, files, clock }: Services) {
+  const now = clock.now();
+  const keeps = MEDIA_USES.flatMap(use => use.keeps ?? []);
+  const isUsed = sql`((${sql.join(keeps, sql`) OR (`)})) IS TRUE`;
+  const isUnused = not(sql`(${isUsed})`);
+  await db
+    .update(media)
+    .set({ unusedSince: null })
+    .where(and(isNotNull(media.unusedSince), isUsed));
+  await db
+    .update(media)
+    .set({ unusedSince: now })
+    .where(and(isNull(media.unusedSince), isUnused));
+
+  const isOld = lte(media.unusedSince, later(now, -PICTURE_KEEP_MS));
+  // The rows stay locked while their files go, so a fresh upload waits its turn.
+  const removeSome = () =>
+    db.transaction(async tx => {
+      const due = await tx
+        .select()
+        .from(media)
+        .where(and(isOld, isUnused))
+        .limit(PICTURES_PER_TURN)
+        .for('update', { skipLocked: true });
+      await Promise.all(
+        due.map(async picture => {
+          await files.remove(fileKeyOf(picture, 'full'));
+          await files.remove(fileKeyOf(picture, 'thumb'));
+        })
+      );
+      const ids = due.map(({ id }) => id);
+      await tx.delete(media).where(amongIds(media.id, ids));
+      return due.length;
+    });
+  while ((await removeSome()) === PICTURES_PER_TURN);
+}

@@ -1,0 +1,8 @@
+import { gardenPhotos } from './gardenPhotos';
+import type { MediaUse } from './mediaUse';
+
+/** Every feature that holds pictures. One left out loses them to the sweep. */
+// prettier-ignore
+export const MEDIA_USES: MediaUse[] = [
+  gardenPhotos,
+];
