@@ -5,3 +5,4 @@ export * from './sync';
 export * from './traits';
 export * from './stock';
 export * from './garden';
+export * from './starts';
