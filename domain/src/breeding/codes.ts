@@ -1,0 +1,93 @@
+import { compareText, sortKey } from '../common/text';
+import type { SeedlingSummary } from './seedlingSummaries';
+
+/** A code around the number that counts up in it. */
+interface Pattern {
+  before: string;
+  number: number;
+  width: number;
+  after: string;
+}
+
+const yearForms = (year: number) => [String(year), String(year).slice(2)];
+
+/** The counter is the last number, unless that is the year, as in 14/2026. */
+function patternOf(code: string, year: number): Pattern | undefined {
+  const runs = Array.from(code.matchAll(/\d{1,9}/g));
+  const run =
+    runs.filter(([digits]) => !yearForms(year).includes(digits)).at(-1) ??
+    runs.at(-1);
+  if (!run) return undefined;
+  const [digits] = run;
+  return {
+    before: code.slice(0, run.index),
+    number: Number(digits),
+    width: digits.length,
+    after: code.slice(run.index + digits.length),
+  };
+}
+
+const spell = ({ before, width, after }: Pattern, number: number): string =>
+  before + String(number).padStart(width, '0') + after;
+
+/** Codes that count up from the first. "Bed A" goes on as "Bed A-2". */
+export function codesFrom(first: string, count: number, year: number) {
+  const pattern = patternOf(first, year);
+  return Array.from({ length: count }, (_, step) => {
+    if (pattern) return spell(pattern, pattern.number + step);
+    return step === 0 ? first : `${first}-${step + 1}`;
+  });
+}
+
+/** Of this year's seedlings if there are any, the one entered last. */
+function latestOf(seedlings: readonly SeedlingSummary[], year: number) {
+  const sameYear = seedlings.filter(each => each.year === year);
+  let latest: SeedlingSummary | undefined;
+  for (const each of sameYear.length > 0 ? sameYear : seedlings) {
+    const order = compareText(
+      each.seedling.fields.createdAt,
+      latest?.seedling.fields.createdAt ?? ''
+    );
+    if (order >= 0 && /\d/.test(each.code)) latest = each;
+  }
+  return latest;
+}
+
+/** The next code in the grower's own pattern. A new year starts again at 1. */
+export function suggestCode(
+  seedlings: readonly SeedlingSummary[],
+  year: number
+): string {
+  const latest = latestOf(seedlings, year);
+  const found = latest && patternOf(latest.code, latest.year);
+  if (!latest || !found) return `${String(year).slice(2)}-001`;
+
+  const withYear = (text: string) =>
+    text.replace(
+      /\d+/g,
+      digits =>
+        yearForms(year)[yearForms(latest.year).indexOf(digits)] ?? digits
+    );
+  const [before, after] = [withYear(found.before), withYear(found.after)];
+  let highest = 0;
+  for (const { code } of seedlings) {
+    if (!code.startsWith(before) || !code.endsWith(after)) continue;
+    const digits = code.slice(before.length, code.length - after.length);
+    if (/^\d{1,9}$/.test(digits)) highest = Math.max(highest, Number(digits));
+  }
+  // Only a pattern with leading zeros has a width to keep.
+  const isPadded = seedlings.some(({ code }) =>
+    code.startsWith(`${found.before}0`)
+  );
+  const width = isPadded ? found.width : 1;
+  return spell({ before, after, width, number: 0 }, highest + 1);
+}
+
+/** The seedlings that carry any of these codes. 26-14 and 26-014 are one code. */
+export function withCodes(
+  seedlings: readonly SeedlingSummary[],
+  codes: readonly string[]
+): SeedlingSummary[] {
+  const keys = new Set(codes.map(sortKey));
+  return seedlings.filter(each => keys.has(each.sortKey));
+}

@@ -1,0 +1,130 @@
+import { yearOf, type Day } from '../common/days';
+import { Refusal } from '../common/refusal';
+import { compareText, matchKey } from '../common/text';
+import type { Cross, FieldsOf } from '../records/record';
+import { linkedTo, type Garden } from '../records/view';
+import { remove, update, type Change } from '../sync/edit';
+import { crossName, parentsOf, type ParentRef } from './parents';
+
+export interface CrossSummary {
+  id: string;
+  cross: Cross;
+  name: string;
+  /** Both parents, by name and by seedling code. */
+  searchKey: string;
+}
+
+export const latestCrossFirst = ({ fields: a }: Cross, { fields: b }: Cross) =>
+  b.year - a.year ||
+  compareText(b.crossedOn ?? '', a.crossedOn ?? '') ||
+  compareText(b.createdAt, a.createdAt);
+
+/** By season, latest first. */
+export const crossSummaries = (garden: Garden): CrossSummary[] =>
+  [...garden.all('cross')].sort(latestCrossFirst).map(cross => {
+    const { seed, pollen } = parentsOf(garden, cross);
+    const name = crossName(garden, cross);
+    const words = [
+      ...name.split(' × '),
+      seed?.seedling?.code,
+      pollen?.seedling?.code,
+    ];
+    const searchKey = words.map(word => matchKey(word ?? '')).join(' ');
+    return { id: cross.id, cross, name, searchKey };
+  });
+
+/** A cross as the grower fills it in. */
+export interface CrossEntry {
+  isBought: boolean;
+  seedParentId: ParentRef | null;
+  pollenParentId: ParentRef | null;
+  openPollinated: boolean;
+  likelyPollen: string;
+  seedSource: string;
+  crossedOn: Day | null;
+  year: number;
+  podCount: number | null;
+  seedCount: number | null;
+  notes: string;
+}
+
+export const newCrossEntry = (today: Day, seed?: ParentRef): CrossEntry => ({
+  isBought: false,
+  seedParentId: seed ?? null,
+  pollenParentId: null,
+  openPollinated: false,
+  likelyPollen: '',
+  seedSource: '',
+  crossedOn: today,
+  year: yearOf(today),
+  podCount: null,
+  seedCount: null,
+  notes: '',
+});
+
+export function entryOfCross({ fields }: Cross): CrossEntry {
+  const { seedParentKind, pollenParentKind, createdAt, ...rest } = fields;
+  const { seedParentId: seed, pollenParentId: pollen } = fields;
+  return {
+    ...rest,
+    isBought: !seed,
+    seedParentId: seed ? { kind: seedParentKind, id: seed } : null,
+    pollenParentId: pollen ? { kind: pollenParentKind, id: pollen } : null,
+  };
+}
+
+/** Drops what the form's switches hide, so an open cross keeps no father. */
+export function fieldsOfEntry(
+  entry: CrossEntry
+): Omit<FieldsOf<'cross'>, 'createdAt'> {
+  const { isBought, year, seedCount, notes } = entry;
+  const openPollinated = isBought || entry.openPollinated;
+  const seed = isBought ? null : entry.seedParentId;
+  const pollen = openPollinated ? null : entry.pollenParentId;
+  return {
+    year,
+    seedCount,
+    notes,
+    openPollinated,
+    seedParentId: seed?.id ?? null,
+    seedParentKind: seed?.kind ?? 'plant',
+    pollenParentId: pollen?.id ?? null,
+    pollenParentKind: pollen?.kind ?? 'plant',
+    likelyPollen: openPollinated && !isBought ? entry.likelyPollen : '',
+    seedSource: isBought ? entry.seedSource : '',
+    crossedOn: isBought ? null : entry.crossedOn,
+    podCount: isBought ? null : entry.podCount,
+  };
+}
+
+export function checkEntry({ isBought, seedSource }: CrossEntry): void {
+  if (isBought && !seedSource.trim()) {
+    throw new Refusal('invalid', 'Say where the seed came from.', 'seedSource');
+  }
+}
+
+/** Sends only what the grower changed, so that another phone's edit survives. */
+export function editCross(
+  cross: Cross,
+  before: CrossEntry,
+  after: CrossEntry
+): Change {
+  const shown = { ...cross.fields, ...fieldsOfEntry(before) };
+  const fields = fieldsOfEntry(after);
+  const change = update({ ...cross, fields: shown }, fields);
+  // The pollen fields only make sense together, as do a parent's id and kind.
+  const groups = [
+    ['seedParentId', 'seedParentKind', 'seedSource'],
+    ['pollenParentId', 'pollenParentKind', 'openPollinated', 'likelyPollen'],
+  ] as const;
+  const sent = { ...change.fields };
+  for (const group of groups) {
+    if (!group.some(name => name in sent)) continue;
+    for (const name of group) sent[name] = fields[name];
+  }
+  return { ...change, fields: sent };
+}
+
+/** Its sowings go with it. The rules refuse this if it has seedlings. */
+export const deleteCross = (garden: Garden, cross: Cross): Change[] =>
+  [...linkedTo(garden, cross.id, 'sowing'), cross].map(remove);

@@ -1,0 +1,105 @@
+import { yearOf, type Day } from '../common/days';
+import { compareText } from '../common/text';
+import { Refusal } from '../common/refusal';
+import { editPlant } from '../garden/editPlant';
+import type { Traits } from '../library/variety';
+import type { Cross, Seedling } from '../records/record';
+import { linkedTo, type Garden } from '../records/view';
+import { add, remove, update, type Change } from '../sync/edit';
+import { codesFrom } from './codes';
+import { plantOfSeedling } from './growOn';
+
+export const MOST_AT_ONCE = 2_000;
+
+export interface Batch {
+  count: number | null;
+  /** The first one's. The rest count up from it. */
+  code: string;
+  year: number;
+}
+
+export const isBatchSize = (count: number | null): count is number =>
+  count !== null && count >= 1 && count <= MOST_AT_ONCE;
+
+export function addSeedlings(
+  crossId: string,
+  { count, code, year }: Batch,
+  newId: () => string
+): Change[] {
+  if (!isBatchSize(count)) {
+    throw new Refusal('invalid', 'Enter a number from 1 to 2,000.', 'count');
+  }
+  if (!code.trim()) throw new Refusal('invalid', 'Enter a code.', 'code');
+  return codesFrom(code.trim(), count, year).map(each =>
+    add('seedling', newId(), { crossId, code: each, year })
+  );
+}
+
+/** The year of the latest sowing, or else the one after the cross, up to now. */
+export function likelyYear(garden: Garden, cross: Cross, today: Day): number {
+  const sownOn = linkedTo(garden, cross.id, 'sowing')
+    .flatMap(({ fields }) => fields.sownOn ?? [])
+    .sort(compareText)
+    .at(-1);
+  return sownOn
+    ? yearOf(sownOn)
+    : Math.min(cross.fields.year + 1, yearOf(today));
+}
+
+/** Bought or mixed seed from one source in one year is one cross. */
+export function crossOfBoughtSeed(
+  garden: Garden,
+  source: string,
+  year: number,
+  newId: () => string
+): { crossId: string; changes: Change[] } {
+  const seedSource = source.trim();
+  if (!seedSource) {
+    throw new Refusal('invalid', 'Say where the seed came from.', 'seedSource');
+  }
+  const same = garden
+    .all('cross')
+    .find(
+      ({ fields }) =>
+        !fields.seedParentId &&
+        fields.year === year &&
+        fields.seedSource.toLowerCase() === seedSource.toLowerCase()
+    );
+  if (same) return { crossId: same.id, changes: [] };
+  const crossId = newId();
+  const fields = { year, seedSource, openPollinated: true };
+  return { crossId, changes: [add('cross', crossId, fields)] };
+}
+
+export interface SeedlingDetails extends Traits {
+  code: string;
+  name: string;
+  year: number;
+  crossId: string;
+  notes: string;
+}
+
+/** Saves what was touched, for the seedling and its plant alike. */
+export function editSeedling(
+  garden: Garden,
+  seedling: Seedling,
+  touched: Partial<SeedlingDetails>
+): Change[] {
+  const plant = plantOfSeedling(garden, seedling.id);
+  const { name: label, form, colors, sizeClass } = touched;
+  const onPlant = plant
+    ? editPlant(garden, plant, { label, form, colors, sizeClass })
+    : [];
+  return [
+    update(seedling, touched),
+    ...onPlant.filter(change => change.type === 'plant'),
+  ];
+}
+
+/** For one entered by mistake. Its photos stay in the garden's gallery. */
+export const deleteSeedling = (garden: Garden, seedling: Seedling) => [
+  ...linkedTo(garden, seedling.id, 'photo').map(photo =>
+    update(photo, { seedlingId: null })
+  ),
+  remove(seedling),
+];

@@ -1,0 +1,124 @@
+import { yearOf, type Day } from '../common/days';
+import { bringBack, changeStatus, type Moment } from '../garden/changeStatus';
+import { plantStatus } from '../garden/plantFacts';
+import type { Seedling } from '../records/record';
+import type { Garden, GardenView } from '../records/view';
+import { add, update, type Change } from '../sync/edit';
+import { plantOfSeedling } from './growOn';
+import type { SeedlingSummary } from './seedlingSummaries';
+import { verdictOf, verdictsOf, type Judgment } from './verdicts';
+
+/** A culled seedling's plant is culled, and comes back if the cull is lifted. */
+function followVerdict(
+  garden: Garden,
+  seedling: Seedling,
+  isCulled: boolean,
+  moment: Moment
+): Change[] {
+  const plant = plantOfSeedling(garden, seedling.id);
+  if (!plant) return [];
+  const wasCulled = plantStatus(garden, plant, moment.today) === 'culled';
+  if (isCulled === wasCulled) return [];
+  return [
+    isCulled
+      ? changeStatus(garden, plant, 'culled', moment)
+      : bringBack(garden, plant, moment),
+  ];
+}
+
+/** Today's verdict. A second one on the same day corrects the first. */
+export function judge(
+  garden: Garden,
+  seedling: Seedling,
+  verdict: Judgment,
+  moment: Moment,
+  reasons?: string[]
+): Change[] {
+  const [latest] = verdictsOf(garden, seedling.id);
+  const isCorrection = latest && latest.fields.on >= moment.today;
+  const isReversed = latest?.fields.verdict !== verdict;
+  return [
+    isCorrection
+      ? update(latest, {
+          verdict,
+          reasons: reasons ?? (isReversed ? [] : undefined),
+        })
+      : add('verdict', moment.newId(), {
+          seedlingId: seedling.id,
+          on: moment.today,
+          verdict,
+          reasons,
+        }),
+    ...followVerdict(garden, seedling, verdict === 'cull', moment),
+  ];
+}
+
+/**
+ * What follows for the plant when a verdict is entered, changed or deleted by
+ * hand. `after` is the garden with that change made.
+ */
+export function followHistory(
+  garden: Garden,
+  after: GardenView,
+  seedling: Seedling,
+  moment: Moment
+): Change[] {
+  const isCulled = verdictOf(after, seedling) === 'cull';
+  return isCulled === (verdictOf(garden, seedling) === 'cull')
+    ? []
+    : followVerdict(garden, seedling, isCulled, moment);
+}
+
+/** The reasons that the grower has given for such a verdict, commonest first. */
+export function usedReasons(garden: Garden, verdict: Judgment): string[] {
+  const counts = new Map<string, number>();
+  for (const { fields } of garden.all('verdict')) {
+    if (fields.verdict !== verdict) continue;
+    for (const reason of fields.reasons) {
+      counts.set(reason, (counts.get(reason) ?? 0) + 1);
+    }
+  }
+  return Array.from(counts)
+    .sort((a, b) => b[1] - a[1])
+    .map(([reason]) => reason);
+}
+
+/** One culled today stays in the walk, so that it can be gone back to. */
+const isInWalk = (seedling: SeedlingSummary, today: Day) =>
+  seedling.verdict !== 'cull' || seedling.judgedOn === today;
+
+/** The years whose seedlings still stand, latest first. Plans come last. */
+export function walkYears(seedlings: readonly SeedlingSummary[], today: Day) {
+  const years = new Set<number>();
+  for (const each of seedlings) if (isInWalk(each, today)) years.add(each.year);
+  const thisYear = yearOf(today);
+  return Array.from(years).sort(
+    (a, b) => Number(a > thisYear) - Number(b > thisYear) || b - a
+  );
+}
+
+export const walkOf = (
+  seedlings: readonly SeedlingSummary[],
+  year: number,
+  today: Day
+): SeedlingSummary[] =>
+  seedlings.filter(each => each.year === year && isInWalk(each, today));
+
+/** The next one after an index, going round, that has no verdict of today. */
+export function nextToJudge(
+  walk: readonly SeedlingSummary[],
+  index: number,
+  today: Day
+): SeedlingSummary | undefined {
+  for (let step = 1; step <= walk.length; step += 1) {
+    const at = (index + step) % walk.length;
+    if (at !== index && walk[at]?.judgedOn !== today) return walk[at];
+  }
+  return undefined;
+}
+
+/** A walk that was broken off today goes on where it stopped. */
+export function startOfWalk(walk: readonly SeedlingSummary[], today: Day) {
+  const lastJudged = walk.map(each => each.judgedOn).lastIndexOf(today);
+  return nextToJudge(walk, lastJudged, today);
+}
