@@ -36,9 +36,3 @@ export const checkSeasonRecord: Rule<'seasonRecord'> = input => {
     refuse('plantedOn', 'Planting cannot be after first bloom.');
   }
 };
-
-export const checkPlacement: Rule<'placement'> = ({ fields }) => {
-  if (!fields.plantId && !fields.varietyId) {
-    refuse('varietyId', 'Choose a variety or a plant to place.');
-  }
-};

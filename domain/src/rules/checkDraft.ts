@@ -10,13 +10,10 @@ import {
   checkSowing,
   checkVerdict,
 } from './breedingRules';
-import {
-  checkPlacement,
-  checkPlant,
-  checkSeasonRecord,
-} from './catalogueRules';
+import { checkPlant, checkSeasonRecord } from './catalogueRules';
 import { checkFreeLimits } from './freeLimits';
 import { checkLinks, checkRemoval } from './linkRules';
+import { checkBed, checkPlacement } from './mapRules';
 import type { Rule } from './rule';
 import {
   checkCuttingRound,
@@ -44,6 +41,7 @@ const RULES: { [Type in RecordType]?: Rule<Type> } = {
   digRecord: checkDigRecord,
   stockMove: checkStockMove,
   cuttingRound: checkCuttingRound,
+  bed: checkBed,
   placement: checkPlacement,
 };
 

@@ -1,5 +1,6 @@
 import { utcDayOf } from '../common/days';
 import { Refusal } from '../common/refusal';
+import { settlePlacements } from '../map/settle';
 import { survivorOf } from '../records/merged';
 import type { GardenRecord } from '../records/record';
 import type { GardenView } from '../records/view';
@@ -22,6 +23,7 @@ export function draftEdit(
     draft.put(changedRecord(draft, change, edit.at, wins));
   }
   mendLinks(draft);
+  settlePlacements(draft);
   return draft;
 }
 

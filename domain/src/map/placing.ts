@@ -1,0 +1,71 @@
+import type { Bed, Placement } from '../records/record';
+import { linkedTo, type GardenView } from '../records/view';
+import { add, remove, type Change } from '../sync/edit';
+import {
+  boundsOf,
+  distance,
+  isInside,
+  least,
+  nearestInside,
+  type Point,
+} from './geometry';
+
+/** Dahlias are commonly planted about two feet apart. */
+const SPACING = 0.6;
+const MOST_STEPS = 40;
+
+export type Placeable = { plantId: string } | { varietyId: string };
+
+/** The first free spot in the bed's rows, or in a full bed the roomiest. */
+export function freeSpot(garden: GardenView, bed: Bed): Point {
+  const { points } = bed.fields;
+  const { min, max } = boundsOf(points);
+  const steps = (from: number, to: number) => {
+    const fitting = Math.floor((to - from) / SPACING) || 1;
+    const length = Math.min(MOST_STEPS, fitting);
+    return Array.from(
+      { length },
+      (_, i) => from + ((i + 0.5) * (to - from)) / length
+    );
+  };
+  const spots = steps(min.y, max.y)
+    .flatMap(y => steps(min.x, max.x).map(x => ({ x, y })))
+    .filter(spot => isInside(points, spot));
+  const taken = linkedTo(garden, bed.id, 'placement');
+  const roomAt = (spot: Point) =>
+    taken.reduce(
+      (room, { fields }) => Math.min(room, distance(spot, fields)),
+      SPACING * 0.75
+    );
+  return least(spots, spot => -roomAt(spot)) ?? nearestInside(points, min);
+}
+
+export const placeFlower = (
+  garden: GardenView,
+  id: string,
+  bed: Bed,
+  flower: Placeable
+): Change =>
+  add('placement', id, { ...flower, bedId: bed.id, ...freeSpot(garden, bed) });
+
+/**
+ * Drops a flower into the bed nearest a point; its own, where beds overlap.
+ * Bed and spot are all sent, so that two phones' moves never mix.
+ */
+export function dropFlower(
+  { id, fields }: Placement,
+  beds: readonly Bed[],
+  { x, y }: Point
+): Change {
+  const bed = least(
+    [...beds.filter(each => each.id === fields.bedId), ...beds],
+    each => distance(nearestInside(each.fields.points, { x, y }), { x, y })
+  );
+  const spot = nearestInside(bed?.fields.points ?? [], { x, y });
+  const bedId = bed?.id ?? fields.bedId;
+  return { type: 'placement', id, fields: { bedId, ...spot } };
+}
+
+/** Its flowers leave the map with it. Their plants stay in the garden. */
+export const deleteBed = (garden: GardenView, bed: Bed): Change[] =>
+  [...linkedTo(garden, bed.id, 'placement'), bed].map(remove);
