@@ -1,0 +1,93 @@
+import { daysBetween, type Day } from '../common/days';
+import { compareText } from '../common/text';
+import type { GardenRecord, SeasonRecord } from '../records/record';
+import type { GardenView } from '../records/view';
+import { byCreation } from '../stock/events';
+
+/** All of one plant's plantings in a year. */
+export interface Season {
+  readonly year: number;
+  /** Earliest first, then the undated. Empty for a year with only a dig. */
+  readonly plantings: readonly SeasonRecord[];
+  /** Null when no planting has a count. */
+  readonly started: number | null;
+  readonly plantedOn: Day | null;
+  readonly firstBloomOn: Day | null;
+  readonly daysToBloom: number | null;
+  /** The season's first dig. */
+  readonly dugOn: Day | null;
+}
+
+const earliest = (days: (Day | null)[]): Day | null =>
+  days.filter(day => day !== null).sort()[0] ?? null;
+
+const byPlanting = (a: SeasonRecord, b: SeasonRecord): number =>
+  compareText(a.fields.plantedOn ?? '9', b.fields.plantedOn ?? '9') ||
+  byCreation(a, b);
+
+function deriveSeason(year: number, records: GardenRecord[]): Season {
+  const plantings = records
+    .filter(record => record.type === 'seasonRecord')
+    .sort(byPlanting);
+  const digs = records.filter(record => record.type === 'digRecord');
+  const counts = plantings.flatMap(({ fields }) => fields.startCount ?? []);
+  const plantedOn = plantings[0]?.fields.plantedOn ?? null;
+  const firstBloomOn = earliest(plantings.map(one => one.fields.firstBloomOn));
+  return {
+    year,
+    plantings,
+    started: counts.length > 0 ? counts.reduce((a, b) => a + b) : null,
+    plantedOn,
+    firstBloomOn,
+    // An undated planting can bloom before a dated one goes in.
+    daysToBloom:
+      plantedOn && firstBloomOn && firstBloomOn >= plantedOn
+        ? daysBetween(plantedOn, firstBloomOn)
+        : null,
+    dugOn: earliest(digs.map(dig => dig.fields.dugOn)),
+  };
+}
+
+const remembered = new WeakMap<readonly GardenRecord[], readonly Season[]>();
+
+/** Newest first. It is the same array until one of the plant's records changes. */
+export function seasonsOf(
+  garden: GardenView,
+  plantId: string
+): readonly Season[] {
+  const records = garden.referrers(plantId);
+  const known = remembered.get(records);
+  if (known) return known;
+  const byYear = new Map<number, GardenRecord[]>();
+  for (const record of records) {
+    if (record.type !== 'seasonRecord' && record.type !== 'digRecord') continue;
+    const { year } = record.fields;
+    byYear.set(year, [...(byYear.get(year) ?? []), record]);
+  }
+  const seasons = Array.from(byYear, entry => deriveSeason(...entry)).sort(
+    (a, b) => b.year - a.year
+  );
+  remembered.set(records, seasons);
+  return seasons;
+}
+
+export const seasonOf = (
+  garden: GardenView,
+  plantId: string,
+  year: number
+): Season | undefined =>
+  seasonsOf(garden, plantId).find(season => season.year === year);
+
+/** A planting is a plan while its date, or with none its year, is ahead. */
+export const isPlan = ({ fields }: SeasonRecord, today: Day): boolean =>
+  (fields.plantedOn ?? `${fields.year}-01-01`) > today;
+
+/** The mean over the seasons that have both dates, and how many those are. */
+export function usualDaysToBloom(
+  seasons: readonly Season[]
+): { days: number; seasons: number } | null {
+  const known = seasons.flatMap(season => season.daysToBloom ?? []);
+  if (known.length === 0) return null;
+  const days = Math.round(known.reduce((a, b) => a + b) / known.length);
+  return { days, seasons: known.length };
+}

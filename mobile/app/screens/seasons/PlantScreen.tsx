@@ -1,0 +1,23 @@
+import type { ScreenProps } from '@/app/navigation/params';
+import { Screen } from '@/components/layout/Screen';
+import { PlantHeader } from '@/components/plant/PlantHeader';
+import { PlantMissing } from '@/components/plant/PlantMissing';
+import { PlantSeasonSelector } from '@/components/plant/PlantSeasonSelector';
+import { usePlantPage } from '@/hooks/usePlantPage';
+
+export default function PlantScreen({
+  route: { params },
+  navigation,
+}: ScreenProps<'Plant'>) {
+  const page = usePlantPage(params.plantId, params.year);
+  if (!page) return <PlantMissing />;
+  const { plant, seasons, year } = page;
+  const showYear = (chosen: number) => navigation.setParams({ year: chosen });
+
+  return (
+    <Screen title={plant.name}>
+      <PlantHeader plant={plant} />
+      <PlantSeasonSelector seasons={seasons} year={year} onChange={showYear} />
+    </Screen>
+  );
+}

@@ -1,0 +1,21 @@
+import { yearOf, yearSchema } from '@dahlia/domain/common/days';
+import { summaryOf } from '@dahlia/domain/garden/plantSummaries';
+import { survivorOf } from '@dahlia/domain/records/merged';
+import { find } from '@dahlia/domain/records/view';
+import { seasonsOf } from '@dahlia/domain/seasons/seasons';
+import { useGarden } from './useGarden';
+import { useToday } from './useToday';
+
+/** A plant, or the one it was merged into, and the season to show of it. */
+export function usePlantPage(plantId: string, askedYear?: number | string) {
+  const garden = useGarden();
+  const today = useToday();
+  const record = find(garden, 'plant', survivorOf(garden, plantId));
+  if (!record) return null;
+  const plant = summaryOf(garden, record, today);
+  const seasons = seasonsOf(garden, plant.id);
+  const lastGrown = plant.isActive ? undefined : seasons[0]?.year;
+  // From a URL the year arrives as text.
+  const year = yearSchema.safeParse(Number(askedYear)).data;
+  return { plant, seasons, year: year ?? lastGrown ?? yearOf(today) };
+}
