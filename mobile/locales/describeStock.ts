@@ -1,6 +1,9 @@
+import type { StockFigures } from '@dahlia/domain/stock/figures';
 import type { Amount, StockUnit } from '@dahlia/domain/stock/lots';
+import type { SeasonYield } from '@dahlia/domain/stock/yields';
+import type { PlaceSummary } from '@dahlia/domain/storage/checking';
 import { t } from 'i18next';
-import { formatCount } from './format';
+import { formatCount, formatShortDay } from './format';
 
 /** "1,084 tubers" */
 export const describeCount = (
@@ -23,3 +26,27 @@ export const describePlace = (place: string): string =>
 /** The parts that there are, on one line. */
 export const dotted = (...parts: (string | false | null | undefined)[]) =>
   parts.filter(Boolean).join(' · ');
+
+/** "6.0 per plant, from 4 plants": an average, with what it rests on. */
+export const describeAverage = ({ tubers, plants }: SeasonYield['basis']) =>
+  plants > 0
+    ? t('stock.average', {
+        average: (tubers / plants).toFixed(1),
+        plants: describeCount(plants, 'plant'),
+      })
+    : null;
+
+/** "15 in store · 6 listed", or nothing when no tuber is spoken for. */
+export const describePromises = ({ tubers, listed, planned }: StockFigures) =>
+  dotted(
+    listed + planned > 0 && t('stock.inStoreCount', { count: tubers }),
+    listed > 0 && t('stock.listedCount', { count: listed }),
+    planned > 0 && t('stock.plannedCount', { count: planned })
+  );
+
+export const describeCheck = ({ checkedOn, isAllChecked }: PlaceSummary) =>
+  checkedOn === null
+    ? t('storage.unchecked')
+    : t(isAllChecked ? 'storage.checked' : 'storage.partlyChecked', {
+        day: formatShortDay(checkedOn),
+      });

@@ -48,8 +48,10 @@ export const stockMoveFields = {
   unit: z.enum(STOCK_UNITS).default('tuber'),
   location: blankable(shortTextSchema),
   toLocation: blankable(shortTextSchema),
-  /** What dividing gave. */
+  /** What dividing gave. On a recount, what a counted clump was divided into. */
   tubers: blankable(countSchema),
+  /** On a carry-over, how many were left when it was made. */
+  leftover: blankable(countSchema),
   reason: blankable(z.enum(LOSS_REASONS)),
   note: notesSchema.default(''),
 };

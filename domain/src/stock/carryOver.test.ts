@@ -109,6 +109,40 @@ describe('carrying leftovers over', () => {
     expect(stock).toMatchObject({ tubers: 11, leftovers: [] });
   });
 
+  it.each([
+    ['a loss entered late', move('2026-02-01', 'lost', 1), 11],
+    ['a gift of them all', move('2026-06-01', 'given', 2), 10],
+  ])('follows %s', (_, late, tubers) => {
+    expect(stockOn(DAY, ...lastYear, newDig, ...carried, late)).toMatchObject({
+      tubers,
+      leftovers: [],
+    });
+  });
+
+  it('follows a corrected dig, up or down', () => {
+    const withYield = yieldCount =>
+      stockOn(
+        DAY,
+        { ...lastYear[0], yieldCount },
+        ...lastYear.slice(1),
+        newDig,
+        ...carried
+      ).tubers;
+    expect([4, 5, 9].map(withYield)).toEqual([10, 11, 15]);
+  });
+
+  it('offers them afresh, once, if they turn out to have lain elsewhere', () => {
+    const moved = move('2026-06-01', 'moved', 2, {
+      location: 'Cellar',
+      toLocation: 'Shed',
+    });
+    const entries = [...lastYear, newDig, ...carried, moved];
+    const stock = stockOn(DAY, ...entries);
+    expect(stock.tubers).toBe(10);
+    expect(carry(stock)).toMatchObject([{ count: 2, location: 'Shed' }]);
+    expect(stockOn(DAY, ...entries, ...carry(stock)).tubers).toBe(12);
+  });
+
   it('leaves a recount made since the dig standing', () => {
     const recount = move('2026-11-20', 'recount', 12);
     expect(stockOn(DAY, ...lastYear, newDig, recount, ...carried).tubers).toBe(

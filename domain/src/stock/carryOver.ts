@@ -36,13 +36,15 @@ export const carriesOver = (moveId: string, lot: Lot): boolean =>
 export const carryOverMoves = (line: DropLine): CarryOverMove[] =>
   Array.from(groupLots(line.toCarry, carryOverId), ([id, lots]) => {
     const [{ unit, place }] = lots;
+    const count = countOf(lots, unit);
     return {
       id,
       fields: {
         plantId: line.record.fields.plantId,
         on: line.on,
         kind: 'received',
-        count: countOf(lots, unit),
+        count,
+        leftover: count,
         unit,
         location: place || null,
       },

@@ -5,7 +5,7 @@ import type {
   StockClaim,
   StockMove,
 } from '../records/record';
-import type { Amount, Lots } from './lots';
+import type { Amount, Lot, Lots } from './lots';
 
 interface Line {
   /** Unique in a history, which a record's id is not: a dig may also drop. */
@@ -19,6 +19,8 @@ interface Line {
   readonly short: number;
   /** What it took, moved or dropped, with the place and packing it came from. */
   readonly taken: Lots;
+  /** The lot that it brought in. */
+  readonly added: Lot | null;
 }
 
 export interface DigLine extends Line {

@@ -43,6 +43,9 @@ export const amountOf = (lots: Lots): Amount => ({
   clumps: countOf(lots, 'clump'),
 });
 
+export const countIn = (amount: Amount, unit: StockUnit): number =>
+  unit === 'tuber' ? amount.tubers : amount.clumps;
+
 export const withLot = (lots: Lots, lot: Lot): Lots =>
   lot.count > 0 ? [...lots, lot] : lots;
 

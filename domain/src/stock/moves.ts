@@ -15,7 +15,7 @@ import { NO_PLACE } from './places';
 /** A move's fields, with its places in their first spelling. */
 export type Move = Pick<
   StockMove['fields'],
-  'kind' | 'unit' | 'count' | 'tubers' | 'location' | 'toLocation'
+  'kind' | 'unit' | 'count' | 'tubers' | 'leftover' | 'location' | 'toLocation'
 > & {
   readonly id: string;
   /** The season of whatever it brings in. */
@@ -39,12 +39,17 @@ const bringIn = (
 
 function receive(lots: Lots, move: Move, dropped: Lots): MoveEffect {
   const isCarried = (lot: Lot) => carriesOver(move.id, lot);
-  const leftover = dropped.find(isCarried) ?? lots.find(isCarried);
+  const leftovers = [...dropped, ...lots].filter(isCarried);
+  const [leftover] = leftovers;
+  // A carry-over follows corrections to earlier entries, unless the grower
+  // has given it a count of their own.
+  const count =
+    move.count === move.leftover ? countOf(leftovers, move.unit) : move.count;
   // If the dig that dropped them was undone, they must not count twice.
   const others = lots.filter(lot => !isCarried(lot));
   return {
     ...bringIn(others, move, {
-      count: move.count,
+      count,
       place: move.location ?? NO_PLACE,
       packing: leftover?.packing ?? '',
     }),

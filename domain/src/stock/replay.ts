@@ -50,7 +50,8 @@ function post(
     tubers: after.tubers - before.tubers,
     clumps: after.clumps - before.clumps,
   };
-  return { key, on, change, after, short, taken };
+  const added = lots.find(lot => lot.sourceId === key) ?? null;
+  return { key, on, change, after, short, taken, added };
 }
 
 function dropOlderLots(books: Books, record: DigRecord): void {
@@ -97,15 +98,12 @@ function dig(books: Books, record: DigRecord): void {
 }
 
 function move(books: Books, record: StockMove): void {
-  const { on, kind, unit, count, tubers, location, toLocation } = record.fields;
+  const { on, location, toLocation } = record.fields;
   const effect = applyMove(
     books.lots,
     {
+      ...record.fields,
       id: record.id,
-      kind,
-      unit,
-      count,
-      tubers,
       season: seasonReceived(on, books.latestDigYear),
       location: location && books.spell(location),
       toLocation: toLocation && books.spell(toLocation),

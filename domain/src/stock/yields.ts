@@ -14,6 +14,8 @@ export interface SeasonYield {
   readonly uncountedPlants: number;
 }
 
+type YieldPart = Omit<SeasonYield, 'perPlant'>;
+
 /** What one line of history says about a season's yield. */
 interface Tally {
   year: number;
@@ -50,29 +52,40 @@ function tallyOf(line: HistoryLine): Tally | undefined {
   };
 }
 
-function addTally(season: SeasonYield | undefined, tally: Tally): SeasonYield {
-  const { year, tubers, plants, uncounted } = tally;
-  const before = season?.tubers ?? null;
+function addYield(sum: SeasonYield | undefined, part: YieldPart): SeasonYield {
+  const before = sum?.tubers ?? null;
   const basis = {
-    tubers: (season?.basis.tubers ?? 0) + (plants > 0 ? (tubers ?? 0) : 0),
-    plants: (season?.basis.plants ?? 0) + plants,
+    tubers: (sum?.basis.tubers ?? 0) + part.basis.tubers,
+    plants: (sum?.basis.plants ?? 0) + part.basis.plants,
   };
   return {
-    year,
-    tubers: tubers === null ? before : (before ?? 0) + tubers,
+    year: part.year,
+    tubers: part.tubers === null ? before : (before ?? 0) + part.tubers,
     basis,
     perPlant: basis.plants > 0 ? basis.tubers / basis.plants : null,
-    uncountedPlants: (season?.uncountedPlants ?? 0) + uncounted,
+    uncountedPlants: (sum?.uncountedPlants ?? 0) + part.uncountedPlants,
   };
 }
 
 /** Every season that has a dig, oldest first. */
-export function yieldsOf(history: readonly HistoryLine[]): SeasonYield[] {
+export const yieldsOf = (history: readonly HistoryLine[]): SeasonYield[] =>
+  sumYields(
+    history
+      .map(tallyOf)
+      .filter(tally => tally !== undefined)
+      .map(({ year, tubers, plants, uncounted }) => ({
+        year,
+        tubers,
+        basis: { tubers: plants > 0 ? (tubers ?? 0) : 0, plants },
+        uncountedPlants: uncounted,
+      }))
+  );
+
+/** Several plants' seasons as one list, oldest first. */
+export function sumYields(yields: readonly YieldPart[]): SeasonYield[] {
   const seasons = new Map<number, SeasonYield>();
-  for (const line of history) {
-    const tally = tallyOf(line);
-    if (tally)
-      seasons.set(tally.year, addTally(seasons.get(tally.year), tally));
+  for (const each of yields) {
+    seasons.set(each.year, addYield(seasons.get(each.year), each));
   }
   return [...seasons.values()].sort((a, b) => a.year - b.year);
 }

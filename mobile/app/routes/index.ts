@@ -1,3 +1,4 @@
 // One line for each feature's file of routes.
 export * from './tabs';
 export * from './sync';
+export * from './storage';

@@ -19,7 +19,32 @@ export interface GardenJob {
 }
 
 /** The year's jobs, which the Garden tab links to. */
-export const GARDEN_JOBS: readonly GardenJob[] = [];
+export const GARDEN_JOBS: readonly GardenJob[] = [
+  {
+    label: 'digging.title',
+    icon: 'basket-outline',
+    route: 'DigLog',
+    months: [10, 11, 12],
+  },
+  {
+    label: 'storage.title',
+    icon: 'cube-outline',
+    route: 'Storage',
+    months: [11, 12, 1, 2, 3, 4],
+  },
+  {
+    label: 'digging.divideTitle',
+    icon: 'cut-outline',
+    route: 'Divide',
+    months: [3, 4],
+  },
+  {
+    label: 'cuttings.title',
+    icon: 'leaf-outline',
+    route: 'Cuttings',
+    months: [2, 3, 4],
+  },
+];
 
 /** The jobs in season come first, then those whose season is nearest. */
 export function jobsFor(month: number): GardenJob[] {

@@ -21,6 +21,8 @@ interface Props {
   /** False entries are skipped, so `forSale && {...}` works. */
   badges?: Optional<BadgeProps>[];
   facts?: Optional<{ icon: IconName; text: string }>[];
+  /** A figure at the right, inside the card's tap. */
+  trailing?: ReactNode;
   /** A control at the right, outside the card's own tap. */
   action?: ReactNode;
   /** More lines under the facts. */
@@ -38,6 +40,7 @@ export function ListCard({
   picture,
   badges = [],
   facts = [],
+  trailing,
   action,
   children,
   selected,
@@ -82,6 +85,7 @@ export function ListCard({
         )}
         {children}
       </Stack>
+      {trailing}
     </>
   );
 

@@ -6,3 +6,4 @@ export * from './traits';
 export * from './stock';
 export * from './garden';
 export * from './starts';
+export * from './digging';

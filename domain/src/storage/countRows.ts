@@ -1,0 +1,31 @@
+import type { PlantSummary } from '../garden/plantSummaries';
+
+/** A row of a list that is counted through with the keypad. */
+export interface CountRow {
+  readonly key: string;
+  readonly plant: PlantSummary;
+  readonly isDone: boolean;
+}
+
+/** The next row still to do, going round to those that were skipped. */
+export function nextOpenRow<Row extends CountRow>(
+  rows: readonly Row[],
+  afterKey: string | null,
+  isSaving: (key: string) => boolean = () => false
+): Row | undefined {
+  const after = rows.findIndex(row => row.key === afterKey);
+  const isOpen = (row: Row) => !row.isDone && !isSaving(row.key);
+  return rows.find((row, at) => at > after && isOpen(row)) ?? rows.find(isOpen);
+}
+
+/** Makes a plant's rows again only when the plant or the topic changes. */
+export function rowMemory<Rows>() {
+  const known = new WeakMap<PlantSummary, { topic: string; rows: Rows }>();
+  return (plant: PlantSummary, topic: string, make: () => Rows): Rows => {
+    const last = known.get(plant);
+    if (last?.topic === topic) return last.rows;
+    const rows = make();
+    known.set(plant, { topic, rows });
+    return rows;
+  };
+}

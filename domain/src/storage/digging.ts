@@ -1,0 +1,118 @@
+import { storeSeasonOf, type Day } from '../common/days';
+import { derivedId } from '../common/ids';
+import type { DigRecord, FieldsOf } from '../records/record';
+import { find, linkedTo, type Garden, type GardenView } from '../records/view';
+import { byCreation } from '../stock/events';
+import type { Amount } from '../stock/lots';
+import { uncountedClumpsOf } from '../stock/yields';
+import { add, remove, type Change } from '../sync/edit';
+
+export type DigFields = Omit<FieldsOf<'digRecord'>, 'createdAt'>;
+
+/** How far one plant's digging has come in a season. */
+export interface DigProgress {
+  readonly isGrown: boolean;
+  /** Oldest first. */
+  readonly digs: readonly DigRecord[];
+  /** What they gave. Null is "not counted", which 0 tubers is not. */
+  readonly amount: Amount | null;
+  /** Planted and not dug yet, if the season says how many. */
+  readonly plantsLeft: number | null;
+  /** All of it stays in the ground over winter. */
+  readonly isLeftInGround: boolean;
+}
+
+const sum = (counts: readonly (number | null)[]): number =>
+  counts.reduce<number>((total, count) => total + (count ?? 0), 0);
+
+export function digProgressOf(
+  garden: GardenView,
+  plantId: string,
+  year: number
+): DigProgress {
+  const plantings = linkedTo(garden, plantId, 'seasonRecord');
+  const grown = plantings.filter(({ fields }) => fields.year === year);
+  const digs = linkedTo(garden, plantId, 'digRecord')
+    .filter(({ fields }) => fields.year === year)
+    .sort(byCreation);
+  const yields = digs.map(dig => dig.fields.yieldCount);
+  const clumps = sum(digs.map(uncountedClumpsOf));
+  const plantsLeft =
+    sum(grown.map(planting => planting.fields.startCount)) -
+    sum(digs.map(dig => dig.fields.plantsDug));
+  return {
+    isGrown: grown.length > 0,
+    digs,
+    amount:
+      clumps > 0 || yields.some(count => count !== null)
+        ? { tubers: sum(yields), clumps }
+        : null,
+    plantsLeft: plantsLeft > 0 ? plantsLeft : null,
+    isLeftInGround:
+      digs.length === 0 &&
+      plantings.some(
+        ({ fields }) =>
+          fields.year === year + 1 && fields.startType === 'overwintered'
+      ),
+  };
+}
+
+/** The day to offer for a season's dig: today, or its November 1 if past. */
+export const digDayFor = (year: number, today: Day): Day =>
+  year < storeSeasonOf(today) ? `${year}-11-01` : today;
+
+/** What a new dig starts as. A season that cannot be dug yet means the last. */
+export function digPreset(
+  garden: Garden,
+  plantId: string,
+  season: number,
+  today: Day
+): DigFields {
+  const year = Math.min(season, storeSeasonOf(today));
+  const last = garden
+    .all('digRecord')
+    .filter(({ fields }) => fields.year === year && fields.form !== null)
+    .sort(byCreation)
+    .at(-1)?.fields;
+  return {
+    plantId,
+    year,
+    dugOn: digDayFor(year, today),
+    yieldCount: null,
+    plantsDug: digProgressOf(garden, plantId, year).plantsLeft,
+    form: last?.form ?? 'divided',
+    packing: last?.packing ?? '',
+    location: last?.location ?? '',
+    someInGround: false,
+  };
+}
+
+const overwinterId = (plantId: string, year: number): string =>
+  derivedId('overwintered', plantId, year + 1);
+
+/** A plant left in the ground is next season's planting, and no dig. */
+export const leaveInGround = (
+  garden: GardenView,
+  plantId: string,
+  year: number
+): Change =>
+  add('seasonRecord', overwinterId(plantId, year), {
+    plantId,
+    year: year + 1,
+    startType: 'overwintered',
+    startCount: digProgressOf(garden, plantId, year).plantsLeft,
+    fromStore: false,
+  });
+
+/** Records a dig. Digging it all takes back having left it in the ground. */
+export function addDig(
+  garden: GardenView,
+  id: string,
+  fields: DigFields
+): Change[] {
+  const { plantId, year, someInGround } = fields;
+  const left = find(garden, 'seasonRecord', overwinterId(plantId, year));
+  const isOutdated =
+    left && !someInGround && !left.fields.firstBloomOn && !left.fields.notes;
+  return [add('digRecord', id, fields), ...(isOutdated ? [remove(left)] : [])];
+}

@@ -1,0 +1,90 @@
+import { derivedId } from '../common/ids';
+import type { StockMove } from '../records/record';
+import { find, type GardenView } from '../records/view';
+import { carryOverMoves } from '../stock/carryOver';
+import type { DropLine, HistoryLine } from '../stock/history';
+import type { StockUnit } from '../stock/lots';
+import type { Stock } from '../stock/stock';
+import { add, remove, update, type Change } from '../sync/edit';
+
+export interface Remedy {
+  readonly kind: 'addMissing' | 'lower' | 'recount';
+  readonly count: number;
+  readonly changes: Change[];
+}
+
+/** What a line's count, and so its shortfall, is a count of. */
+export function unitOf(line: HistoryLine): StockUnit {
+  if (line.kind === 'planted') {
+    return line.record.fields.startType === 'clump' ? 'clump' : 'tuber';
+  }
+  if (line.kind !== 'move') return 'tuber';
+  const { kind, unit } = line.record.fields;
+  return kind === 'divided' ? 'clump' : unit;
+}
+
+/** A new season's dig, or a recount, settles what fell short before it. */
+export function openShortfalls(stock: Stock): HistoryLine[] {
+  let open: HistoryLine[] = [];
+  let seasonDug = 0;
+  for (const line of stock.history) {
+    if (line.kind === 'dug' && line.record.fields.year > seasonDug) {
+      seasonDug = line.record.fields.year;
+      open = [];
+    } else if (line.kind === 'move' && line.record.fields.kind === 'recount') {
+      open = open.filter(short => unitOf(short) !== unitOf(line));
+    } else if (line.short > 0) open.push(line);
+  }
+  return open;
+}
+
+export const needsLookingAt = (stock: Stock): boolean =>
+  stock.overPromised > 0 ||
+  stock.leftovers.length > 0 ||
+  openShortfalls(stock).length > 0;
+
+function lower(record: StockMove, short: number): Remedy {
+  const count = record.fields.count - short;
+  const change = count > 0 ? update(record, { count }) : remove(record);
+  return { kind: 'lower', count, changes: [change] };
+}
+
+/** The likeliest way to make an entry that fell short agree with the rest. */
+export function shortfallRemedy(garden: GardenView, line: HistoryLine): Remedy {
+  if (line.kind === 'move') {
+    const { record, taken, after, short } = line;
+    const { kind, tubers } = record.fields;
+    if (kind === 'divided' && taken.length === 0 && after.tubers > 0) {
+      // The clump had been counted, so its tubers are in the count already.
+      const count = tubers ?? 0;
+      const recount = update(record, { kind: 'recount', unit: 'tuber', count });
+      return { kind: 'recount', count, changes: [recount] };
+    }
+    if (kind === 'moved') return lower(record, short);
+  }
+  const { plantId, createdAt } = line.record.fields;
+  const id = derivedId('shortfall', line.record.id, line.on);
+  const receipt = add('stockMove', id, {
+    plantId,
+    on: line.on,
+    kind: 'received',
+    unit: unitOf(line),
+    count: line.short + (find(garden, 'stockMove', id)?.fields.count ?? 0),
+    // Within its day it has to come before the entry that needs it.
+    createdAt: new Date(Date.parse(createdAt) - 1).toISOString(),
+  });
+  return { kind: 'addMissing', count: line.short, changes: [receipt] };
+}
+
+export const carryOver = (line: DropLine): Change[] =>
+  carryOverMoves(line).map(({ id, fields }) => add('stockMove', id, fields));
+
+/** Takes what is over-promised off the plans, the latest first. */
+export function trimPlans(stock: Stock): Change[] {
+  let over = stock.overPromised;
+  return [...stock.plans].reverse().flatMap(({ record, unit, count }) => {
+    const cut = unit === 'tuber' ? Math.min(over, count) : 0;
+    over -= cut;
+    return cut > 0 ? update(record, { startCount: count - cut }) : [];
+  });
+}

@@ -1,0 +1,38 @@
+import { compareText } from '../common/text';
+import type { Garden } from '../records/view';
+import { placeKey } from '../stock/places';
+
+type Use = readonly [name: string | null, at: string];
+
+function latestFirst(uses: readonly Use[]): string[] {
+  const latest = new Map<string, string>();
+  for (const [name, at] of uses) {
+    if (name && at > (latest.get(name) ?? '')) latest.set(name, at);
+  }
+  const seen = new Set<string>();
+  return Array.from(latest)
+    .sort((a, b) => compareText(b[1], a[1]))
+    .map(([name]) => name)
+    .filter(name => !seen.has(placeKey(name)) && seen.add(placeKey(name)));
+}
+
+/** The places that the grower has named, the last used first. */
+export const placesUsed = (garden: Garden): string[] =>
+  latestFirst([
+    ...garden
+      .all('digRecord')
+      .map(({ fields }): Use => [fields.location, fields.createdAt]),
+    ...garden
+      .all('stockMove')
+      .map(({ fields }): Use => [
+        fields.toLocation ?? fields.location,
+        fields.createdAt,
+      ]),
+  ]);
+
+export const packingsUsed = (garden: Garden): string[] =>
+  latestFirst(
+    garden
+      .all('digRecord')
+      .map(({ fields }) => [fields.packing, fields.createdAt])
+  );

@@ -1,0 +1,66 @@
+import type { Route } from './route';
+
+type AtPlace = { place?: string } | undefined;
+
+export const Stock: Route<{ plantId: string }> = {
+  path: 'plants/:plantId/stock',
+  tab: 'Garden',
+  needsAccount: true,
+  load: () => import('@/app/screens/storage/StockScreen'),
+};
+
+export const DigLog: Route = {
+  path: 'dig',
+  tab: 'Garden',
+  needsAccount: true,
+  load: () => import('@/app/screens/storage/DigLogScreen'),
+};
+
+export const Divide: Route = {
+  path: 'divide',
+  tab: 'Garden',
+  needsAccount: true,
+  load: () => import('@/app/screens/storage/DivideScreen'),
+};
+
+export const Storage: Route = {
+  path: 'storage',
+  tab: 'Garden',
+  needsAccount: true,
+  load: () => import('@/app/screens/storage/StorageScreen'),
+};
+
+export const StoragePlace: Route<AtPlace> = {
+  path: 'storage/place',
+  tab: 'Garden',
+  needsAccount: true,
+  load: () => import('@/app/screens/storage/StoragePlaceScreen'),
+};
+
+export const WinterCheck: Route<AtPlace> = {
+  path: 'storage/check',
+  tab: 'Garden',
+  needsAccount: true,
+  load: () => import('@/app/screens/storage/WinterCheckScreen'),
+};
+
+export const Stocktake: Route<AtPlace> = {
+  path: 'storage/count',
+  tab: 'Garden',
+  needsAccount: true,
+  load: () => import('@/app/screens/storage/StocktakeScreen'),
+};
+
+export const StorageInsights: Route = {
+  path: 'storage/insights',
+  tab: 'Garden',
+  needsAccount: true,
+  load: () => import('@/app/screens/storage/StorageInsightsScreen'),
+};
+
+export const Cuttings: Route = {
+  path: 'cuttings',
+  tab: 'Garden',
+  needsAccount: true,
+  load: () => import('@/app/screens/storage/CuttingsScreen'),
+};

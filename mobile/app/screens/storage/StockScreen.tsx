@@ -1,0 +1,132 @@
+import { storeSeasonOf } from '@dahlia/domain/common/days';
+import { plantName } from '@dahlia/domain/garden/plantFacts';
+import { survivorOf } from '@dahlia/domain/records/merged';
+import type { DigRecord } from '@dahlia/domain/records/record';
+import { find } from '@dahlia/domain/records/view';
+import type { HistoryLine, MoveLine } from '@dahlia/domain/stock/history';
+import { stockOf } from '@dahlia/domain/stock/stock';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ScreenProps } from '@/app/navigation/params';
+import { Row } from '@/components/layout/Row';
+import { Screen } from '@/components/layout/Screen';
+import { SectionHeading } from '@/components/layout/SectionHeading';
+import { DigForm } from '@/components/storage/DigForm';
+import { EntryForm } from '@/components/storage/EntryForm';
+import { StockHistoryRow } from '@/components/storage/StockHistoryRow';
+import { StockHoldings } from '@/components/storage/StockHoldings';
+import { StockProblems } from '@/components/storage/StockProblems';
+import { StockSum } from '@/components/storage/StockSum';
+import { Button } from '@/components/ui/Button';
+import { MenuGroup } from '@/components/ui/MenuGroup';
+import { NothingHere } from '@/components/ui/NothingHere';
+import { useGarden } from '@/hooks/useGarden';
+import { useToday } from '@/hooks/useToday';
+import { requireMembership } from '@/stores/access';
+
+type OpenForm =
+  { type: 'dig'; dig?: DigRecord } | { type: 'entry'; line?: MoveLine };
+
+export default function StockScreen({
+  route,
+  navigation,
+}: ScreenProps<'Stock'>) {
+  const { t } = useTranslation();
+  const garden = useGarden();
+  const today = useToday();
+  const [form, setForm] = useState<OpenForm>();
+  const plantId = survivorOf(garden, route.params.plantId);
+  const plant = find(garden, 'plant', plantId);
+  const stock = stockOf(garden, plantId, today);
+
+  if (!plant) {
+    return (
+      <Screen title={t('stock.title')}>
+        <NothingHere title={t('stock.missingTitle')} />
+      </Screen>
+    );
+  }
+
+  const close = () => setForm(undefined);
+  const openSeason = (_year: number) => navigation.goBack();
+  async function open(wanted: OpenForm) {
+    if (await requireMembership(t('stock.invitation'))) setForm(wanted);
+  }
+  function correctionOf(line: HistoryLine) {
+    switch (line.kind) {
+      case 'dug':
+        return () => open({ type: 'dig', dig: line.record });
+      case 'move':
+        return () => open({ type: 'entry', line });
+      case 'planted':
+        return () => openSeason(line.record.fields.year);
+      default:
+        return undefined;
+    }
+  }
+
+  return (
+    <Screen
+      title={plantName(garden, plant)}
+      subtitle={t('stock.title')}
+      footer={
+        <Row>
+          <Button
+            variant="secondary"
+            label={t('stock.logDig')}
+            onPress={() => open({ type: 'dig' })}
+            grow
+          />
+          <Button
+            label={t('stock.addEntry')}
+            onPress={() => open({ type: 'entry' })}
+            grow
+          />
+        </Row>
+      }
+    >
+      <StockSum figures={stock} />
+      <StockProblems garden={garden} stock={stock} />
+      <StockHoldings stock={stock} onOpenSeason={openSeason} />
+      {stock.history.length === 0 ? (
+        <NothingHere
+          icon="basket-outline"
+          title={t('stock.emptyTitle')}
+          message={t('stock.emptyMessage')}
+        />
+      ) : (
+        <>
+          <SectionHeading
+            title={t('stock.history')}
+            detail={t('stock.historyDetail')}
+          />
+          <MenuGroup>
+            {[...stock.history].reverse().map(line => (
+              <StockHistoryRow
+                key={line.key}
+                line={line}
+                onPress={correctionOf(line)}
+              />
+            ))}
+          </MenuGroup>
+        </>
+      )}
+      {form?.type === 'dig' && (
+        <DigForm
+          plantId={plantId}
+          year={storeSeasonOf(today)}
+          dig={form.dig}
+          onClose={close}
+        />
+      )}
+      {form?.type === 'entry' && (
+        <EntryForm
+          plantId={plantId}
+          stock={stock}
+          line={form.line}
+          onClose={close}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,130 @@
+import { readCount } from '@dahlia/domain/common/counts';
+import type { CountRow } from '@dahlia/domain/storage/countRows';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import { Row } from '@/components/layout/Row';
+import { Stack } from '@/components/layout/Stack';
+import { IconButton } from '@/components/ui/IconButton';
+import { Notice } from '@/components/ui/Notice';
+import { Text } from '@/components/ui/Text';
+import type { CountRun, Typed } from '@/stores/countRun';
+import { themedStyles } from '@/theme/styles';
+import { radius, size, space } from '@/theme/tokens';
+import { CountKeypad, type KeypadKey } from './CountKeypad';
+
+/** What the keypad offers for the current row. */
+export interface RowControls {
+  /** What the number counts. */
+  unit: string;
+  nextLabel: string;
+  extras: KeypadKey[];
+  stepper?: { value: number | null; label: string; max?: number };
+}
+
+interface Props<Row extends CountRow> {
+  run: CountRun<Row>;
+  row: Row | undefined;
+  controlsOf(row: Row, typed: Typed): RowControls;
+}
+
+/** The current row's name and number, over the keypad. */
+export function CountPanel<Item extends CountRow>({
+  run,
+  row,
+  controlsOf,
+}: Props<Item>) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { digits, stepped, saved, failed } = useStore(run.store);
+  const controls =
+    row && controlsOf(row, { count: readCount(digits), stepped });
+  const stepper = controls?.stepper;
+  const step = (by: 1 | -1) =>
+    run.step(
+      Math.min(stepper?.max ?? 999, Math.max(1, (stepper?.value ?? 0) + by))
+    );
+
+  return (
+    <Stack gap="sm">
+      {failed.length > 0 && (
+        <Notice
+          tone="bad"
+          title={t('counting.notSaved', {
+            names: failed.map(entry => entry.name).join(', '),
+          })}
+          message={failed[0]?.why || t('stock.lapsed')}
+          action={{ label: t('common.retry'), onPress: () => run.retry() }}
+        />
+      )}
+      <Row style={styles.display}>
+        <Stack gap="none" grow>
+          <Text variant="title" numberOfLines={1} testID="count-current">
+            {row?.plant.name ?? t('counting.allDone')}
+          </Text>
+          <Text
+            variant="caption"
+            tone="faint"
+            numberOfLines={1}
+            aria-live="polite"
+          >
+            {saved.at(-1)?.edit.label ?? t('counting.how')}
+          </Text>
+        </Stack>
+        {controls && (
+          <View style={styles.number}>
+            <Text variant="figure" tone={digits ? 'main' : 'faint'}>
+              {digits || t('common.blank')}
+            </Text>
+            <Text variant="caption" tone="faint">
+              {controls.unit}
+            </Text>
+          </View>
+        )}
+      </Row>
+      {stepper && (
+        <Row style={styles.stepper}>
+          <IconButton
+            icon="remove"
+            label={t('fields.decrease')}
+            onPress={() => step(-1)}
+          />
+          <Text variant="label" tone="second" style={styles.stepped} center>
+            {stepper.label}
+          </Text>
+          <IconButton
+            icon="add"
+            label={t('fields.increase')}
+            onPress={() => step(1)}
+          />
+        </Row>
+      )}
+      <CountKeypad
+        run={run}
+        extras={controls?.extras ?? []}
+        next={{
+          label: controls?.nextLabel ?? t('common.next'),
+          onPress: () => run.commit(),
+        }}
+      />
+    </Stack>
+  );
+}
+
+const useStyles = themedStyles(palette => ({
+  display: { minHeight: size.field },
+  number: {
+    flexDirection: 'row',
+    alignItems: 'baseline',
+    justifyContent: 'flex-end',
+    gap: space.xs,
+    minWidth: 104,
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs,
+    borderRadius: radius.field,
+    borderWidth: 2,
+    borderColor: palette.action,
+  },
+  stepper: { marginVertical: -space.sm },
+  stepped: { flex: 1 },
+}));

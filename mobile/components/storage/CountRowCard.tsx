@@ -1,0 +1,86 @@
+import type { CountRow } from '@dahlia/domain/storage/countRows';
+import { memo } from 'react';
+import { Keyboard, View } from 'react-native';
+import { PlantPicture } from '@/components/garden/PlantPicture';
+import { Stack } from '@/components/layout/Stack';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { themedStyles } from '@/theme/styles';
+import { radius, space } from '@/theme/tokens';
+
+export interface RowWords {
+  detail: string;
+  /** What has been recorded, at the right. */
+  value: string;
+}
+
+interface Props extends RowWords {
+  row: CountRow;
+  isCurrent: boolean;
+  run: { select(key: string): void };
+}
+
+export const CountRowCard = memo(function CountRowCard({
+  row,
+  detail,
+  value,
+  isCurrent,
+  run,
+}: Props) {
+  const styles = useStyles();
+  return (
+    <Touchable
+      testID="count-row"
+      aria-current={isCurrent}
+      onPress={() => {
+        Keyboard.dismiss();
+        run.select(row.key);
+      }}
+      style={[styles.card, isCurrent && styles.current]}
+    >
+      <View style={styles.picture}>
+        <PlantPicture plant={row.plant} size={40} />
+      </View>
+      <Stack gap="none" grow>
+        <Text variant="cardTitle" numberOfLines={1}>
+          {row.plant.name}
+        </Text>
+        <Text variant="caption" tone="second" numberOfLines={1}>
+          {detail}
+        </Text>
+      </Stack>
+      <Text
+        variant="label"
+        tone={row.isDone ? 'good' : 'second'}
+        style={styles.value}
+      >
+        {value}
+      </Text>
+      <Icon
+        name={row.isDone ? 'checkmark-circle' : 'ellipse-outline'}
+        tone={row.isDone ? 'good' : 'faint'}
+        size={22}
+      />
+    </Touchable>
+  );
+});
+
+const useStyles = themedStyles(palette => ({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    padding: space.sm,
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: palette.border,
+    backgroundColor: palette.card,
+  },
+  current: {
+    borderColor: palette.action,
+    backgroundColor: palette.tones.action.tint,
+  },
+  picture: { borderRadius: radius.badge, overflow: 'hidden' },
+  value: { maxWidth: '40%', textAlign: 'right' },
+}));

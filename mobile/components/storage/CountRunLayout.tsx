@@ -1,0 +1,156 @@
+import { searchFor } from '@dahlia/domain/common/text';
+import type { CountRow } from '@dahlia/domain/storage/countRows';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { List } from '@/components/layout/List';
+import { Row } from '@/components/layout/Row';
+import { Screen } from '@/components/layout/Screen';
+import { IconButton } from '@/components/ui/IconButton';
+import { NothingHere } from '@/components/ui/NothingHere';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { SearchBox } from '@/components/ui/SearchBox';
+import { useKeyboardOpen } from '@/hooks/useKeyboardOpen';
+import type { CountRun, Typed } from '@/stores/countRun';
+import { CountPanel, type RowControls } from './CountPanel';
+import { CountRowCard, type RowWords } from './CountRowCard';
+
+interface Props<Item extends CountRow> {
+  title: string;
+  progress: { done: number; total: number; label: string };
+  run: CountRun<Item>;
+  rows: readonly Item[];
+  wordsOf(row: Item): RowWords;
+  controlsOf(row: Item, typed: Typed): RowControls;
+  /** What every entry is saved with, under the title. */
+  settings?: ReactNode;
+  actions?: ReactNode;
+  /** Shown when there is no row at all. */
+  empty: ReactNode;
+  children?: ReactNode;
+}
+
+/** Farther than this, rows have not been measured and the list must seek. */
+const NEAR_ROWS = 3;
+
+/** A list that is counted through, row by row, above the keypad. */
+export function CountRunLayout<Item extends CountRow>({
+  title,
+  progress,
+  run,
+  rows,
+  wordsOf,
+  controlsOf,
+  settings,
+  actions,
+  empty,
+  children,
+}: Props<Item>) {
+  const { t } = useTranslation();
+  const key = useStore(run.store, state => state.key);
+  const search = useStore(run.store, state => state.search);
+  const [isSearching, setIsSearching] = useState(false);
+  const isKeyboardOpen = useKeyboardOpen();
+  const matching = (typed: string) => {
+    const matches = searchFor(typed);
+    return typed ? rows.filter(row => matches(row.plant.searchKey)) : rows;
+  };
+  const shown = matching(search);
+  // With no match, a number must not land on a row that is out of sight.
+  const current = shown.length > 0 ? run.rowOf(rows, key) : undefined;
+  const index = current ? shown.indexOf(current) : -1;
+
+  const list = useRef<FlashListRef<Item>>(null);
+  const lastIndex = useRef(0);
+  const [isLoaded, setIsLoaded] = useState(false);
+  useEffect(() => {
+    if (index < 0 || !isLoaded) return;
+    const above = Math.max(0, index - 1);
+    const offset = list.current?.getLayout(above)?.y;
+    const isNear = Math.abs(index - lastIndex.current) <= NEAR_ROWS;
+    lastIndex.current = index;
+    if (isNear && offset !== undefined) {
+      list.current?.scrollToOffset({ offset, animated: false });
+    } else void list.current?.scrollToIndex({ index: above, animated: false });
+  }, [index, isLoaded]);
+
+  const hasRows = rows.length > 0;
+  return (
+    <Screen
+      title={title}
+      subtitle={hasRows ? progress.label : undefined}
+      scroll={false}
+      actions={
+        <>
+          {actions}
+          {hasRows && (
+            <IconButton
+              icon={isSearching ? 'close' : 'search'}
+              label={t(isSearching ? 'counting.endSearch' : 'counting.find')}
+              onPress={() => {
+                run.search('', undefined);
+                setIsSearching(!isSearching);
+              }}
+            />
+          )}
+        </>
+      }
+      toolbar={
+        <>
+          {hasRows && (
+            <ProgressBar
+              tone="good"
+              value={progress.done}
+              total={progress.total}
+              label={progress.label}
+            />
+          )}
+          {settings}
+          {isSearching && (
+            <Row>
+              <SearchBox
+                label={t('counting.find')}
+                value={search}
+                onChange={typed => run.search(typed, matching(typed)[0])}
+                autoFocus
+                grow
+              />
+            </Row>
+          )}
+        </>
+      }
+      footer={
+        hasRows &&
+        !isKeyboardOpen &&
+        shown.length > 0 && (
+          <CountPanel run={run} row={current} controlsOf={controlsOf} />
+        )
+      }
+    >
+      <List
+        ref={list}
+        data={shown}
+        gap="xs"
+        keyExtractor={row => row.key}
+        onLoad={() => setIsLoaded(true)}
+        renderItem={({ item }) => (
+          <CountRowCard
+            row={item}
+            isCurrent={item === current}
+            run={run}
+            {...wordsOf(item)}
+          />
+        )}
+        empty={
+          hasRows ? (
+            <NothingHere icon="search" title={t('counting.noMatch')} />
+          ) : (
+            empty
+          )
+        }
+      />
+      {children}
+    </Screen>
+  );
+}

@@ -1,0 +1,159 @@
+import { activePlants } from '@dahlia/domain/garden/plantSummaries';
+import {
+  digChanges,
+  digRows,
+  digTally,
+  type DigEntry,
+  type DigRow,
+  type DigSettings,
+} from '@dahlia/domain/storage/digLog';
+import { digProgressOf } from '@dahlia/domain/storage/digging';
+import { useNavigation } from '@react-navigation/native';
+import { t } from 'i18next';
+import { useMemo, useState } from 'react';
+import { IconButton } from '@/components/ui/IconButton';
+import { useCountRun } from '@/hooks/useCountRun';
+import { useGarden } from '@/hooks/useGarden';
+import { useToday } from '@/hooks/useToday';
+import { describeAmount, describeCount, dotted } from '@/locales/describeStock';
+import { formatCount, formatShortDay } from '@/locales/format';
+import { newId } from '@/services/ids';
+import type { RowEdit, Typed } from '@/stores/countRun';
+import type { RowControls } from './CountPanel';
+import type { RowWords } from './CountRowCard';
+import { CountRunLayout } from './CountRunLayout';
+import { DigSettingsForm } from './DigSettingsForm';
+import { NoPlantsYet } from './NoPlantsYet';
+import { SettingsBar } from './SettingsBar';
+
+interface Props {
+  settings: DigSettings;
+  onSettings: (settings: DigSettings) => void;
+}
+
+function wordsOf(row: DigRow): RowWords {
+  const last = row.digs.at(-1)?.fields;
+  if (last) {
+    return {
+      value: row.amount ? describeAmount(row.amount) : t('stock.notCounted'),
+      detail: dotted(
+        formatShortDay(last.dugOn),
+        last.location,
+        last.someInGround && t('stock.lines.someInGround')
+      ),
+    };
+  }
+  return {
+    value: row.isLeftInGround ? t('digging.leftInGround') : '',
+    detail: row.plantsLeft
+      ? describeCount(row.plantsLeft, 'plant')
+      : t(row.isGrown ? 'digging.grown' : 'digging.notGrown'),
+  };
+}
+
+/** Autumn's job: every plant, with the tubers that it gave. */
+export function DigRun({ settings, onSettings }: Props) {
+  const navigation = useNavigation();
+  const garden = useGarden();
+  const today = useToday();
+  const { year, dugOn, form, packing, location } = settings;
+  const [isSetting, setIsSetting] = useState(false);
+  const rows = useMemo(
+    () => digRows(garden, activePlants(garden, today), year),
+    [garden, today, year]
+  );
+
+  const entry =
+    (action: DigEntry['action']) =>
+    ({ plant }: DigRow, { count, stepped }: Typed): RowEdit | undefined => {
+      const needsCount = action === 'count' || action === 'again';
+      if (count === null && needsCount) return undefined;
+      const typed = { action, count, plants: stepped };
+      return now => {
+        const { plantsLeft } = digProgressOf(now, plant.id, year);
+        const what =
+          action === 'clumps'
+            ? describeCount(count ?? stepped ?? plantsLeft ?? 1, 'clump')
+            : count === null
+              ? t('digging.leftInGround')
+              : describeCount(count, 'tuber');
+        return {
+          label: t('counting.saved', { name: plant.name, what }),
+          changes: digChanges(now, plant.id, typed, settings, newId()),
+        };
+      };
+    };
+  const run = useCountRun({ rows, next: entry('count') });
+
+  function controlsOf(row: DigRow, { count, stepped }: Typed): RowControls {
+    const last = row.digs.at(-1)?.fields;
+    const plants = stepped ?? row.plantsLeft ?? last?.plantsDug ?? null;
+    const key = (action: DigEntry['action'], label: string) => ({
+      label,
+      onPress: () => run.commit(entry(action)),
+    });
+    return {
+      unit: t('counting.units.tuber'),
+      nextLabel:
+        count === null
+          ? t('counting.skip')
+          : t(last ? 'counting.replace' : 'common.next'),
+      extras: [
+        key('clumps', t('digging.asClumps')),
+        last && count !== null
+          ? key('again', t('digging.again'))
+          : key(
+              'inGround',
+              t(last || count !== null ? 'digging.restLeft' : 'digging.leave')
+            ),
+      ],
+      stepper: {
+        value: plants,
+        label: plants
+          ? t('digging.plantsDugCount', { count: plants })
+          : t('digging.plantsUnknown'),
+      },
+    };
+  }
+
+  const { done, total } = digTally(rows);
+  const label = t('digging.progress', {
+    done: formatCount(done),
+    total: formatCount(total),
+    year,
+  });
+  return (
+    <CountRunLayout
+      title={t('digging.title')}
+      progress={{ done, total, label }}
+      {...{ run, rows, wordsOf, controlsOf }}
+      actions={
+        <IconButton
+          icon="cut-outline"
+          label={t('digging.divideTitle')}
+          onPress={() => navigation.navigate('Divide')}
+        />
+      }
+      settings={
+        <SettingsBar
+          text={dotted(
+            dugOn === today ? t('common.today') : formatShortDay(dugOn),
+            form && t(`digging.forms.${form}`),
+            packing,
+            location || t('stock.noPlace')
+          )}
+          onPress={() => setIsSetting(true)}
+        />
+      }
+      empty={<NoPlantsYet />}
+    >
+      {isSetting && (
+        <DigSettingsForm
+          settings={settings}
+          onChange={onSettings}
+          onClose={() => setIsSetting(false)}
+        />
+      )}
+    </CountRunLayout>
+  );
+}

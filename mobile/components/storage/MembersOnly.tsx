@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Screen } from '@/components/layout/Screen';
+import { Button } from '@/components/ui/Button';
+import { NothingHere } from '@/components/ui/NothingHere';
+import { useIsMember } from '@/hooks/useUser';
+import { requireMembership } from '@/stores/access';
+
+interface Props {
+  title: string;
+  children: ReactNode;
+}
+
+/** Invites a free account to Garden+, then shows the screen that it came for. */
+export function MembersOnly({ title, children }: Props) {
+  const { t } = useTranslation();
+  if (useIsMember()) return children;
+  return (
+    <Screen title={title}>
+      <NothingHere
+        icon="sparkles-outline"
+        tone="gold"
+        title={t('counting.membersOnly', { title })}
+        message={t('stock.invitation')}
+      >
+        <Button
+          label={t('membership.upgradeTitle')}
+          onPress={() => requireMembership()}
+        />
+      </NothingHere>
+    </Screen>
+  );
+}

@@ -1,0 +1,135 @@
+import { stockOf } from '@dahlia/domain/stock/stock';
+import { needsLookingAt } from '@dahlia/domain/storage/remedies';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Row } from '@/components/layout/Row';
+import { Stack } from '@/components/layout/Stack';
+import { Badge } from '@/components/ui/Badge';
+import { Button } from '@/components/ui/Button';
+import { DetailPairs, DetailsCard } from '@/components/ui/DetailsCard';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { useGarden } from '@/hooks/useGarden';
+import { useToday } from '@/hooks/useToday';
+import { useIsMember } from '@/hooks/useUser';
+import {
+  describeAmount,
+  describeAverage,
+  describeCount,
+  describePromises,
+  dotted,
+} from '@/locales/describeStock';
+import { requireMembership } from '@/stores/access';
+import { themedStyles } from '@/theme/styles';
+import { radius, space } from '@/theme/tokens';
+import { DigForm } from './DigForm';
+
+interface Props {
+  plantId: string;
+  /** The season in view. */
+  year: number;
+}
+
+/** The stored count on Plant detail, with the season's yield. */
+export function PlantStockCard({ plantId, year }: Props) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const isMember = useIsMember();
+  const stock = stockOf(useGarden(), plantId, useToday());
+  const [isDigging, setIsDigging] = useState(false);
+  const season = stock.seasons.find(each => each.year === year);
+  // After a lapse the count stays readable. A free account has none to read.
+  const hasCount =
+    isMember ||
+    stock.history.some(line => line.added !== null) ||
+    Object.keys(stock.yieldByYear).length > 0;
+
+  return (
+    <DetailsCard title={t('stock.title')} icon="cube-outline">
+      {hasCount && (
+        <Touchable
+          onPress={() => navigation.navigate('Stock', { plantId })}
+          style={styles.count}
+        >
+          <Stack gap="xs" grow>
+            <Text variant="pageTitle">
+              {describeAmount({ tubers: stock.stored, clumps: stock.clumps })}
+            </Text>
+            <Text variant="small" tone="second">
+              {describePromises(stock) ||
+                dotted(...Object.keys(stock.byLocation)) ||
+                t(stock.lots.length > 0 ? 'stock.inStore' : 'stock.none')}
+            </Text>
+            {needsLookingAt(stock) && (
+              <Badge tone="watch" label={t('stock.problems.badge')} />
+            )}
+          </Stack>
+          <Row gap="none">
+            <Text variant="label" tone="action">
+              {t('stock.explain')}
+            </Text>
+            <Icon name="chevron-forward" size={18} tone="action" />
+          </Row>
+        </Touchable>
+      )}
+      {hasCount && season && (
+        <DetailPairs
+          details={[
+            {
+              label: t('stock.seasonYield', { year }),
+              wide: true,
+              value:
+                season.tubers === null
+                  ? t('stock.notCounted')
+                  : dotted(
+                      describeCount(season.tubers, 'tuber'),
+                      describeAverage(season.basis),
+                      season.uncountedPlants > 0 &&
+                        t('stock.uncounted', {
+                          plants: describeCount(
+                            season.uncountedPlants,
+                            'plant'
+                          ),
+                        })
+                    ),
+            },
+          ]}
+        />
+      )}
+      {!isMember && (
+        <Text variant="small" tone="second">
+          {t(hasCount ? 'stock.lapsed' : 'stock.invitation')}
+        </Text>
+      )}
+      <Button
+        variant="secondary"
+        icon={isMember ? 'basket-outline' : 'sparkles-outline'}
+        label={t('stock.logDig')}
+        onPress={async () =>
+          setIsDigging(await requireMembership(t('stock.invitation')))
+        }
+      />
+      {isDigging && (
+        <DigForm
+          plantId={plantId}
+          year={year}
+          onClose={() => setIsDigging(false)}
+        />
+      )}
+    </DetailsCard>
+  );
+}
+
+const useStyles = themedStyles(palette => ({
+  count: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    padding: space.md,
+    borderRadius: radius.field,
+    backgroundColor: palette.inset,
+  },
+}));

@@ -1,0 +1,104 @@
+import type { HistoryLine } from '@dahlia/domain/stock/history';
+import type { Amount } from '@dahlia/domain/stock/lots';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Stack } from '@/components/layout/Stack';
+import { Badge } from '@/components/ui/Badge';
+import { IconCircle } from '@/components/ui/IconCircle';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { describeLine } from '@/locales/describeHistory';
+import { describeAmount, describeCount, dotted } from '@/locales/describeStock';
+import { formatCount, formatDay } from '@/locales/format';
+import type { IconName } from '@/theme/icons';
+import type { Tone } from '@/theme/palette';
+import { space } from '@/theme/tokens';
+
+interface Props {
+  line: HistoryLine;
+  onPress?: () => unknown;
+}
+
+const LOOKS = {
+  dug: ['basket-outline', 'good'],
+  received: ['download-outline', 'good'],
+  divided: ['cut-outline', 'good'],
+  lost: ['trash-outline', 'bad'],
+  dropped: ['time-outline', 'watch'],
+  given: ['gift-outline', 'action'],
+  potted: ['flower-outline', 'action'],
+  planted: ['leaf-outline', 'action'],
+  shipped: ['paper-plane-outline', 'action'],
+  moved: ['swap-horizontal-outline', 'neutral'],
+  recount: ['checkmark-done-outline', 'neutral'],
+} satisfies Record<string, [IconName, Tone]>;
+
+const signed = ({ tubers }: Amount): string =>
+  `${tubers > 0 ? '+' : '−'}${formatCount(Math.abs(tubers))}`;
+
+export function StockHistoryRow({ line, onPress }: Props) {
+  const { t } = useTranslation();
+  const { title, detail } = describeLine(line);
+  const move = line.kind === 'move' ? line.record.fields : undefined;
+  const [icon, tone] =
+    LOOKS[line.kind === 'move' ? line.record.fields.kind : line.kind];
+  const { tubers, clumps } = line.after;
+
+  const content = (
+    <>
+      <IconCircle name={icon} tone={tone} />
+      <Stack gap="none" grow>
+        <Text variant="cardTitle">{title}</Text>
+        <Text variant="small" tone="faint">
+          {dotted(formatDay(line.on), detail)}
+        </Text>
+        {!!move?.note && (
+          <Text variant="small" tone="second">
+            {move.note}
+          </Text>
+        )}
+        {line.short > 0 && (
+          <Badge
+            tone="watch"
+            label={t('stock.lines.short', { count: line.short })}
+          />
+        )}
+      </Stack>
+      <View
+        accessible
+        role="img"
+        aria-label={t('stock.running', { amount: describeAmount(line.after) })}
+        style={styles.running}
+      >
+        <Text variant="title">{formatCount(tubers)}</Text>
+        {clumps > 0 && (
+          <Text variant="caption" tone="gold">
+            {t('stock.plusClumps', { clumps: describeCount(clumps, 'clump') })}
+          </Text>
+        )}
+        {clumps === 0 && line.change.tubers !== 0 && (
+          <Text variant="caption" tone="faint">
+            {signed(line.change)}
+          </Text>
+        )}
+      </View>
+    </>
+  );
+  return onPress ? (
+    <Touchable onPress={onPress} style={styles.row}>
+      {content}
+    </Touchable>
+  ) : (
+    <View style={styles.row}>{content}</View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    padding: space.md,
+  },
+  running: { alignItems: 'flex-end' },
+});

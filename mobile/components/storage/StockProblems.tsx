@@ -1,0 +1,99 @@
+import type { Garden } from '@dahlia/domain/records/view';
+import { amountOf } from '@dahlia/domain/stock/lots';
+import type { Stock } from '@dahlia/domain/stock/stock';
+import {
+  carryOver,
+  openShortfalls,
+  shortfallRemedy,
+  trimPlans,
+} from '@dahlia/domain/storage/remedies';
+import { useTranslation } from 'react-i18next';
+import { Notice } from '@/components/ui/Notice';
+import { describeLine } from '@/locales/describeHistory';
+import { describeAmount, describeCount } from '@/locales/describeStock';
+import { formatShortDay } from '@/locales/format';
+import { openTab } from '@/services/navigation';
+import { saveWithUndo } from '@/stores/garden/saveEdit';
+
+interface Props {
+  garden: Garden;
+  stock: Stock;
+}
+
+/** Whatever does not add up, each with the tap that mends it. */
+export function StockProblems({ garden, stock }: Props) {
+  const { t } = useTranslation();
+  const { overPromised, tubers, listed, planned } = stock;
+  return (
+    <>
+      {overPromised > 0 && (
+        <Notice
+          tone="bad"
+          title={t('stock.problems.overPromised', {
+            amount: describeCount(overPromised, 'tuber'),
+          })}
+          message={t('stock.problems.overPromisedDetail', {
+            tubers: describeCount(tubers, 'tuber'),
+            listed,
+            planned,
+          })}
+          action={
+            planned > 0
+              ? {
+                  label: t('stock.problems.trimPlans', {
+                    count: Math.min(planned, overPromised),
+                  }),
+                  onPress: () =>
+                    saveWithUndo({
+                      label: t('stock.problems.trimmed'),
+                      changes: trimPlans(stock),
+                    }),
+                }
+              : {
+                  label: t('stock.problems.openListings'),
+                  onPress: () => openTab('Market'),
+                }
+          }
+        />
+      )}
+      {stock.leftovers.map(line => {
+        const amount = describeAmount(amountOf(line.toCarry));
+        const label = t('stock.problems.carried', { amount });
+        return (
+          <Notice
+            key={line.key}
+            tone="watch"
+            title={t('stock.lines.dropped', { amount, year: line.season })}
+            message={t('stock.problems.leftovers')}
+            action={{
+              label: t('stock.problems.carry'),
+              onPress: () => saveWithUndo({ label, changes: carryOver(line) }),
+            }}
+          />
+        );
+      })}
+      {openShortfalls(stock).map(line => {
+        const { kind, count, changes } = shortfallRemedy(garden, line);
+        return (
+          <Notice
+            key={line.key}
+            tone="watch"
+            message={t('stock.problems.short', {
+              entry: describeLine(line).title,
+              day: formatShortDay(line.on),
+              short: line.short,
+            })}
+            action={{
+              label:
+                kind === 'lower' && count === 0
+                  ? t('stock.form.undoEntry')
+                  : t(`stock.problems.${kind}`, { count }),
+              onPress: () =>
+                saveWithUndo({ label: t('stock.problems.mended'), changes }),
+            }}
+          />
+        );
+      })}
+    </>
+  );
+}

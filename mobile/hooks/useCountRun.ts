@@ -1,0 +1,36 @@
+import type { CountRow } from '@dahlia/domain/storage/countRows';
+import { useEffect, useLayoutEffect, useState } from 'react';
+import { useStore } from 'zustand';
+import { onTypedKey } from '@/services/typedKeys';
+import { CountRun, type CountJob } from '@/stores/countRun';
+import { useOverlays } from '@/stores/overlays';
+import { useQuestions } from '@/stores/questions';
+import { useIsOnTop } from './useIsOnTop';
+import { useLeaveGuard } from './useLeaveGuard';
+
+/** A list counted through with the keypad, or a computer's keyboard. */
+export function useCountRun<Row extends CountRow>(job: CountJob<Row>) {
+  const [run] = useState(() => new CountRun(job));
+  useLayoutEffect(() => run.follow(job));
+  useLeaveGuard(
+    useStore(run.store, state => state.digits !== '' || state.failed.length > 0)
+  );
+
+  const onTop = useIsOnTop();
+  useEffect(() => {
+    if (!onTop) return undefined;
+    return onTypedKey(key => {
+      const covers = [...useOverlays.getState(), ...useQuestions.getState()];
+      if (covers.length > 0) return false;
+      if (/^\d$/.test(key)) run.type(key);
+      else if (key === 'Backspace') run.erase();
+      else if (key === 'Enter') run.commit();
+      else if (key === 'ArrowDown') run.move(1);
+      else if (key === 'ArrowUp') run.move(-1);
+      else return false;
+      return true;
+    });
+  }, [run, onTop]);
+
+  return run;
+}
