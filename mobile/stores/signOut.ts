@@ -4,6 +4,8 @@ import { deviceStore } from '@/services/deviceStore';
 import { tabs } from '@/services/tabs';
 import { useGardenState } from './garden/gardenState';
 import { accountPrefix } from './garden/replica';
+import { forgetPictures } from './photos/seenPictures';
+import { countUnsentPhotos } from './photos/unsentPhotos';
 import { askConfirm } from './questions';
 import { currentUser, keepSession } from './signIn';
 
@@ -13,21 +15,26 @@ export async function forgetAccount(accountId: string): Promise<void> {
   await tabs.exclusively(`garden/${accountId}`, async () =>
     deviceStore.remove(await deviceStore.keys(accountPrefix(accountId)))
   );
+  await forgetPictures(accountId);
 }
 
 /** Unsent work stays on the device for that account's next sign-in. */
 export async function signOut(): Promise<void> {
   const user = currentUser();
   if (!user) return;
+  const photos = await countUnsentPhotos();
   const { unsent, held, phase } = useGardenState.getState();
-  const count = unsent + held.length;
+  const count = unsent + held.length + photos;
   const isSure =
     count === 0 ||
     (await askConfirm({
       icon: 'cloud-offline-outline',
       tone: 'watch',
       title: t('signIn.signOutTitle'),
-      message: t('signIn.signOutUnsent', { count, email: user.email }),
+      message: [
+        t('signIn.signOutUnsent', { count, email: user.email }),
+        ...(photos > 0 ? [t('photos.amongUnsent', { count: photos })] : []),
+      ].join(' '),
       confirmLabel: t('signIn.signOut'),
     }));
   if (!isSure) return;

@@ -67,3 +67,12 @@ export const typography = {
   },
 } satisfies Record<string, TextStyle>;
 export type TextVariant = keyof typeof typography;
+
+/** The camera and the viewer are dark in either scheme, so that colors read true. */
+export const stage = {
+  ground: '#05080d',
+  veil: 'rgba(5, 8, 13, 0.72)',
+  control: 'rgba(255, 255, 255, 0.16)',
+  text: '#ffffff',
+  textSecond: '#c8d8e8',
+} as const;

@@ -16,3 +16,16 @@ export const notAPhoto = () =>
     'This file could not be read as a photo. Use a JPEG, PNG or WebP.',
     'file'
   );
+
+/** The width of a picture made to fit a size. It is never enlarged. */
+export function fittedWidth(
+  { width, height }: { width: number; height: number },
+  size: PictureSize
+): number {
+  const scale = Math.min(
+    1,
+    FULL_SIDE / Math.max(width, height),
+    size === 'thumb' ? THUMB_SIDE / Math.min(width, height) : 1
+  );
+  return Math.max(1, Math.round(width * scale));
+}

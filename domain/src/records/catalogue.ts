@@ -54,6 +54,8 @@ export const photoFields = {
   /** Null until the upload has finished. */
   mediaId: blankable(idSchema),
   takenAt: instantSchema,
+  /** The day where it was taken, which no time zone shifts. */
+  takenOn: blankable(daySchema),
   uploadState: z.enum(['queued', 'uploaded', 'failed']).default('queued'),
 };
 

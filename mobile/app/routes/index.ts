@@ -2,3 +2,4 @@
 export * from './tabs';
 export * from './sync';
 export * from './storage';
+export * from './photos';

@@ -21,6 +21,12 @@ export interface GardenJob {
 /** The year's jobs, which the Garden tab links to. */
 export const GARDEN_JOBS: readonly GardenJob[] = [
   {
+    label: 'photos.camera.title',
+    icon: 'camera-outline',
+    route: 'Camera',
+    months: [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12],
+  },
+  {
     label: 'digging.title',
     icon: 'basket-outline',
     route: 'DigLog',

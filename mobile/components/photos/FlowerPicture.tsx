@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { bloomBackdrop } from '@/components/flower/coloring';
 import { FlowerDrawing } from '@/components/flower/FlowerDrawing';
 import { SchemeContext } from '@/theme/styles';
+import { Picture } from './Picture';
 
 interface Props {
   /** What to draw when there is no photograph. */
@@ -21,19 +22,38 @@ interface Props {
 }
 
 /** The picture of any dahlia: its photograph, or else a drawing. */
-export function FlowerPicture({ traits, size, height = size, seed }: Props) {
+export function FlowerPicture({
+  traits,
+  photo,
+  mediaId,
+  size,
+  height = size,
+  seed,
+}: Props) {
   const backgroundColor = bloomBackdrop(
     traits.colors,
     use(SchemeContext) === 'dark'
   );
-  return (
+  const drawing = (
+    <FlowerDrawing
+      form={traits.form}
+      colors={traits.colors}
+      size={Math.min(size, height) * 0.84}
+      seed={seed}
+    />
+  );
+  return photo || mediaId ? (
+    <Picture
+      photoId={photo?.id}
+      mediaId={photo ? photo.fields.mediaId : mediaId}
+      size={size}
+      height={height}
+      fallback={drawing}
+      style={{ backgroundColor }}
+    />
+  ) : (
     <View style={[styles.tile, { width: size, height, backgroundColor }]}>
-      <FlowerDrawing
-        form={traits.form}
-        colors={traits.colors}
-        size={Math.min(size, height) * 0.84}
-        seed={seed}
-      />
+      {drawing}
     </View>
   );
 }

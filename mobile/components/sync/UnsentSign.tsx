@@ -2,12 +2,17 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/ui/IconButton';
 import { appNavigation } from '@/services/navigation';
 import { useGardenState } from '@/stores/garden/gardenState';
+import { usePhotoState } from '@/stores/photos/photoState';
 
 /** Shows only when work is stuck, so that an ordinary save does not flicker. */
 export function UnsentSign() {
   const { t } = useTranslation();
-  const held = useGardenState(state => state.held.length);
-  const waiting = useGardenState(state => (state.failure ? state.unsent : 0));
+  const held =
+    useGardenState(state => state.held.length) +
+    usePhotoState(state => state.refused.length);
+  const waiting =
+    useGardenState(state => (state.failure ? state.unsent : 0)) +
+    usePhotoState(state => (state.failure ? state.waiting.length : 0));
   if (held + waiting === 0) return null;
   return (
     <IconButton

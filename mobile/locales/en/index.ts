@@ -7,3 +7,4 @@ export * from './stock';
 export * from './garden';
 export * from './starts';
 export * from './digging';
+export * from './photos';

@@ -2,21 +2,28 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/layout/Screen';
 import { SectionHeading } from '@/components/layout/SectionHeading';
+import { PhotoQueueNotice } from '@/components/photos/PhotoQueueNotice';
+import { RefusedPhotoCards } from '@/components/photos/RefusedPhotoCards';
 import { HeldEditCard } from '@/components/sync/HeldEditCard';
 import { Button } from '@/components/ui/Button';
 import { NothingHere } from '@/components/ui/NothingHere';
 import { Notice } from '@/components/ui/Notice';
 import { useGardenState } from '@/stores/garden/gardenState';
 import { syncNow } from '@/stores/garden/openGarden';
+import { sendPhotosNow } from '@/stores/photos/photoQueue';
+import { usePhotoState } from '@/stores/photos/photoState';
 
 export default function UnsentWorkScreen() {
   const { t } = useTranslation();
   const { unsent, held, failure } = useGardenState();
+  const photos = usePhotoState();
+  const waiting = unsent + photos.waiting.length;
+  const stuck = held.length + photos.refused.length;
   const [isSending, setSending] = useState(false);
 
   async function send() {
     setSending(true);
-    await syncNow();
+    await Promise.all([syncNow(), sendPhotosNow()]);
     setSending(false);
   }
 
@@ -24,7 +31,7 @@ export default function UnsentWorkScreen() {
     <Screen
       title={t('sync.title')}
       footer={
-        unsent > 0 && (
+        waiting > 0 && (
           <Button label={t('sync.sendNow')} busy={isSending} onPress={send} />
         )
       }
@@ -36,11 +43,13 @@ export default function UnsentWorkScreen() {
           message={[t('sync.safeHere'), failure].filter(Boolean).join(' ')}
         />
       )}
-      {held.length > 0 && <SectionHeading title={t('sync.needsAttention')} />}
+      <PhotoQueueNotice />
+      {stuck > 0 && <SectionHeading title={t('sync.needsAttention')} />}
       {held.map(each => (
         <HeldEditCard key={each.entry.edit.id} held={each} />
       ))}
-      {unsent + held.length === 0 && (
+      <RefusedPhotoCards />
+      {waiting + stuck === 0 && (
         <NothingHere
           icon="cloud-done-outline"
           tone="good"

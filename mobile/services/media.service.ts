@@ -1,0 +1,32 @@
+import type { PictureSize } from '@dahlia/domain/photos/media';
+import { api, ApiError } from './api';
+import { pictureFiles } from './pictureFiles';
+
+/** Long enough for a photo over one bar of signal. */
+const timeout = 5 * 60_000;
+
+export const mediaPath = (mediaId: string, size: PictureSize): string =>
+  `/media/${mediaId}?size=${size}`;
+
+export const mediaService = {
+  /** Gives the picture's id, which is the same however often it is sent. */
+  async upload(uri: string, signal?: AbortSignal): Promise<string> {
+    const form = new FormData();
+    form.append('file', await pictureFiles.formPart(uri));
+    const { data } = await api.postForm<{ mediaId: string }>('/media', form, {
+      timeout,
+      signal,
+    });
+    return data.mediaId;
+  },
+
+  async has(mediaId: string, signal?: AbortSignal): Promise<boolean> {
+    try {
+      await api.head(mediaPath(mediaId, 'full'), { signal });
+      return true;
+    } catch (error) {
+      if (error instanceof ApiError && error.status === 404) return false;
+      throw error;
+    }
+  },
+};

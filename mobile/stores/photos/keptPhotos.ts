@@ -1,0 +1,61 @@
+import type { Problem } from '@dahlia/domain/common/refusal';
+import { PICTURE_SIZES, type PictureSize } from '@dahlia/domain/photos/media';
+import { deviceStore } from '@/services/deviceStore';
+import { pictureFiles, type Shelf } from '@/services/pictureFiles';
+import { accountPrefix } from '../garden/replica';
+
+export interface KeptPhoto {
+  /** When it was taken in or, later, sent. */
+  since: number;
+  mediaId?: string;
+  /** Why it is not being tried again. */
+  refusal?: Problem;
+}
+
+const fileName = (photoId: string, size: PictureSize) => `${photoId}.${size}`;
+
+/** The photos whose bytes this device holds, by the id of their record. */
+export class KeptPhotos {
+  private readonly prefix: string;
+  private readonly shelf: Shelf;
+
+  constructor(accountId: string) {
+    this.prefix = `${accountPrefix(accountId)}photos/`;
+    this.shelf = { accountId, kind: 'own' };
+  }
+
+  async read(): Promise<Map<string, KeptPhoto>> {
+    const keys = await deviceStore.keys(this.prefix);
+    const texts = await deviceStore.read(keys);
+    const all = new Map<string, KeptPhoto>();
+    keys.forEach((key, index) => {
+      const text = texts[index];
+      if (text) all.set(key.slice(this.prefix.length), JSON.parse(text));
+    });
+    return all;
+  }
+
+  note(photoId: string, kept: KeptPhoto): Promise<void> {
+    return deviceStore.write([[this.prefix + photoId, JSON.stringify(kept)]]);
+  }
+
+  /** The note comes first, so that bytes left by a crash are found and pruned. */
+  async add(photoId: string, uris: Record<PictureSize, string>) {
+    await this.note(photoId, { since: Date.now() });
+    for (const size of PICTURE_SIZES) {
+      await pictureFiles.keep(this.shelf, fileName(photoId, size), uris[size]);
+    }
+  }
+
+  open(photoId: string, size: PictureSize): Promise<string | undefined> {
+    return pictureFiles.open(this.shelf, fileName(photoId, size));
+  }
+
+  async remove(photoIds: string[]): Promise<void> {
+    await pictureFiles.remove(
+      this.shelf,
+      photoIds.flatMap(id => PICTURE_SIZES.map(size => fileName(id, size)))
+    );
+    await deviceStore.remove(photoIds.map(id => this.prefix + id));
+  }
+}

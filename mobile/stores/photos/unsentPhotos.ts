@@ -1,0 +1,19 @@
+import { problemOf } from '@/services/problems';
+import { photoQueue } from './photoQueue';
+import { usePhotoState } from './photoState';
+
+const arriving = new Set<Promise<unknown>>();
+
+/** Marks work that is taking photos in, for signing out to wait on. */
+export function whileArriving<Result>(work: Promise<Result>): Promise<Result> {
+  arriving.add(work);
+  return work.finally(() => arriving.delete(work));
+}
+
+/** How many photos exist on this device alone. */
+export async function countUnsentPhotos(): Promise<number> {
+  await Promise.allSettled(arriving);
+  await photoQueue()?.read().catch(problemOf);
+  const { waiting, refused } = usePhotoState.getState();
+  return waiting.length + refused.length;
+}
