@@ -1,5 +1,6 @@
 import type { PlantSummary } from '../garden/plantSummaries';
 import type { GardenView } from '../records/view';
+import { refuse } from '../rules/rule';
 import { update, type Change } from '../sync/edit';
 import { rowMemory, type CountRow } from './countRows';
 import {
@@ -77,11 +78,12 @@ export function digChanges(
     return [
       update(last, {
         ...(isBare && { form, packing, location }),
-        yieldCount: count,
+        yieldCount: count ?? last.fields.yieldCount,
         plantsDug: plants ?? last.fields.plantsDug ?? plantsLeft,
       }),
     ];
   }
+  if (action === 'clumps' && count === 0) refuse('count', 'Enter 1 or more.');
   const isWhole = action === 'clumps';
   return addDig(garden, id, {
     ...settings,

@@ -13,7 +13,7 @@ import { useCountRun } from '@/hooks/useCountRun';
 import { useGarden } from '@/hooks/useGarden';
 import { useToday } from '@/hooks/useToday';
 import { describeLine } from '@/locales/describeHistory';
-import { describeCount, describePlace, dotted } from '@/locales/describeStock';
+import { describeCount, describePlace } from '@/locales/describeStock';
 import { newId } from '@/services/ids';
 import type { RowEdit, Typed } from '@/stores/countRun';
 import type { RowControls } from './CountPanel';
@@ -23,10 +23,9 @@ import { CountRunLayout } from './CountRunLayout';
 type Finding = Pick<NewFieldsOf<'stockMove'>, 'kind' | 'count' | 'reason'>;
 
 function wordsOf({ count, unit, check }: CheckRow): RowWords {
-  const found = check && describeLine(check);
   return {
     value: describeCount(count, unit),
-    detail: found ? dotted(found.title, found.detail) : t('counting.toCheck'),
+    detail: check ? describeLine(check).title : t('counting.toCheck'),
   };
 }
 

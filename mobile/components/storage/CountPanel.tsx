@@ -39,6 +39,7 @@ export function CountPanel<Item extends CountRow>({
   const { digits, stepped, saved, failed } = useStore(run.store);
   const controls =
     row && controlsOf(row, { count: readCount(digits), stepped });
+  const label = saved.at(-1)?.edit.label;
   const stepper = controls?.stepper;
   const step = (by: 1 | -1) =>
     run.step(
@@ -68,7 +69,7 @@ export function CountPanel<Item extends CountRow>({
             numberOfLines={1}
             aria-live="polite"
           >
-            {saved.at(-1)?.edit.label ?? t('counting.how')}
+            {label ? t('counting.lastSaved', { label }) : t('counting.how')}
           </Text>
         </Stack>
         {controls && (

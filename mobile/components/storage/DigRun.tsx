@@ -65,18 +65,24 @@ export function DigRun({ settings, onSettings }: Props) {
 
   const entry =
     (action: DigEntry['action']) =>
-    ({ plant }: DigRow, { count, stepped }: Typed): RowEdit | undefined => {
+    (
+      { plant, digs }: DigRow,
+      { count, stepped }: Typed
+    ): RowEdit | undefined => {
       const needsCount = action === 'count' || action === 'again';
-      if (count === null && needsCount) return undefined;
+      const correctsPlants = digs.length > 0 ? stepped : null;
+      if (count === null && needsCount && !correctsPlants) return undefined;
       const typed = { action, count, plants: stepped };
       return now => {
         const { plantsLeft } = digProgressOf(now, plant.id, year);
         const what =
           action === 'clumps'
             ? describeCount(count ?? stepped ?? plantsLeft ?? 1, 'clump')
-            : count === null
-              ? t('digging.leftInGround')
-              : describeCount(count, 'tuber');
+            : count !== null
+              ? describeCount(count, 'tuber')
+              : needsCount
+                ? describeCount(stepped ?? 0, 'plant')
+                : t('digging.leftInGround');
         return {
           label: t('counting.saved', { name: plant.name, what }),
           changes: digChanges(now, plant.id, typed, settings, newId()),
@@ -87,7 +93,7 @@ export function DigRun({ settings, onSettings }: Props) {
 
   function controlsOf(row: DigRow, { count, stepped }: Typed): RowControls {
     const last = row.digs.at(-1)?.fields;
-    const plants = stepped ?? row.plantsLeft ?? last?.plantsDug ?? null;
+    const plants = stepped ?? last?.plantsDug ?? row.plantsLeft;
     const key = (action: DigEntry['action'], label: string) => ({
       label,
       onPress: () => run.commit(entry(action)),
@@ -95,11 +101,16 @@ export function DigRun({ settings, onSettings }: Props) {
     return {
       unit: t('counting.units.tuber'),
       nextLabel:
-        count === null
+        count === null && !(last && stepped)
           ? t('counting.skip')
           : t(last ? 'counting.replace' : 'common.next'),
       extras: [
-        key('clumps', t('digging.asClumps')),
+        key(
+          'clumps',
+          t('digging.asClumps', {
+            count: count ?? stepped ?? row.plantsLeft ?? 1,
+          })
+        ),
         last && count !== null
           ? key('again', t('digging.again'))
           : key(

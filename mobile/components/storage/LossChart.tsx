@@ -1,11 +1,11 @@
 import type { Stock } from '@dahlia/domain/stock/stock';
 import { lossesBy } from '@dahlia/domain/storage/insights';
 import { useTranslation } from 'react-i18next';
+import { BarChart } from '@/components/charts/BarChart';
 import { DetailsCard } from '@/components/ui/DetailsCard';
 import { Text } from '@/components/ui/Text';
 import { describeCount } from '@/locales/describeStock';
 import { formatCount } from '@/locales/format';
-import { RankedBars } from './RankedBars';
 
 interface Props {
   topic: 'packing' | 'place';
@@ -21,10 +21,10 @@ export function LossChart({ topic, stocks, year }: Props) {
   const unnamed = t(topic === 'place' ? 'stock.noPlace' : 'insights.noPacking');
   const bars = lossesBy(topic, stocks, year).map(
     ({ name, unit, lost, kept }) => ({
-      name: name || unnamed,
+      label: name || unnamed,
       value: lost / kept,
-      figure: `${Math.round((100 * lost) / kept)}%`,
-      note: t('insights.lostOf', {
+      text: `${Math.round((100 * lost) / kept)}%`,
+      detail: t('insights.lostOf', {
         lost: formatCount(lost),
         kept: describeCount(kept, unit),
       }),
@@ -40,9 +40,9 @@ export function LossChart({ topic, stocks, year }: Props) {
       <Text variant="small" tone="faint">
         {t('insights.lossDetail', { year })}
       </Text>
-      <RankedBars
+      <BarChart
         bars={bars}
-        most={Math.max(LEAST_SCALE, worst.value)}
+        max={Math.max(LEAST_SCALE, worst.value)}
         tone="bad"
       />
     </DetailsCard>

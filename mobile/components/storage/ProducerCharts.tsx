@@ -1,10 +1,10 @@
 import type { Producer } from '@dahlia/domain/storage/insights';
 import { useTranslation } from 'react-i18next';
+import { BarChart } from '@/components/charts/BarChart';
 import { DetailsCard } from '@/components/ui/DetailsCard';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { describeCount } from '@/locales/describeStock';
-import { RankedBars } from './RankedBars';
 
 interface Props {
   /** Best first. */
@@ -40,14 +40,14 @@ export function ProducerCharts({ producers, year }: Props) {
         <Text variant="small" tone="faint">
           {t('insights.perPlantDetail')}
         </Text>
-        <RankedBars
-          most={best.perPlant}
+        <BarChart
+          max={best.perPlant}
           tone={tone}
           bars={list.map(({ group, perPlant, basis }) => ({
-            name: group.name,
+            label: group.name,
             value: perPlant,
-            figure: perPlant.toFixed(1),
-            note: t('insights.restsOn', {
+            text: perPlant.toFixed(1),
+            detail: t('insights.restsOn', {
               plants: describeCount(basis.plants, 'plant'),
             }),
           }))}

@@ -34,7 +34,6 @@ export const stock = {
   lapsed: 'Your records stay here. Adding to them needs Garden+.',
   emptyTitle: 'Nothing recorded yet',
   emptyMessage: 'Log a dig, or add an entry for tubers that you already have.',
-  missingTitle: 'This plant is not in your garden',
   places: 'Where it is',
   setAside: 'Listed or set aside',
   claim: 'Listed, or sold and not yet shipped',

@@ -3,6 +3,7 @@ import { Screen } from '@/components/layout/Screen';
 import { PlantHeader } from '@/components/plant/PlantHeader';
 import { PlantMissing } from '@/components/plant/PlantMissing';
 import { PlantSeasonSelector } from '@/components/plant/PlantSeasonSelector';
+import { PlantStockCard } from '@/components/storage/PlantStockCard';
 import { usePlantPage } from '@/hooks/usePlantPage';
 
 export default function PlantScreen({
@@ -18,6 +19,7 @@ export default function PlantScreen({
     <Screen title={plant.name}>
       <PlantHeader plant={plant} />
       <PlantSeasonSelector seasons={seasons} year={year} onChange={showYear} />
+      <PlantStockCard plantId={plant.id} year={year} />
     </Screen>
   );
 }

@@ -11,6 +11,7 @@ import type { ScreenProps } from '@/app/navigation/params';
 import { Row } from '@/components/layout/Row';
 import { Screen } from '@/components/layout/Screen';
 import { SectionHeading } from '@/components/layout/SectionHeading';
+import { PlantMissing } from '@/components/plant/PlantMissing';
 import { DigForm } from '@/components/storage/DigForm';
 import { EntryForm } from '@/components/storage/EntryForm';
 import { StockHistoryRow } from '@/components/storage/StockHistoryRow';
@@ -39,16 +40,11 @@ export default function StockScreen({
   const plant = find(garden, 'plant', plantId);
   const stock = stockOf(garden, plantId, today);
 
-  if (!plant) {
-    return (
-      <Screen title={t('stock.title')}>
-        <NothingHere title={t('stock.missingTitle')} />
-      </Screen>
-    );
-  }
+  if (!plant) return <PlantMissing />;
 
   const close = () => setForm(undefined);
-  const openSeason = (_year: number) => navigation.goBack();
+  const openSeason = (year: number) =>
+    navigation.navigate('Plant', { plantId, year });
   async function open(wanted: OpenForm) {
     if (await requireMembership(t('stock.invitation'))) setForm(wanted);
   }

@@ -1,0 +1,356 @@
+import { beforeEach, describe, expect, it } from 'vitest';
+import { activePlants, plantSummaries } from '../garden/plantSummaries';
+import { linkedTo } from '../records/view';
+import { stockOf } from '../stock/stock';
+import { remove } from '../sync/edit';
+import { TestGarden } from '../testing/testGarden';
+import { checkRows, placeSummaries, stocktakeRows } from './checking';
+import { clearStock } from './clearStock';
+import { nextOpenRow } from './countRows';
+import { removeRound, rootingRate, saveRound } from './cuttings';
+import { digPreset } from './digging';
+import { digChanges, digRows, digTally } from './digLog';
+import { divideChange, divideRows } from './dividing';
+import { correctEntry, entryOf, moveFieldsOf, newEntry } from './entries';
+import { lossesBy, producersOf, yieldsOfAll } from './insights';
+import {
+  carryOver,
+  openShortfalls,
+  shortfallRemedy,
+  trimPlans,
+} from './remedies';
+import { placesUsed } from './suggestions';
+import { byVariety, totalsOfGroup } from './varieties';
+
+const TODAY = '2026-12-01';
+const SETTINGS = {
+  year: 2026,
+  dugOn: '2026-11-01',
+  form: 'divided',
+  packing: 'Peat',
+  location: 'Box 1',
+};
+let garden, a, b, c;
+
+beforeEach(() => {
+  garden = new TestGarden();
+  [a, b, c] = ['A', 'B', 'C'].map(label => garden.add('plant', { label }).id);
+});
+
+const stock = (plantId = a) => stockOf(garden, plantId, TODAY);
+const stocks = () => [a, b, c].map(stock);
+const plants = () => activePlants(garden, TODAY);
+const grow = (plantId, startCount, more = {}) =>
+  garden.add('seasonRecord', {
+    plantId,
+    year: 2026,
+    startCount,
+    fromStore: false,
+    ...more,
+  });
+const press = (plantId, action, count = null, more = {}, plants = null) =>
+  garden.edit(
+    ...digChanges(
+      garden,
+      plantId,
+      { action, count, plants },
+      { ...SETTINGS, ...more },
+      garden.newId()
+    )
+  );
+const move = (kind, count, more = {}) =>
+  garden.add('stockMove', { plantId: a, on: TODAY, kind, count, ...more });
+const rows = () => digRows(garden, plants(), 2026);
+
+describe('a new dig', () => {
+  it.each([
+    ['2026-08-01', 2026, 2026, '2026-08-01'],
+    ['2027-01-09', 2027, 2026, '2027-01-09'],
+    ['2027-07-31', 2026, 2026, '2027-07-31'],
+    ['2026-12-01', 2024, 2024, '2024-11-01'],
+  ])('on %s, viewing %i, is preset to %i and %s', (today, seen, year, dugOn) =>
+    expect(digPreset(garden, a, seen, today)).toMatchObject({ year, dugOn })
+  );
+
+  it('is preset to the plants still to dig, stored like the last', () => {
+    grow(a, 3);
+    grow(a, 2, { startType: 'cutting' });
+    press(a, 'count', 9, {}, 2);
+    expect(digPreset(garden, a, 2026, TODAY)).toMatchObject({
+      plantsDug: 3,
+      yieldCount: null,
+      location: 'Box 1',
+    });
+  });
+});
+
+describe('the dig log', () => {
+  it("lists the season's plants first, and digging moves none", () => {
+    grow(c, 1);
+    press(b, 'count', 4);
+    expect(rows().map(row => row.key)).toEqual([c, a, b]);
+    expect(digTally(rows())).toEqual({ done: 1, total: 2 });
+    expect(nextOpenRow(rows(), a).key).toBe(c);
+  });
+
+  it('keeps zero and not counted apart', () => {
+    for (const id of [a, b, c]) grow(id, 1);
+    press(a, 'count', 0);
+    press(b, 'clumps');
+    press(c, 'count', 8);
+    expect(stocks().map(each => each.seasons[0].tubers)).toEqual([0, null, 8]);
+    expect(yieldsOfAll(stocks())).toMatchObject([
+      { tubers: 8, perPlant: 4, basis: { plants: 2 }, uncountedPlants: 1 },
+    ]);
+    expect(
+      producersOf(byVariety(garden, plants()), 2026).map(each => [
+        each.group.name,
+        each.perPlant,
+      ])
+    ).toEqual([
+      ['C', 8],
+      ['A', 0],
+    ]);
+  });
+
+  it('replaces a count unless asked for another dig', () => {
+    press(a, 'count', 7);
+    press(a, 'count', 9);
+    expect(stock().tubers).toBe(9);
+    press(a, 'again', 4);
+    expect(stock().tubers).toBe(13);
+  });
+
+  it('fills in a dig that only marked the plant as stored', () => {
+    garden.add('digRecord', { plantId: a, dugOn: '2026-11-01' });
+    press(a, 'count', 5);
+    expect(stock().byLocation).toEqual({ 'Box 1': { tubers: 5, clumps: 0 } });
+  });
+
+  it('leaves a plant in the ground until it is dug after all', () => {
+    grow(a, 2);
+    press(a, 'inGround');
+    expect(rows()[0]).toMatchObject({
+      isLeftInGround: true,
+      isDone: true,
+      plant: { status: 'growing' },
+    });
+    press(a, 'count', 6);
+    expect(linkedTo(garden, a, 'seasonRecord')).toHaveLength(1);
+    press(a, 'inGround');
+    expect(rows()[0]).toMatchObject({
+      amount: { tubers: 6 },
+      plant: { status: 'growing' },
+    });
+  });
+});
+
+describe('dividing', () => {
+  const divide = (tubers, clumps = null) =>
+    garden.edit(
+      divideChange(
+        divideRows(plants())[0],
+        { tubers, clumps },
+        TODAY,
+        garden.newId()
+      )
+    );
+
+  it('turns uncounted clumps into yield, and can be corrected', () => {
+    press(a, 'clumps', 3);
+    divide(5, 1);
+    expect(divideRows(plants())).toMatchObject([{ clumps: 2, isDone: false }]);
+    divide(8);
+    divide(9);
+    expect(stock()).toMatchObject({
+      tubers: 14,
+      clumps: 0,
+      yieldByYear: { 2026: 14 },
+    });
+    expect(divideRows(plants())).toMatchObject([{ got: 14, isDone: true }]);
+  });
+
+  it('recounts a counted clump, sparing the loose tubers beside it', () => {
+    press(a, 'count', 4);
+    press(a, 'again', 10, { form: 'wholeClump' });
+    divide(8);
+    expect(stock()).toMatchObject({ tubers: 12, yieldByYear: { 2026: 14 } });
+    expect(divideRows(plants())).toMatchObject([{ isDone: true }]);
+    divide(7);
+    expect(stock().tubers).toBe(11);
+  });
+});
+
+describe('checking a place', () => {
+  beforeEach(() => {
+    press(a, 'count', 5);
+    press(b, 'count', 2, { location: 'box 1' });
+    press(c, 'clumps', 1, { location: 'Box 10' });
+  });
+
+  it('says how much of it was checked, and keeps an emptied row', () => {
+    expect(placeSummaries(stocks())).toMatchObject([
+      { place: 'Box 1', tubers: 7, plants: 2, checkedOn: null },
+      { place: 'Box 10', tubers: 0, clumps: 1 },
+    ]);
+    move('recount', 5, { location: 'Box 1' });
+    expect(placeSummaries(stocks())[0]).toMatchObject({
+      checkedOn: TODAY,
+      isAllChecked: false,
+    });
+    move('lost', 2, { plantId: b, location: 'Box 1' });
+    expect(placeSummaries(stocks())[0].isAllChecked).toBe(true);
+    expect(checkRows(plants(), 'BOX 1', TODAY)).toMatchObject([
+      { count: 5, isDone: true },
+      { count: 0, isDone: true },
+    ]);
+    expect(placesUsed(garden)).toEqual(['Box 1', 'Box 10']);
+  });
+
+  it("does not take last winter's check for this one's", () => {
+    move('recount', 3, { on: '2026-02-01', location: 'Box 1' });
+    expect(placeSummaries(stocks())[0].checkedOn).toBeNull();
+  });
+
+  it('counts totals when no place is named', () => {
+    move('recount', 4);
+    expect(stocktakeRows(plants(), null, TODAY)).toMatchObject([
+      { tubers: 4, isDone: true },
+      { isDone: false },
+      { clumps: 1 },
+    ]);
+  });
+});
+
+describe('an entry', () => {
+  const lastLine = () => stock().history.at(-1);
+
+  it('keeps its note when corrected, and gives back when undone', () => {
+    press(a, 'count', 10);
+    const gift = move('given', 3, { note: 'For the club' });
+    expect(stock().stored).toBe(7);
+    const change = correctEntry(lastLine(), {
+      ...entryOf(lastLine()),
+      count: 2,
+    });
+    garden.edit(change);
+    expect(change.fields).toEqual({ count: 2 });
+    expect([stock().stored, lastLine().record.fields.note]).toEqual([
+      8,
+      'For the club',
+    ]);
+    garden.edit(remove(gift));
+    expect(stock().stored).toBe(10);
+  });
+
+  it('needs a count, which only a recount may give as 0', () => {
+    const blank = newEntry(a, stock(), TODAY);
+    expect(() => moveFieldsOf(blank)).toThrow('Enter how many.');
+    expect(() => moveFieldsOf({ ...blank, count: 0 })).toThrow('1 or more');
+    expect(moveFieldsOf({ ...blank, kind: 'recount', count: 0 })).toMatchObject(
+      { count: 0, reason: null, location: null }
+    );
+  });
+
+  it('stops following the books once a carry-over is given its own count', () => {
+    press(a, 'count', 3, { year: 2025, dugOn: '2025-11-01' });
+    press(a, 'count', 10);
+    garden.edit(...carryOver(stock().leftovers[0]));
+    move('lost', 1, { on: '2026-01-01' });
+    expect([stock().tubers, entryOf(lastLine()).count]).toEqual([12, 2]);
+    garden.edit(correctEntry(lastLine(), { ...entryOf(lastLine()), count: 3 }));
+    expect(stock().tubers).toBe(13);
+  });
+});
+
+describe('a remedy', () => {
+  it.each([
+    ['given', 8, {}, 'addMissing', 0],
+    ['moved', 8, { location: 'Box 1', toLocation: 'Shed' }, 'lower', 5],
+    ['divided', 1, { tubers: 4 }, 'recount', 4],
+  ])(
+    'mends what was %s and fell short',
+    (kind, count, more, remedy, tubers) => {
+      press(a, 'count', 5);
+      move(kind, count, more);
+      const offered = shortfallRemedy(garden, openShortfalls(stock())[0]);
+      garden.edit(...offered.changes);
+      expect([offered.kind, stock().tubers]).toEqual([remedy, tubers]);
+      expect(stock().history.filter(line => line.short)).toEqual([]);
+    }
+  );
+
+  it('is not offered for what a dig or recount has settled', () => {
+    grow(a, 2, { fromStore: true });
+    expect(openShortfalls(stock())).toHaveLength(1);
+    press(a, 'count', 5);
+    move('lost', 9);
+    move('recount', 1);
+    expect(openShortfalls(stock())).toEqual([]);
+  });
+
+  it('trims plans to what is there', () => {
+    press(a, 'count', 5);
+    grow(a, 4, { year: 2027, fromStore: true });
+    grow(a, 3, { year: 2027, fromStore: true });
+    garden.edit(...trimPlans(stock()));
+    expect(stock()).toMatchObject({ planned: 5, overPromised: 0 });
+  });
+});
+
+it('sums a variety over its plants', () => {
+  const varietyId = garden.newId();
+  for (const count of [3, 4])
+    press(garden.add('plant', { varietyId }).id, 'count', count);
+  const groups = byVariety(garden, plantSummaries(garden, TODAY));
+  expect(groups.map(group => totalsOfGroup(group).stored)).toEqual([
+    7, 0, 0, 0,
+  ]);
+});
+
+it('lays losses to where they happened, leaving out what was composted', () => {
+  press(a, 'count', 10);
+  press(b, 'count', 5, { packing: 'Wrap' });
+  move('moved', 4, { location: 'Box 1', toLocation: 'Shed' });
+  move('lost', 2, { location: 'Shed', reason: 'rot' });
+  garden.edit(
+    ...clearStock(garden, [a, b, c], 'composted', TODAY, garden.newId)
+  );
+  expect(stocks().map(each => each.tubers)).toEqual([0, 0, 0]);
+  const rates = topic =>
+    lossesBy(topic, stocks(), 2026).map(({ name, lost, kept }) => [
+      name,
+      lost,
+      kept,
+    ]);
+  expect(rates('place')).toEqual([
+    ['Shed', 2, 4],
+    ['Box 1', 0, 15],
+  ]);
+  expect(rates('packing')).toEqual([
+    ['Peat', 2, 10],
+    ['Wrap', 0, 5],
+  ]);
+});
+
+it('takes a round of cuttings to the stock and the season once', () => {
+  press(a, 'count', 5);
+  const id = garden.newId();
+  const save = touched =>
+    garden.edit(
+      ...saveRound(garden, id, { plantId: a, year: 2027 }, touched, TODAY)
+    );
+  save({ taken: 8, potted: 1 });
+  expect(() => save({ planted: 2 })).toThrow('than have rooted');
+  save({ rooted: 6, planted: 4, plantedOn: '2027-05-10' });
+  save({ planted: 5 });
+  expect(stock()).toMatchObject({ stored: 4, planned: 0 });
+  expect(linkedTo(garden, a, 'seasonRecord')).toMatchObject([
+    {
+      fields: { startCount: 5, startType: 'cutting', plantedOn: '2027-05-10' },
+    },
+  ]);
+  expect(rootingRate(garden.all('cuttingRound'))).toBe(75);
+  garden.edit(...removeRound(garden, garden.lookUp(id)));
+  expect([stock().stored, garden.count('seasonRecord')]).toEqual([5, 0]);
+});
