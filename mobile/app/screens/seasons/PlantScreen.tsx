@@ -1,5 +1,6 @@
 import type { ScreenProps } from '@/app/navigation/params';
 import { Screen } from '@/components/layout/Screen';
+import { PhotoStrip } from '@/components/photos/PhotoStrip';
 import { PlantHeader } from '@/components/plant/PlantHeader';
 import { PlantMissing } from '@/components/plant/PlantMissing';
 import { PlantSeasonSelector } from '@/components/plant/PlantSeasonSelector';
@@ -19,6 +20,7 @@ export default function PlantScreen({
     <Screen title={plant.name}>
       <PlantHeader plant={plant} />
       <PlantSeasonSelector seasons={seasons} year={year} onChange={showYear} />
+      <PhotoStrip plantId={plant.id} year={year} />
       <PlantStockCard plantId={plant.id} year={year} />
     </Screen>
   );
