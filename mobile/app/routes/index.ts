@@ -3,3 +3,4 @@ export * from './tabs';
 export * from './sync';
 export * from './storage';
 export * from './photos';
+export * from './seasons';

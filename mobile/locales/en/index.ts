@@ -8,3 +8,4 @@ export * from './garden';
 export * from './starts';
 export * from './digging';
 export * from './photos';
+export * from './plant';
