@@ -6,6 +6,7 @@ import { useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { AccountPrompts } from '@/components/account/AccountPrompts';
+import { SampleSign } from '@/components/account/SampleSign';
 import { OverlayHost } from '@/components/layout/OverlayHost';
 import { HeaderSignContext } from '@/components/layout/ScreenHeader';
 import { UnsentSign } from '@/components/sync/UnsentSign';
@@ -19,7 +20,12 @@ import { SchemeContext } from '@/theme/styles';
 import { AppNavigator } from './navigation/AppNavigator';
 import { linking } from './navigation/linking';
 
-const unsentSign = <UnsentSign />;
+const headerSigns = (
+  <>
+    <SampleSign />
+    <UnsentSign />
+  </>
+);
 
 export function App() {
   const { t } = useTranslation();
@@ -50,7 +56,7 @@ export function App() {
         >
           <QueryClientProvider client={queryClient}>
             <OverlayHost>
-              <HeaderSignContext value={unsentSign}>
+              <HeaderSignContext value={headerSigns}>
                 <AppNavigator />
               </HeaderSignContext>
               <AccountPrompts />

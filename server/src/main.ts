@@ -9,6 +9,7 @@ const program = new Command('dahlia')
     'Dahlia Grower Companion. With no command, it serves the API and the web app.'
   )
   .option('--lan', 'in local mode, answer phones on the same network too')
+  .option('--demo', "in local mode, add a made-up grower's garden to try")
   .showHelpAfterError()
   .action(serve);
 

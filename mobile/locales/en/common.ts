@@ -13,6 +13,7 @@ export const common = {
   next: 'Next',
   remove: 'Remove',
   retry: 'Try again',
+  sample: 'Sample',
   save: 'Save',
   search: 'Search',
   undo: 'Undo',

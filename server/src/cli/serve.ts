@@ -1,6 +1,7 @@
 import { networkInterfaces } from 'node:os';
 import { outboxOf } from '../mail/transport';
 import type { Settings } from '../platform/settings';
+import { DEMO_GREETING, prepareDemo } from '../sample/demo';
 import { type RunningServer, startServer } from '../server';
 import { withServices } from './withServices';
 
@@ -40,11 +41,13 @@ const stopSignal = () =>
       setInterval(() => process.ppid !== PARENT && stop(), 200).unref();
   });
 
-export const serve = (options: { lan?: boolean }) =>
+export const serve = (options: { lan?: boolean; demo?: boolean }) =>
   withServices(async services => {
+    if (options.demo) await prepareDemo(services);
     const server = await startServer(services);
     const stopped = stopSignal();
     services.log.info(greeting(services.settings, server));
+    if (options.demo) services.log.info(DEMO_GREETING);
     await stopped;
     await server.stop();
   }, options);

@@ -3,6 +3,7 @@ import { COLORS, FORMS } from '@dahlia/domain/library/variety';
 import { add, type Change } from '@dahlia/domain/sync/edit';
 import { Chance } from './chance';
 import { sampleBreeding } from './sampleBreeding';
+import { sampleExtras } from './sampleExtras';
 import { sampleSeasons } from './sampleSeasons';
 
 export const GARDEN_SIZES = {
@@ -20,6 +21,8 @@ export interface SampleRequest {
   varietyIds: string[];
   /** The account's pictures, used in turn. Without any there are no photos. */
   mediaIds: string[];
+  /** Adds a map, a wishlist and cuttings. */
+  withExtras?: boolean;
 }
 
 /** A made-up garden, as changes in which parents come before children. */
@@ -48,17 +51,22 @@ export function sampleGarden(request: SampleRequest): Change[] {
   const plantIds = plants.map(({ id }) => id);
   const photos = Array.from({ length: mediaIds.length && size.photos }, () => {
     const day = chance.dayAfter(`${chance.oneOf(years)}-07-20`, 0, 80);
+    const takenOn = day < today ? day : today;
     return add('photo', chance.id(), {
       plantId: chance.oneOf(plantIds),
       mediaId: chance.oneOf(mediaIds),
-      takenAt: `${day < today ? day : today}T17:00:00Z`,
+      takenAt: `${takenOn}T17:00:00Z`,
+      takenOn,
     });
   });
 
-  return [
+  const garden = [
     ...plants,
     ...plantIds.flatMap(id => sampleSeasons(chance, id, years, today)),
     ...sampleBreeding(chance, plantIds, size.seedlings, years, today),
     ...photos,
   ];
+  return request.withExtras
+    ? garden.concat(sampleExtras(chance, plants, request.varietyIds, today))
+    : garden;
 }

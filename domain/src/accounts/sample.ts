@@ -1,0 +1,2 @@
+/** The made-up grower of `--demo`. Mail to this domain reaches nobody. */
+export const SAMPLE_EMAIL = 'sample@example.com';
