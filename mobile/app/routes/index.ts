@@ -4,3 +4,4 @@ export * from './sync';
 export * from './storage';
 export * from './photos';
 export * from './seasons';
+export * from './library';

@@ -9,3 +9,4 @@ export * from './starts';
 export * from './digging';
 export * from './photos';
 export * from './plant';
+export * from './library';

@@ -1,0 +1,7 @@
+import type { Route } from './route';
+
+export const Variety: Route<{ varietyId: string }> = {
+  path: 'varieties/:varietyId',
+  tab: 'Library',
+  load: () => import('@/app/screens/library/VarietyScreen'),
+};

@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+import type { ScreenProps } from '@/app/navigation/params';
+import { Screen } from '@/components/layout/Screen';
+import { VarietyBanner } from '@/components/library/VarietyBanner';
+import { VarietyFacts } from '@/components/library/VarietyFacts';
+import { LoadFailed } from '@/components/ui/LoadFailed';
+import { Loading } from '@/components/ui/Loading';
+import { useVariety } from '@/hooks/useVariety';
+import { problemOf } from '@/services/problems';
+
+export default function VarietyScreen({ route }: ScreenProps<'Variety'>) {
+  const { t } = useTranslation();
+  const { variety, error, refetch } = useVariety(route.params.varietyId);
+
+  if (!variety) {
+    return (
+      <Screen title={t('library.variety')}>
+        {error ? (
+          <LoadFailed message={problemOf(error).message} onRetry={refetch} />
+        ) : (
+          <Loading />
+        )}
+      </Screen>
+    );
+  }
+  return (
+    <Screen title={variety.name}>
+      <VarietyBanner variety={variety} />
+      <VarietyFacts variety={variety} />
+    </Screen>
+  );
+}

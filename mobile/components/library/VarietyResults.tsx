@@ -1,0 +1,72 @@
+import type { Variety } from '@dahlia/domain/library/variety';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { List } from '@/components/layout/List';
+import { LoadFailed } from '@/components/ui/LoadFailed';
+import { Loading } from '@/components/ui/Loading';
+import { NothingHere } from '@/components/ui/NothingHere';
+import { Notice } from '@/components/ui/Notice';
+import type { VarietySearch } from '@/hooks/useVarietySearch';
+
+interface Props {
+  search: VarietySearch;
+  renderVariety: (variety: Variety) => ReactElement;
+  /** What to offer when nothing matches. */
+  nextStep?: ReactNode;
+  minItemWidth?: number;
+}
+
+/** A search's varieties, or why there are none. An error never looks empty. */
+export function VarietyResults({
+  search,
+  renderVariety,
+  nextStep,
+  minItemWidth,
+}: Props) {
+  const { t } = useTranslation();
+  const { varieties, count, failure, retry } = search;
+
+  if (count === undefined) {
+    return failure ? (
+      <LoadFailed message={failure} onRetry={retry} />
+    ) : (
+      <Loading />
+    );
+  }
+  const notice = search.isFromDevice
+    ? t('library.fromDevice')
+    : search.isApproximate && count > 0 && t('library.approximate');
+  return (
+    <List
+      // Another search starts at the top.
+      key={varieties[0]?.id}
+      data={varieties}
+      keyExtractor={variety => variety.id}
+      renderItem={({ item }) => renderVariety(item)}
+      minItemWidth={minItemWidth}
+      onEndReached={search.loadMore}
+      onEndReachedThreshold={2}
+      header={notice && <Notice message={notice} />}
+      footer={
+        failure ? (
+          <Notice
+            tone="watch"
+            message={failure}
+            action={{ label: t('common.retry'), onPress: retry }}
+          />
+        ) : (
+          varieties.length < count && <Loading />
+        )
+      }
+      empty={
+        <NothingHere
+          icon="search-outline"
+          title={t('library.noMatches')}
+          message={t('library.noMatchesHelp')}
+        >
+          {nextStep}
+        </NothingHere>
+      }
+    />
+  );
+}
