@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import type { Account, TestServer } from './server';
 
 /** Goes through the open sign-in prompt, as a grower does. */
@@ -48,7 +48,12 @@ export async function openSignedIn(
 
 /** Cuts the signal, once the app has been stored for reloading without one. */
 export async function goOffline(page: Page) {
-  await page.waitForFunction('navigator.serviceWorker.controller');
+  // `waitForFunction` polls by eval, which the site's policy forbids.
+  await expect
+    .poll(() => page.evaluate('!!navigator.serviceWorker.controller'), {
+      timeout: 60_000,
+    })
+    .toBe(true);
   await page.context().setOffline(true);
 }
 
