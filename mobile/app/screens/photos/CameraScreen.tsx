@@ -56,7 +56,7 @@ export default function CameraScreen({
             <PhotoRow photos={taken} size={TILE} />
           ) : (
             <Text variant="small" tone="faint" center>
-              {t(isPreset ? 'photos.camera.preset' : 'photos.camera.choose')}
+              {t('photos.camera.savedAtOnce')}
             </Text>
           )}
         </View>

@@ -1,0 +1,96 @@
+import { pictureOf } from '@dahlia/domain/garden/plantFacts';
+import {
+  plainPicture,
+  sidewaysPhoto,
+} from '@dahlia/server/testing/testPictures';
+import { importFiles, photoTiles, pressShutter } from './support/camera';
+import { expect, test } from './support/fixtures';
+import { addRecord, gardenOnServer } from './support/garden';
+import { uploadPictures } from './support/pictures';
+import { goOffline, openSignedIn } from './support/signIn';
+
+const button = (page, name) => page.getByRole('button', { name, exact: true });
+
+test('an import stands upright on the day it was taken, and can be moved, deleted and brought back', async ({
+  page,
+  server,
+  account,
+  newPhone,
+}) => {
+  const plantId = await addRecord(account, 'plant', { label: 'Ember' });
+  await openSignedIn(page, account, '/camera');
+  await pressShutter(page);
+  const chooser = page.getByRole('dialog', { name: /Where does/ });
+  await chooser.getByRole('searchbox').fill('emb');
+  await chooser.getByRole('button', { name: /Ember/ }).click();
+  await expect(page.getByRole('status')).toContainText('saved to Ember');
+
+  await page.goto('/gallery');
+  const late = await sidewaysPhoto('2025:09:30 23:30:00');
+  await importFiles(page, late, Buffer.from('not a picture'));
+  await expect(page.getByRole('status')).toContainText(
+    'Saved 1 of 2. This file could not be read'
+  );
+  await expect(page.getByRole('heading', { level: 2 })).toHaveText([
+    'October 2026',
+    'September 2025',
+  ]);
+
+  await photoTiles(page).first().click();
+  const viewer = page.getByRole('dialog', { name: 'Photo viewer' });
+  await page.keyboard.press('ArrowRight');
+  await expect(viewer).toContainText('Sep 30, 2025');
+  await expect(viewer.getByRole('img')).toHaveJSProperty('naturalWidth', 300);
+  await button(viewer, 'Move').click();
+  await page.getByRole('dialog').getByRole('button', { name: /Ember/ }).click();
+  const imported = 'Photo: Ember, Sep 30, 2025';
+  await button(page, imported).click();
+  await button(viewer, 'Delete').click();
+  await expect(photoTiles(page)).toHaveCount(1);
+  await button(page, 'Undo').click();
+  await expect(button(page, imported).locator('img')).toBeVisible();
+
+  const placed = async () =>
+    (await gardenOnServer(server, account))
+      .all('photo')
+      .filter(({ fields }) => fields.mediaId && fields.plantId === plantId);
+  await expect.poll(placed).toHaveLength(2);
+  const garden = await gardenOnServer(server, account);
+  expect(pictureOf(garden, garden.lookUp(plantId)).fields.takenOn).toBe(
+    '2026-10-15'
+  );
+
+  const auckland = await newPhone({ timezoneId: 'Pacific/Auckland' });
+  await openSignedIn(auckland, account, `/plants/${plantId}?year=2025`);
+  await expect(photoTiles(auckland)).toHaveCount(1);
+  await expect(button(auckland, imported).locator('img')).toHaveJSProperty(
+    'naturalHeight',
+    400
+  );
+});
+
+test('a denied camera says why, and importing still works', async ({
+  account,
+  newPhone,
+}) => {
+  const page = await newPhone({ permissions: [] });
+  await openSignedIn(page, account, '/camera');
+  await expect(page.getByText('The camera is not allowed')).toBeVisible();
+  await expect(page.getByText('this site’s settings')).toBeVisible();
+  await importFiles(page, await plainPicture().toBuffer());
+  await page.getByRole('button', { name: /^Garden gallery/ }).click();
+  await expect(
+    button(page, 'Photo: Garden gallery, Oct 15, 2026')
+  ).toBeVisible();
+});
+
+test('pictures already seen show offline', async ({ page, account }) => {
+  const [mediaId] = await uploadPictures(account, 1);
+  await addRecord(account, 'photo', { mediaId });
+  await openSignedIn(page, account, '/gallery');
+  const picture = photoTiles(page).locator('img');
+  await expect(picture).toHaveJSProperty('naturalWidth', 640);
+  await goOffline(page);
+  await page.reload();
+  await expect(picture).toHaveJSProperty('naturalWidth', 640);
+});
