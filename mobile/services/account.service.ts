@@ -11,5 +11,6 @@ export const accountService = {
   me: async () => (await api.get<User>('/me')).data,
   updateMe: async (profile: Profile) =>
     (await api.patch<User>('/me', profile)).data,
+  deleteMe: () => api.delete('/me'),
   signOut: () => api.post('/auth/sign-out', {}, { timeout: 4_000 }),
 };

@@ -5,6 +5,7 @@ import {
   validatorCompiler,
 } from 'fastify-type-provider-zod';
 import { accounts } from './accounts/routes';
+import { contributions } from './contributions/routes';
 import { guardRoutes } from './http/access';
 import { errorHandler } from './http/errors';
 import { describeApi } from './http/openApi';
@@ -14,6 +15,7 @@ import { library } from './library/routes';
 import { mail } from './mail/mailer';
 import { pictures } from './media/routes';
 import { membership } from './membership/routes';
+import { moderation } from './moderation/routes';
 import { MINUTE_MS } from './platform/clock';
 import type { Api, Feature } from './platform/feature';
 import { platform } from './platform/routes';
@@ -31,6 +33,8 @@ const FEATURES: Feature[] = [
   pictures,
   stock,
   library,
+  contributions,
+  moderation,
 ];
 
 export const SWEEPS = FEATURES.flatMap(feature => feature.sweeps ?? []);

@@ -1,5 +1,6 @@
 import { Refusal } from '@dahlia/domain/common/refusal';
 import { Command } from 'commander';
+import { addModerator } from './cli/addModerator';
 import { importLibrary } from './cli/importLibrary';
 import { serve } from './cli/serve';
 import { SetupError } from './platform/setupError';
@@ -23,6 +24,14 @@ program
     'CSV with a name column, and any of form, colors, sizeClass, hybridizer and year'
   )
   .action(importLibrary);
+
+program
+  .command('moderator')
+  .description('manage moderators')
+  .command('add')
+  .description('let an account decide the Moderation queue')
+  .argument('<email>', 'its address; the account is made if it is new')
+  .action(addModerator);
 
 try {
   await program.parseAsync();

@@ -34,5 +34,10 @@ export const sessionSchema = z.object({ token: z.string(), user: userSchema });
 export type Session = z.infer<typeof sessionSchema>;
 
 /** In local mode codes are printed in the terminal, and no money moves. */
-export const siteSchema = z.object({ mode: z.enum(['local', 'production']) });
+export const siteSchema = z.object({
+  mode: z.enum(['local', 'production']),
+  termsUrl: z.string().optional(),
+  privacyUrl: z.string().optional(),
+  contactEmail: z.string().optional(),
+});
 export type Site = z.infer<typeof siteSchema>;

@@ -5,3 +5,4 @@ export * from './storage';
 export * from './photos';
 export * from './seasons';
 export * from './library';
+export * from './account';

@@ -10,3 +10,4 @@ export * from './digging';
 export * from './photos';
 export * from './plant';
 export * from './library';
+export * from './account';

@@ -8,6 +8,7 @@ import { z } from 'zod';
 import { callerOf, userOf } from '../http/access';
 import type { Feature } from '../platform/feature';
 import { dropOldCodes, redeemCode, sendCode } from './codes';
+import { deleteAccount } from './deletion';
 import {
   dropExpiredSessions,
   endSession,
@@ -107,6 +108,21 @@ export const accounts: Feature = {
           await changeProfile(services, userOf(request), request.body),
           services
         )
+    );
+
+    api.delete(
+      '/me',
+      {
+        config: { access: 'user' },
+        schema: {
+          summary: 'Delete the account, with its records and photos',
+          response: { 200: z.object({}) },
+        },
+      },
+      async request => {
+        await deleteAccount(services, userOf(request));
+        return {};
+      }
     );
   },
 

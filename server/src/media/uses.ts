@@ -1,3 +1,4 @@
+import { libraryPictures } from '../contributions/photos';
 import { gardenPhotos } from './gardenPhotos';
 import type { MediaUse } from './mediaUse';
 
@@ -5,4 +6,5 @@ import type { MediaUse } from './mediaUse';
 // prettier-ignore
 export const MEDIA_USES: MediaUse[] = [
   gardenPhotos,
+  libraryPictures,
 ];

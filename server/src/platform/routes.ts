@@ -29,7 +29,12 @@ export const platform: Feature = {
           response: { 200: siteSchema },
         },
       },
-      async () => ({ mode: settings.mode })
+      async () => ({
+        mode: settings.mode,
+        termsUrl: settings.TERMS_URL,
+        privacyUrl: settings.PRIVACY_URL,
+        contactEmail: settings.CONTACT_EMAIL,
+      })
     );
   },
 

@@ -14,6 +14,13 @@ const proxySchema = z.union([
   z.cidrv6(),
 ]);
 
+const pageSchema = z
+  .url({
+    protocol: /^https?$/,
+    error: 'must be a web address',
+  })
+  .optional();
+
 const variablesSchema = z.object({
   PORT: z.coerce
     .number(portMessage)
@@ -44,6 +51,9 @@ const variablesSchema = z.object({
     .optional(),
   MAIL_FROM: z.string().includes('@', 'must be an e-mail address').optional(),
   SIGNING_KEY: z.string().min(32, 'must be 32 characters or more').optional(),
+  TERMS_URL: pageSchema,
+  PRIVACY_URL: pageSchema,
+  CONTACT_EMAIL: z.email('must be an e-mail address').optional(),
   TRUST_PROXY: z
     .string()
     .transform(list => list.split(',').map(proxy => proxy.trim()))

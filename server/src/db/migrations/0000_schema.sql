@@ -27,6 +27,26 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
+CREATE TABLE "variety_photos" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"status" text DEFAULT 'pending' NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"variety_id" uuid NOT NULL,
+	"media_id" uuid NOT NULL,
+	CONSTRAINT "variety_photos_once" UNIQUE("variety_id","media_id")
+);
+--> statement-breakpoint
+CREATE TABLE "variety_suggestions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"status" text DEFAULT 'pending' NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"variety_id" uuid NOT NULL,
+	"facts" jsonb NOT NULL,
+	CONSTRAINT "variety_suggestions_once" UNIQUE("user_id","variety_id")
+);
+--> statement-breakpoint
 CREATE TABLE "library_state" (
 	"id" boolean PRIMARY KEY DEFAULT true NOT NULL,
 	"revision" bigint DEFAULT 0 NOT NULL,
@@ -107,6 +127,9 @@ CREATE TABLE "sync_state" (
 );
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "variety_photos" ADD CONSTRAINT "variety_photos_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "variety_photos" ADD CONSTRAINT "variety_photos_variety_id_varieties_id_fk" FOREIGN KEY ("variety_id") REFERENCES "public"."varieties"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "variety_suggestions" ADD CONSTRAINT "variety_suggestions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media" ADD CONSTRAINT "media_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "applied_edits" ADD CONSTRAINT "applied_edits_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "gardens" ADD CONSTRAINT "gardens_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -114,6 +137,8 @@ ALTER TABLE "record_links" ADD CONSTRAINT "record_links_owner_id_users_id_fk" FO
 ALTER TABLE "records" ADD CONSTRAINT "records_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sign_in_codes_email" ON "sign_in_codes" USING btree ("email");--> statement-breakpoint
+CREATE INDEX "variety_photos_media" ON "variety_photos" USING btree ("media_id");--> statement-breakpoint
+CREATE INDEX "variety_photos_status" ON "variety_photos" USING btree ("status","user_id");--> statement-breakpoint
 CREATE INDEX "varieties_order" ON "varieties" USING btree ("name_sort","id");--> statement-breakpoint
 CREATE INDEX "varieties_key" ON "varieties" USING gin ("name_key" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "varieties_words" ON "varieties" USING gin ("name_words" gin_trgm_ops);--> statement-breakpoint

@@ -1,0 +1,28 @@
+import { z } from 'zod';
+import { idSchema } from '../common/ids';
+import { matchKey, nameSchema, shortTextSchema } from '../common/text';
+import { traitFields } from './variety';
+
+/** How many of one grower's photos, or names, may wait for a moderator. */
+export const MOST_PENDING = 100;
+
+export const contributedPhotoSchema = z.object({ mediaId: idSchema });
+
+export const varietyPhotoSchema = z.object({
+  id: z.string(),
+  mediaId: z.string(),
+  /** The grower's display name, which may be blank. */
+  credit: z.string(),
+  status: z.enum(['pending', 'approved', 'rejected']),
+});
+export type VarietyPhoto = z.infer<typeof varietyPhotoSchema>;
+
+export const suggestedVarietySchema = z.object({
+  name: nameSchema.refine(
+    name => matchKey(name) !== '',
+    'A name needs a letter or a digit.'
+  ),
+  hybridizer: shortTextSchema.default(''),
+  ...traitFields,
+});
+export type SuggestedVariety = z.infer<typeof suggestedVarietySchema>;

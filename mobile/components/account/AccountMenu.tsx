@@ -1,0 +1,45 @@
+import type { User } from '@dahlia/domain/accounts/user';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Badge } from '@/components/ui/Badge';
+import { MenuGroup } from '@/components/ui/MenuGroup';
+import { MenuRow } from '@/components/ui/MenuRow';
+import { useGardenState } from '@/stores/garden/gardenState';
+
+interface Props {
+  user: User;
+}
+
+/** Where a signed-in grower can go from the Account tab. */
+export function AccountMenu({ user }: Props) {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const held = useGardenState(state => state.held.length);
+  const unsent = useGardenState(state => state.unsent) + held;
+
+  return (
+    <>
+      <MenuGroup title={t('account.yourGarden')}>
+        <MenuRow
+          icon="cloud-upload-outline"
+          label={t('sync.title')}
+          value={
+            unsent > 0 && (
+              <Badge tone={held ? 'bad' : 'neutral'} label={String(unsent)} />
+            )
+          }
+          onPress={() => navigate('UnsentWork')}
+        />
+      </MenuGroup>
+      {user.role === 'moderator' && (
+        <MenuGroup>
+          <MenuRow
+            icon="shield-checkmark-outline"
+            label={t('moderation.title')}
+            onPress={() => navigate('Moderation')}
+          />
+        </MenuGroup>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,74 @@
+import { idSchema } from '@dahlia/domain/common/ids';
+import {
+  contributedPhotoSchema,
+  suggestedVarietySchema,
+  varietyPhotoSchema,
+} from '@dahlia/domain/library/contributions';
+import { z } from 'zod';
+import { userOf } from '../http/access';
+import type { Feature } from '../platform/feature';
+import { suggestVariety } from './names';
+import { contributePhoto, galleryOf } from './photos';
+
+const params = z.object({ id: idSchema });
+
+export const contributions: Feature = {
+  routes(api, services) {
+    api.get(
+      '/varieties/:id/photos',
+      {
+        config: { access: 'optional' },
+        schema: {
+          summary: "A variety's approved photos, and the caller's pending ones",
+          params,
+          response: { 200: z.object({ items: z.array(varietyPhotoSchema) }) },
+        },
+      },
+      async request => ({
+        items: await galleryOf(
+          services.db,
+          request.params.id,
+          request.caller?.user.id
+        ),
+      })
+    );
+
+    api.post(
+      '/varieties/:id/photos',
+      {
+        config: { access: 'user' },
+        schema: {
+          summary: "Send a copy of one's own picture to the moderators",
+          params,
+          body: contributedPhotoSchema,
+          response: { 200: z.object({}) },
+        },
+      },
+      async request => {
+        await contributePhoto(
+          services,
+          userOf(request).id,
+          request.params.id,
+          request.body.mediaId
+        );
+        return {};
+      }
+    );
+
+    api.post(
+      '/variety-suggestions',
+      {
+        config: { access: 'user' },
+        schema: {
+          summary: 'Send a name that the Library lacks to the moderators',
+          body: suggestedVarietySchema,
+          response: { 200: z.object({}) },
+        },
+      },
+      async request => {
+        await suggestVariety(services, userOf(request).id, request.body);
+        return {};
+      }
+    );
+  },
+};

@@ -1,0 +1,9 @@
+import { suggestedNames } from '../contributions/names';
+import { contributedPhotos } from '../contributions/photoQueue';
+import type { QueueKind } from './queueKind';
+
+// prettier-ignore
+export const QUEUE_KINDS: QueueKind[] = [
+  contributedPhotos,
+  suggestedNames,
+];
