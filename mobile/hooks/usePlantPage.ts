@@ -7,7 +7,7 @@ import { useGarden } from './useGarden';
 import { useToday } from './useToday';
 
 /** A plant, or the one it was merged into, and the season to show of it. */
-export function usePlantPage(plantId: string, askedYear?: number | string) {
+export function usePlantPage(plantId: string, askedYear?: number) {
   const garden = useGarden();
   const today = useToday();
   const record = find(garden, 'plant', survivorOf(garden, plantId));
@@ -15,7 +15,6 @@ export function usePlantPage(plantId: string, askedYear?: number | string) {
   const plant = summaryOf(garden, record, today);
   const seasons = seasonsOf(garden, plant.id);
   const lastGrown = plant.isActive ? undefined : seasons[0]?.year;
-  // From a URL the year arrives as text.
-  const year = yearSchema.safeParse(Number(askedYear)).data;
+  const year = yearSchema.safeParse(askedYear).data;
   return { plant, seasons, year: year ?? lastGrown ?? yearOf(today) };
 }

@@ -45,6 +45,8 @@ export const seasonRecordFields = {
   startCount: blankable(countSchema),
   startType: z.enum(START_TYPES).default('tuber'),
   fromStore: z.boolean().default(true),
+  /** For clumps that were counted at digging: the tubers that they held. */
+  tubersHeld: blankable(countSchema),
   notes: notesSchema.default(''),
 };
 

@@ -1,14 +1,19 @@
 import { yearOf, type Day } from '../common/days';
 import { derivedId } from '../common/ids';
-import type { FieldsOf } from '../records/record';
-import { linkedTo, type GardenView } from '../records/view';
-import { plantableOf, stockOf } from '../stock/stock';
+import type { GardenView } from '../records/view';
 import { add, update, type Change } from '../sync/edit';
-
-export const OWN_STOCK = 'Own stock';
+import {
+  BLANK_PLANTING,
+  isOwnLine,
+  presetFromStore,
+  type PlantingValues,
+} from './planting';
+import { isPlan, seasonOf } from './seasons';
+import { OWN_STOCK } from './sources';
+import { supplyOf } from './supply';
 
 export interface BulkPlanting extends Pick<
-  FieldsOf<'seasonRecord'>,
+  PlantingValues,
   'startCount' | 'startType'
 > {
   plantId: string;
@@ -17,11 +22,6 @@ export interface BulkPlanting extends Pick<
   source?: string;
 }
 
-const plantingsOf = (garden: GardenView, plantId: string, year: number) =>
-  linkedTo(garden, plantId, 'seasonRecord').filter(
-    ({ fields }) => fields.year === year
-  );
-
 /** Whether a planting of that year has happened, and is not only a plan. */
 export const isPlanted = (
   garden: GardenView,
@@ -29,39 +29,52 @@ export const isPlanted = (
   year: number,
   today: Day
 ): boolean =>
-  plantingsOf(garden, plantId, year).some(
-    ({ fields: { plantedOn, firstBloomOn } }) =>
-      firstBloomOn !== null || (plantedOn !== null && plantedOn <= today)
-  );
+  !!seasonOf(garden, plantId, year)?.plantings.some(planting => {
+    const { plantedOn, firstBloomOn, startType } = planting.fields;
+    if (startType === 'overwintered' || firstBloomOn) return true;
+    return plantedOn !== null && !isPlan(planting, today);
+  });
 
 /**
- * Starts one plant's season as part of a bulk job. The id comes from the plant
- * and year, so doing it twice or on two phones makes one planting. A plan only
- * gets its date, and a plant that is in the ground is left alone.
+ * Adds the planting whose id comes from the plant and year. Only the fields
+ * given are sent, so a bloom or note from another phone survives.
+ */
+export function addSeasonOnce(
+  garden: GardenView,
+  plantId: string,
+  year: number,
+  values: Partial<PlantingValues>
+): Change {
+  const id = derivedId('planting', plantId, year);
+  // An undone planting may lie under this id.
+  const wiped = garden.lookUp(id) && BLANK_PLANTING;
+  return add('seasonRecord', id, { ...wiped, ...values, plantId, year });
+}
+
+/**
+ * Starts one plant's season as part of a bulk job. Doing it twice or on two
+ * phones makes one planting. A plan only gets its date, and a plant that is in
+ * the ground is left alone.
  */
 export function plantInBulk(
   garden: GardenView,
-  { source = '', ...planting }: BulkPlanting,
+  { source = '', plantId, ...planting }: BulkPlanting,
   today: Day
 ): Change[] {
-  const { plantId, plantedOn, startType } = planting;
+  const { plantedOn, startType } = planting;
   const year = yearOf(plantedOn);
   if (isPlanted(garden, plantId, year, today)) return [];
-  const plans = plantingsOf(garden, plantId, year);
-  if (plans.length > 0) return plans.map(plan => update(plan, { plantedOn }));
+  // Later plans, such as cuttings in June, keep their own dates.
+  const [plan] = seasonOf(garden, plantId, year)?.plantings ?? [];
+  if (plan) return [update(plan, { plantedOn })];
 
-  const stock = stockOf(garden, plantId, plantedOn);
-  const unit = startType === 'clump' ? 'clump' : 'tuber';
-  const isOwn = source === '' && (stock.latestDigYear ?? year) < year;
-  // Every field is set, since an undone planting may lie under this id.
+  const supply = supplyOf(garden, { plantId, year, plantedOn });
+  const isOwn = source === '' && isOwnLine(garden, plantId, year, supply);
   return [
-    add('seasonRecord', derivedId('planting', plantId, year), {
+    addSeasonOnce(garden, plantId, year, {
       ...planting,
-      year,
       source: isOwn ? OWN_STOCK : source,
-      fromStore: source === '' && plantableOf(stock, year, unit) > 0,
-      firstBloomOn: null,
-      notes: '',
+      fromStore: presetFromStore({ startType, source }, supply),
     }),
   ];
 }

@@ -30,7 +30,11 @@ function plantingOf(record: SeasonRecord): Planting | undefined {
   if (!fromStore || !startCount) return undefined;
   if (startType !== 'tuber' && startType !== 'clump') return undefined;
   const on = plantedOn ?? `${year}-05-01`;
-  return { kind: 'planted', record, on, unit: startType, count: startCount };
+  const { tubersHeld } = record.fields;
+  // A clump that was counted lies in the store as tubers.
+  return startType === 'clump' && tubersHeld
+    ? { kind: 'planted', record, on, unit: 'tuber', count: tubersHeld }
+    : { kind: 'planted', record, on, unit: startType, count: startCount };
 }
 
 function eventOf(record: GardenRecord): StockEvent | undefined {

@@ -42,7 +42,8 @@ export function BarChart({ bars, tone = 'action', max }: Props) {
               {label}
             </Text>
             <Text variant="label">
-              {text ?? (value === null ? t('common.blank') : formatCount(value))}
+              {text ??
+                (value === null ? t('common.blank') : formatCount(value))}
             </Text>
           </Row>
           <View aria-hidden>

@@ -21,6 +21,24 @@ export interface GardenJob {
 /** The year's jobs, which the Garden tab links to. */
 export const GARDEN_JOBS: readonly GardenJob[] = [
   {
+    label: 'startSeason.title',
+    icon: 'sunny-outline',
+    route: 'StartSeason',
+    months: [3, 4, 5, 6],
+  },
+  {
+    label: 'bloomWalk.title',
+    icon: 'flower-outline',
+    route: 'BloomWalk',
+    months: [7, 8, 9],
+  },
+  {
+    label: 'seasonSummary.title',
+    icon: 'stats-chart-outline',
+    route: 'SeasonSummary',
+    months: [12, 1],
+  },
+  {
     label: 'photos.camera.title',
     icon: 'camera-outline',
     route: 'Camera',

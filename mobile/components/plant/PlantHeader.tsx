@@ -1,23 +1,91 @@
 import type { PlantSummary } from '@dahlia/domain/garden/plantSummaries';
-import { View } from 'react-native';
+import type { Season } from '@dahlia/domain/seasons/seasons';
+import { firstSupplierOf } from '@dahlia/domain/seasons/sources';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { PlantPicture } from '@/components/garden/PlantPicture';
 import { PlantStatusBadge } from '@/components/garden/PlantStatusBadge';
 import { Row } from '@/components/layout/Row';
 import { Stack } from '@/components/layout/Stack';
+import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { useGarden } from '@/hooks/useGarden';
 import { describeTraits } from '@/locales/describe';
-import { radius } from '@/theme/tokens';
+import { radius, size, space } from '@/theme/tokens';
 
-export function PlantHeader({ plant }: { plant: PlantSummary }) {
+interface Props {
+  plant: PlantSummary;
+  seasons: readonly Season[];
+}
+
+export function PlantHeader({ plant, seasons }: Props) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { width } = useWindowDimensions();
+  const { varietyId, notes } = plant.plant.fields;
+  const variety = useGarden().variety(varietyId);
+  const supplier = firstSupplierOf(seasons);
+  const traits = describeTraits(plant.traits);
+  const origins = [
+    plant.hybridizer && t('plant.bredBy', { name: plant.hybridizer }),
+    supplier &&
+      t('plant.firstFrom', { source: supplier.source, year: supplier.year }),
+  ].filter(line => !!line);
+
   return (
-    <Row gap="lg">
-      <View style={{ borderRadius: radius.panel, overflow: 'hidden' }}>
-        <PlantPicture plant={plant} size={136} />
-      </View>
-      <Stack gap="xs" align="flex-start" grow>
-        <PlantStatusBadge status={plant.status} />
-        <Text variant="label">{describeTraits(plant.traits)}</Text>
-      </Stack>
-    </Row>
+    <Stack>
+      <Row gap="lg">
+        <View style={styles.picture}>
+          <PlantPicture
+            plant={plant}
+            size={Math.min(220, Math.round(width * 0.4))}
+          />
+        </View>
+        <Stack gap="xs" align="flex-start" grow>
+          <Row>
+            <PlantStatusBadge status={plant.status} />
+          </Row>
+          {!!traits && <Text variant="label">{traits}</Text>}
+          {origins.map(line => (
+            <Text key={line} variant="small" tone="faint">
+              {line}
+            </Text>
+          ))}
+          {varietyId && (
+            <Touchable
+              role="link"
+              onPress={() => navigation.navigate('Variety', { varietyId })}
+              style={styles.link}
+            >
+              <Text variant="label" tone="action" style={styles.linkText}>
+                {variety && variety.name !== plant.name
+                  ? t('plant.varietyNamed', { name: variety.name })
+                  : t('plant.variety')}
+              </Text>
+              <Icon name="chevron-forward" size={16} tone="action" />
+            </Touchable>
+          )}
+        </Stack>
+      </Row>
+      {!!notes && (
+        <Text variant="small" tone="second">
+          {notes}
+        </Text>
+      )}
+    </Stack>
   );
 }
+
+const styles = StyleSheet.create({
+  picture: { borderRadius: radius.panel, overflow: 'hidden' },
+  link: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    minHeight: size.target,
+    maxWidth: '100%',
+  },
+  linkText: { flexShrink: 1 },
+});

@@ -11,3 +11,4 @@ export * from './photos';
 export * from './plant';
 export * from './library';
 export * from './account';
+export * from './seasons';

@@ -2,7 +2,9 @@ import type { ScreenProps } from '@/app/navigation/params';
 import { Screen } from '@/components/layout/Screen';
 import { PhotoStrip } from '@/components/photos/PhotoStrip';
 import { PlantHeader } from '@/components/plant/PlantHeader';
+import { PlantLifeCard } from '@/components/plant/PlantLifeCard';
 import { PlantMissing } from '@/components/plant/PlantMissing';
+import { PlantSeasonCard } from '@/components/plant/PlantSeasonCard';
 import { PlantSeasonSelector } from '@/components/plant/PlantSeasonSelector';
 import { PlantStockCard } from '@/components/storage/PlantStockCard';
 import { usePlantPage } from '@/hooks/usePlantPage';
@@ -18,10 +20,12 @@ export default function PlantScreen({
 
   return (
     <Screen title={plant.name}>
-      <PlantHeader plant={plant} />
+      <PlantHeader plant={plant} seasons={seasons} />
       <PlantSeasonSelector seasons={seasons} year={year} onChange={showYear} />
+      <PlantSeasonCard plant={plant} year={year} />
       <PhotoStrip plantId={plant.id} year={year} />
       <PlantStockCard plantId={plant.id} year={year} />
+      <PlantLifeCard seasons={seasons} year={year} onChange={showYear} />
     </Screen>
   );
 }

@@ -1,0 +1,94 @@
+import { yearOf, type Day } from '../common/days';
+import { activePlants, type PlantSummary } from '../garden/plantSummaries';
+import type { SeasonRecord } from '../records/record';
+import type { Garden } from '../records/view';
+import type { StockUnit } from '../stock/lots';
+import type { Change } from '../sync/edit';
+import { isPlanted, plantInBulk } from './plantInBulk';
+import { isOwnLine, isPlantingTime } from './planting';
+import { seasonsOf, type Season } from './seasons';
+import { overdrawOf, supplyOf, type Overdraw, type Supply } from './supply';
+
+/** Where the counts start from: last year's, or all that is free in store. */
+export const COUNT_BASES = ['lastYear', 'inStore'] as const;
+export type CountBasis = (typeof COUNT_BASES)[number];
+
+/** A plant that is not in the ground yet. */
+export interface Starter {
+  plant: PlantSummary;
+  seasons: readonly Season[];
+  supply: Supply;
+  unit: StockUnit;
+  /** A planting already entered, which will only get the date. */
+  plan: SeasonRecord | undefined;
+  counts: Record<CountBasis, number | null>;
+  isSuggested: boolean;
+}
+
+export interface StartPick {
+  starter: Starter;
+  count: number | null;
+}
+
+/** Today at planting time and in July; otherwise a plan for the next 1 May. */
+export function presetStartDay(today: Day): Day {
+  const month = today.slice(5, 7);
+  if (isPlantingTime(today) || month === '07') return today;
+  return `${yearOf(today) + (month > '07' ? 1 : 0)}-05-01`;
+}
+
+function starterOf(
+  garden: Garden,
+  plant: PlantSummary,
+  plantedOn: Day,
+  today: Day
+): Starter {
+  const year = yearOf(plantedOn);
+  const seasons = seasonsOf(garden, plant.id);
+  const plan = seasons.find(season => season.year === year)?.plantings[0];
+  const last = seasons.find(season => season.year < year)?.started || null;
+  const supply = supplyOf(garden, { plantId: plant.id, year, plantedOn });
+  const unit = supply.tubers === 0 && supply.clumps > 0 ? 'clump' : 'tuber';
+  const free = unit === 'clump' ? supply.clumps : supply.free;
+  const isOwn = isOwnLine(garden, plant.id, year, supply);
+  return {
+    plant,
+    seasons,
+    supply,
+    unit,
+    plan,
+    counts:
+      free > 0
+        ? { lastYear: Math.min(last ?? free, free), inStore: free }
+        : { lastYear: last, inStore: last },
+    // Planning again must not move the plans that are there.
+    isSuggested: plan
+      ? plantedOn <= today
+      : isOwn && (free > 0 || !supply.isCounted),
+  };
+}
+
+export const startersOf = (garden: Garden, plantedOn: Day, today: Day) =>
+  activePlants(garden, today)
+    .filter(plant => !isPlanted(garden, plant.id, yearOf(plantedOn), today))
+    .map(plant => starterOf(garden, plant, plantedOn, today));
+
+export const overdrawOfPick = ({
+  starter: { supply, unit, plan },
+  count,
+}: StartPick): Overdraw | null =>
+  !plan && count && supply.isCounted ? overdrawOf(supply, unit, count) : null;
+
+export const startSeason = (
+  garden: Garden,
+  picks: readonly StartPick[],
+  plantedOn: Day,
+  today: Day
+): Change[] =>
+  picks.flatMap(({ starter: { plant, unit }, count }) =>
+    plantInBulk(
+      garden,
+      { plantId: plant.id, plantedOn, startCount: count, startType: unit },
+      today
+    )
+  );

@@ -1,0 +1,72 @@
+import type { Day } from '../common/days';
+import { find, type GardenView } from '../records/view';
+import { canBePlanted, type StockUnit } from '../stock/lots';
+import { plantableOf, stockOf } from '../stock/stock';
+
+/** What a plant's store can give to a planting. */
+export interface Supply {
+  tubers: number;
+  clumps: number;
+  /** The tubers that are neither listed for sale nor planned. */
+  free: number;
+  /** The tubers of each dig that was counted and stored whole. */
+  countedClumps: { tubers: number; clumps: number | null }[];
+  /** Something was counted for this spring, so "none" is a fact. */
+  isCounted: boolean;
+}
+
+const leavingOut = (garden: GardenView, recordId: string): GardenView => ({
+  lookUp: id => garden.lookUp(id),
+  count: type => garden.count(type),
+  referrers: id => garden.referrers(id).filter(one => one.id !== recordId),
+});
+
+/** The store on the planting's day, before the planting `exceptId` drew on it. */
+export function supplyOf(
+  garden: GardenView,
+  at: { plantId: string; year: number; plantedOn: Day | null },
+  exceptId?: string
+): Supply {
+  const { plantId, year, plantedOn } = at;
+  const view = exceptId ? leavingOut(garden, exceptId) : garden;
+  const stock = stockOf(view, plantId, plantedOn ?? `${year}-05-01`);
+  const tubers = plantableOf(stock, year, 'tuber');
+  const clumps = plantableOf(stock, year, 'clump');
+  const countedClumps = stock.lots.flatMap(lot => {
+    const dig = find(garden, 'digRecord', lot.sourceId)?.fields;
+    return dig?.form === 'wholeClump' &&
+      dig.yieldCount &&
+      canBePlanted(lot, year)
+      ? { tubers: dig.yieldCount, clumps: dig.plantsDug }
+      : [];
+  });
+  return {
+    tubers,
+    clumps,
+    free: Math.max(0, tubers - stock.listed - stock.planned),
+    countedClumps,
+    isCounted: tubers + clumps > 0 || year - 1 in stock.yieldByYear,
+  };
+}
+
+export const inStore = (supply: Supply, unit: StockUnit): number =>
+  unit === 'tuber' ? supply.tubers : supply.clumps;
+
+export interface Overdraw {
+  /** `short`: they are not there. `promised`: they are listed or planned. */
+  kind: 'short' | 'promised';
+  by: number;
+  unit: StockUnit;
+}
+
+export function overdrawOf(
+  supply: Supply,
+  unit: StockUnit,
+  count: number
+): Overdraw | null {
+  const there = inStore(supply, unit);
+  if (count > there) return { kind: 'short', by: count - there, unit };
+  return unit === 'tuber' && count > supply.free
+    ? { kind: 'promised', by: count - supply.free, unit }
+    : null;
+}

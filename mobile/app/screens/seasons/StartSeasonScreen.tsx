@@ -1,0 +1,95 @@
+import { yearOf } from '@dahlia/domain/common/days';
+import { searchFor } from '@dahlia/domain/common/text';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { List } from '@/components/layout/List';
+import { Screen } from '@/components/layout/Screen';
+import { PlantingSheet } from '@/components/seasons/PlantingSheet';
+import { SeasonNoMatch } from '@/components/seasons/SeasonNoMatch';
+import { StartSeasonHeader } from '@/components/seasons/StartSeasonHeader';
+import { StartSeasonRow } from '@/components/seasons/StartSeasonRow';
+import { Button } from '@/components/ui/Button';
+import { NothingHere } from '@/components/ui/NothingHere';
+import { SearchBox } from '@/components/ui/SearchBox';
+import type { PlantingTarget } from '@/hooks/usePlantingForm';
+import { useStartSeason } from '@/hooks/useStartSeason';
+import { useToday } from '@/hooks/useToday';
+import { openTab } from '@/services/navigation';
+
+const openGarden = () => openTab('Garden');
+
+export default function StartSeasonScreen() {
+  const { t } = useTranslation();
+  const today = useToday();
+  const job = useStartSeason();
+  const [typed, setTyped] = useState('');
+  const [editing, setEditing] = useState<PlantingTarget | null>(null);
+  const year = yearOf(job.day);
+  const matches = searchFor(typed);
+  const shown = job.rows.filter(row => matches(row.starter.plant.searchKey));
+  const hasRows = job.rows.length > 0;
+
+  return (
+    <Screen
+      scroll={false}
+      title={t('startSeason.title')}
+      subtitle={t('planting.seasonOf', { year })}
+      toolbar={
+        <SearchBox
+          label={t('startSeason.search')}
+          value={typed}
+          onChange={setTyped}
+        />
+      }
+      footer={
+        hasRows && (
+          <Button
+            label={t(
+              job.day > today ? 'startSeason.plan' : 'startSeason.plant',
+              {
+                count: job.tickedCount,
+              }
+            )}
+            disabled={job.tickedCount === 0}
+            busy={job.isSaving}
+            onPress={job.start}
+          />
+        )
+      }
+    >
+      <List
+        data={shown}
+        keyExtractor={row => row.starter.plant.id}
+        header={<StartSeasonHeader job={job} shown={shown} />}
+        renderItem={({ item }) => {
+          const { plant, plan } = item.starter;
+          return (
+            <StartSeasonRow
+              row={item}
+              onChoose={choice => job.choose([plant.id], choice)}
+              onOpenForm={() =>
+                setEditing({ plant, year, planting: plan, day: job.day })
+              }
+            />
+          );
+        }}
+        empty={
+          hasRows ? (
+            <SeasonNoMatch />
+          ) : (
+            <NothingHere
+              icon="leaf-outline"
+              title={t('startSeason.emptyTitle', { year })}
+              message={t('startSeason.emptyMessage')}
+            >
+              <Button label={t('plant.openGarden')} onPress={openGarden} />
+            </NothingHere>
+          )
+        }
+      />
+      {editing && (
+        <PlantingSheet {...editing} onClose={() => setEditing(null)} />
+      )}
+    </Screen>
+  );
+}

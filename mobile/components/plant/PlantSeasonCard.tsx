@@ -1,0 +1,115 @@
+import { yearOf, type Day } from '@dahlia/domain/common/days';
+import type { PlantSummary } from '@dahlia/domain/garden/plantSummaries';
+import { isOnBloomWalk } from '@dahlia/domain/seasons/bloom';
+import { isPlan, seasonOf } from '@dahlia/domain/seasons/seasons';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PlantingSheet } from '@/components/seasons/PlantingSheet';
+import { Button } from '@/components/ui/Button';
+import { DetailsCard } from '@/components/ui/DetailsCard';
+import { Text } from '@/components/ui/Text';
+import { useGarden } from '@/hooks/useGarden';
+import type { PlantingTarget } from '@/hooks/usePlantingForm';
+import { useToday } from '@/hooks/useToday';
+import { describeDays } from '@/locales/describePlanting';
+import { formatDay } from '@/locales/format';
+import { saveFirstBloom } from '@/stores/firstBloom';
+import { PlantingRow } from './PlantingRow';
+
+interface Props {
+  plant: PlantSummary;
+  year: number;
+}
+
+const shown = (day: Day | null) => day && formatDay(day);
+
+/** One season's dates, its plantings, and what to record next. */
+export function PlantSeasonCard({ plant, year }: Props) {
+  const { t } = useTranslation();
+  const garden = useGarden();
+  const today = useToday();
+  const [editing, setEditing] = useState<PlantingTarget | null>(null);
+  const season = seasonOf(garden, plant.id, year);
+  const plantings = season?.plantings ?? [];
+  const [first] = plantings;
+  const isAhead = first && isPlan(first, today);
+  const awaitsBloom =
+    year === yearOf(today) &&
+    !season?.firstBloomOn &&
+    isOnBloomWalk(garden, plant, today);
+  const addPlanting = () => setEditing({ plant, year });
+
+  return (
+    <DetailsCard
+      title={t('planting.seasonOf', { year })}
+      icon="calendar-outline"
+      action={
+        first && (
+          <Button
+            small
+            variant="quiet"
+            icon="add"
+            label={t('planting.addAnother')}
+            onPress={addPlanting}
+          />
+        )
+      }
+      details={
+        season && [
+          {
+            label: t(isAhead ? 'planting.plannedFor' : 'planting.plantedOn'),
+            value: shown(season.plantedOn),
+          },
+          {
+            label: t('planting.firstBloomOn'),
+            value: shown(season.firstBloomOn),
+          },
+          season.daysToBloom !== null && {
+            label: t('planting.toBloom'),
+            value: describeDays(season.daysToBloom),
+          },
+          plantings.length > 1 && {
+            label: t('planting.started'),
+            value: season.started?.toString(),
+          },
+          !!season.dugOn && {
+            label: t('planting.dugOn'),
+            value: shown(season.dugOn),
+          },
+        ]
+      }
+    >
+      {plantings.map(planting => (
+        <PlantingRow
+          key={planting.id}
+          planting={planting}
+          showsDates={plantings.length > 1}
+          onPress={() => setEditing({ plant, year, planting })}
+        />
+      ))}
+      {!season && (
+        <Text variant="small" tone="faint">
+          {t('planting.noneYet', { year })}
+        </Text>
+      )}
+      {!first && (
+        <Button
+          icon="add"
+          label={t(year > yearOf(today) ? 'planting.plan' : 'planting.add')}
+          onPress={addPlanting}
+        />
+      )}
+      {awaitsBloom && (
+        <Button
+          variant={first ? 'primary' : 'secondary'}
+          icon="flower-outline"
+          label={t('bloomWalk.today')}
+          onPress={() => saveFirstBloom(plant, today)}
+        />
+      )}
+      {editing && (
+        <PlantingSheet {...editing} onClose={() => setEditing(null)} />
+      )}
+    </DetailsCard>
+  );
+}

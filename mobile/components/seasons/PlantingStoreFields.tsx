@@ -1,0 +1,49 @@
+import {
+  asksTubersHeld,
+  canDraw,
+  likelyTubersHeld,
+  overdrawOfPlanting,
+} from '@dahlia/domain/seasons/planting';
+import { useTranslation } from 'react-i18next';
+import { BoundCountField } from '@/components/forms/CountField';
+import { InsetGroup } from '@/components/forms/InsetGroup';
+import { SwitchField } from '@/components/forms/SwitchField';
+import { Notice } from '@/components/ui/Notice';
+import type { PlantingForm } from '@/hooks/usePlantingForm';
+import { describeOverdraw } from '@/locales/describePlanting';
+import { describeAmount } from '@/locales/describeStock';
+
+/** What is in store and whether this planting draws on it, where that matters. */
+export function PlantingStoreFields({ form }: { form: PlantingForm }) {
+  const { t } = useTranslation();
+  const { values, supply, control, setFromStore } = form;
+  const overdraw = overdrawOfPlanting(values, supply);
+  if (!canDraw(values, supply) && !overdraw) return null;
+  const clumps = values.startCount || 1;
+  const likely = likelyTubersHeld(supply, clumps);
+  const heldHint = [
+    t('planting.heldHint'),
+    likely && t('planting.heldLikely', { count: likely }),
+    supply.clumps > 0 && t('planting.heldOrBlank'),
+  ];
+
+  return (
+    <InsetGroup>
+      <SwitchField
+        label={t('planting.fromStore')}
+        hint={t('planting.inStore', { amount: describeAmount(supply) })}
+        value={values.fromStore}
+        onChange={setFromStore}
+      />
+      {asksTubersHeld(values, supply) && (
+        <BoundCountField
+          control={control}
+          name="tubersHeld"
+          label={t('planting.tubersHeld', { count: clumps })}
+          hint={heldHint.filter(Boolean).join(' ')}
+        />
+      )}
+      {overdraw && <Notice tone="watch" message={describeOverdraw(overdraw)} />}
+    </InsetGroup>
+  );
+}

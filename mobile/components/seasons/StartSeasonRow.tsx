@@ -1,0 +1,91 @@
+import { firstSupplierOf } from '@dahlia/domain/seasons/sources';
+import { overdrawOfPick } from '@dahlia/domain/seasons/startSeason';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { CountField } from '@/components/forms/CountField';
+import { Row } from '@/components/layout/Row';
+import { IconButton } from '@/components/ui/IconButton';
+import { ListCard } from '@/components/ui/ListCard';
+import { Text } from '@/components/ui/Text';
+import {
+  countProblem,
+  type StartChoice,
+  type StartRow,
+} from '@/hooks/useStartSeason';
+import { describeOverdraw, describePlanting } from '@/locales/describePlanting';
+import { describeAmount, dotted } from '@/locales/describeStock';
+import { formatShortDay } from '@/locales/format';
+import { size } from '@/theme/tokens';
+
+interface Props {
+  row: StartRow;
+  onChoose: (choice: StartChoice) => void;
+  onOpenForm: () => void;
+}
+
+export function StartSeasonRow({ row, onChoose, onOpenForm }: Props) {
+  const { t } = useTranslation();
+  const { plant, supply, plan, seasons } = row.starter;
+  const { name } = plant;
+  const supplier = firstSupplierOf(seasons);
+  const overdraw = row.isTicked && overdrawOfPick(row);
+  // The field itself speaks of text that is no number.
+  const problem = Number.isNaN(row.count) ? undefined : countProblem(row.count);
+  const warning = row.isTicked && problem;
+
+  function describeState(): string | null {
+    if (plan) {
+      const { plantedOn } = plan.fields;
+      const day = plantedOn && formatShortDay(plantedOn);
+      const what = dotted(describePlanting(plan.fields), day);
+      return t('startSeason.entered', { what });
+    }
+    if (!supply.isCounted) return null;
+    return supply.tubers + supply.clumps > 0
+      ? t('planting.inStore', { amount: describeAmount(supply) })
+      : t('startSeason.noneLeft');
+  }
+
+  return (
+    <ListCard
+      title={name}
+      subtitle={describeState()}
+      selected={row.isTicked}
+      onPress={() => onChoose({ isTicked: !row.isTicked })}
+      action={
+        <Row gap="none">
+          {row.isTicked && !plan && (
+            <View style={styles.count}>
+              <CountField
+                key={plant.id}
+                hideLabel
+                label={t('startSeason.countOf', { name })}
+                placeholder={t('common.blank')}
+                value={row.count}
+                onChange={count => onChoose({ count })}
+              />
+            </View>
+          )}
+          <IconButton
+            icon="create-outline"
+            label={t('startSeason.detailsOf', { name })}
+            onPress={onOpenForm}
+          />
+        </Row>
+      }
+    >
+      {supplier && (
+        <Text variant="caption" tone="faint">
+          {t('startSeason.from', { source: supplier.source })}
+        </Text>
+      )}
+      {(warning || overdraw) && (
+        <Text role="alert" variant="caption" tone={warning ? 'bad' : 'watch'}>
+          {warning || (overdraw && describeOverdraw(overdraw))}
+        </Text>
+      )}
+    </ListCard>
+  );
+}
+
+const styles = StyleSheet.create({ count: { width: size.thumbnail } });

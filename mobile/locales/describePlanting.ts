@@ -1,0 +1,19 @@
+import type { PlantingValues } from '@dahlia/domain/seasons/planting';
+import type { Overdraw } from '@dahlia/domain/seasons/supply';
+import { t } from 'i18next';
+import { describeStart } from './describeStart';
+import { describeCount } from './describeStock';
+
+/** "3 tubers", or "1 clump (7 tubers)" for a clump that was counted. */
+export function describePlanting(values: PlantingValues): string {
+  const start = describeStart(values);
+  if (values.startType !== 'clump' || !values.tubersHeld) return start;
+  const tubers = describeCount(values.tubersHeld, 'tuber');
+  return t('planting.held', { start, tubers });
+}
+
+export const describeOverdraw = ({ kind, by, unit }: Overdraw): string =>
+  t(`planting.${kind}`, { amount: describeCount(by, unit) });
+
+export const describeDays = (count: number | null): string | null =>
+  count === null ? null : t('plant.days', { count });
