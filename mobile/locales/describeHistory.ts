@@ -93,10 +93,7 @@ export function describeLine(line: HistoryLine): LineWords {
     case 'planted':
       return {
         title: t('stock.lines.planted', {
-          amount: describeCount(
-            line.record.fields.startCount ?? 0,
-            unitOf(line)
-          ),
+          amount: describeCount(line.count, line.unit),
         }),
         detail: t('stock.lines.season', { year: line.record.fields.year }),
       };

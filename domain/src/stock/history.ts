@@ -5,7 +5,7 @@ import type {
   StockClaim,
   StockMove,
 } from '../records/record';
-import type { Amount, Lot, Lots } from './lots';
+import type { Amount, Lot, Lots, StockUnit } from './lots';
 
 interface Line {
   /** Unique in a history, which a record's id is not: a dig may also drop. */
@@ -52,6 +52,9 @@ export interface MoveLine extends Line {
 export interface PlantingLine extends Line {
   readonly kind: 'planted';
   readonly record: SeasonRecord;
+  /** What it asked the store for. */
+  readonly unit: StockUnit;
+  readonly count: number;
 }
 
 export interface ShipmentLine extends Line {

@@ -126,6 +126,8 @@ function plant(books: Books, { record, on, unit, count }: Planting): void {
   books.history.push({
     kind: 'planted',
     record,
+    unit,
+    count,
     ...post(books, record.id, on, take(books.lots, sources, count)),
   });
 }

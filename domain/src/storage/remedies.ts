@@ -3,7 +3,7 @@ import type { StockMove } from '../records/record';
 import { find, type GardenView } from '../records/view';
 import { carryOverMoves } from '../stock/carryOver';
 import type { DropLine, HistoryLine } from '../stock/history';
-import type { StockUnit } from '../stock/lots';
+import { countOf, type StockUnit } from '../stock/lots';
 import type { Stock } from '../stock/stock';
 import { add, remove, update, type Change } from '../sync/edit';
 
@@ -15,9 +15,7 @@ export interface Remedy {
 
 /** What a line's count, and so its shortfall, is a count of. */
 export function unitOf(line: HistoryLine): StockUnit {
-  if (line.kind === 'planted') {
-    return line.record.fields.startType === 'clump' ? 'clump' : 'tuber';
-  }
+  if (line.kind === 'planted') return line.unit;
   if (line.kind !== 'move') return 'tuber';
   const { kind, unit } = line.record.fields;
   return kind === 'divided' ? 'clump' : unit;
@@ -79,12 +77,21 @@ export function shortfallRemedy(garden: GardenView, line: HistoryLine): Remedy {
 export const carryOver = (line: DropLine): Change[] =>
   carryOverMoves(line).map(({ id, fields }) => add('stockMove', id, fields));
 
+const tuberPlans = (stock: Stock) =>
+  stock.plans.filter(plan => plan.record.fields.startType === 'tuber');
+
+/** How many of the over-promised tubers `trimPlans` frees. */
+export const trimmableOf = (stock: Stock): number =>
+  Math.min(stock.overPromised, countOf(tuberPlans(stock), 'tuber'));
+
 /** Takes what is over-promised off the plans, the latest first. */
 export function trimPlans(stock: Stock): Change[] {
   let over = stock.overPromised;
-  return [...stock.plans].reverse().flatMap(({ record, unit, count }) => {
-    const cut = unit === 'tuber' ? Math.min(over, count) : 0;
-    over -= cut;
-    return cut > 0 ? update(record, { startCount: count - cut }) : [];
-  });
+  return tuberPlans(stock)
+    .reverse()
+    .flatMap(({ record, count }) => {
+      const cut = Math.min(over, count);
+      over -= cut;
+      return cut > 0 ? update(record, { startCount: count - cut }) : [];
+    });
 }

@@ -5,6 +5,7 @@ import {
   carryOver,
   openShortfalls,
   shortfallRemedy,
+  trimmableOf,
   trimPlans,
 } from '@dahlia/domain/storage/remedies';
 import { useTranslation } from 'react-i18next';
@@ -24,6 +25,7 @@ interface Props {
 export function StockProblems({ garden, stock }: Props) {
   const { t } = useTranslation();
   const { overPromised, tubers, listed, planned } = stock;
+  const trimmable = trimmableOf(stock);
   return (
     <>
       {overPromised > 0 && (
@@ -38,10 +40,10 @@ export function StockProblems({ garden, stock }: Props) {
             planned,
           })}
           action={
-            planned > 0
+            trimmable > 0
               ? {
                   label: t('stock.problems.trimPlans', {
-                    count: Math.min(planned, overPromised),
+                    count: trimmable,
                   }),
                   onPress: () =>
                     saveWithUndo({
@@ -49,10 +51,12 @@ export function StockProblems({ garden, stock }: Props) {
                       changes: trimPlans(stock),
                     }),
                 }
-              : {
-                  label: t('stock.problems.openListings'),
-                  onPress: () => openTab('Market'),
-                }
+              : listed > 0
+                ? {
+                    label: t('stock.problems.openListings'),
+                    onPress: () => openTab('Market'),
+                  }
+                : undefined
           }
         />
       )}
