@@ -7,6 +7,13 @@ export const accountService = {
   sendCode: (email: string) => api.post('/auth/code', { email }),
   verify: async (email: string, code: string) =>
     (await api.post<Session>('/auth/verify', { email, code })).data,
+  appleNonce: async () =>
+    (await api.post<{ nonce: string }>('/auth/apple/nonce', {})).data.nonce,
+  verifyApple: async (credential: {
+    identityToken: string;
+    authorizationCode?: string;
+    name: string;
+  }) => (await api.post<Session>('/auth/apple', credential)).data,
   renew: async () => (await api.post<Session>('/auth/renew', {})).data,
   me: async () => (await api.get<User>('/me')).data,
   updateMe: async (profile: Profile) =>

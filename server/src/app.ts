@@ -5,6 +5,7 @@ import {
   validatorCompiler,
 } from 'fastify-type-provider-zod';
 import { accounts } from './accounts/routes';
+import { apple } from './apple/routes';
 import { contributions } from './contributions/routes';
 import { guardRoutes } from './http/access';
 import { errorHandler } from './http/errors';
@@ -28,6 +29,7 @@ const FEATURES: Feature[] = [
   platform,
   mail,
   accounts,
+  apple,
   membership,
   sync,
   pictures,

@@ -36,6 +36,7 @@ export type Session = z.infer<typeof sessionSchema>;
 /** In local mode codes are printed in the terminal, and no money moves. */
 export const siteSchema = z.object({
   mode: z.enum(['local', 'production']),
+  appleSignIn: z.boolean().optional(),
   termsUrl: z.string().optional(),
   privacyUrl: z.string().optional(),
   contactEmail: z.string().optional(),

@@ -7,6 +7,13 @@ export const DeleteAccount: Route = {
   load: () => import('@/app/screens/account/DeleteAccountScreen'),
 };
 
+export const Membership: Route = {
+  path: 'membership',
+  tab: 'Account',
+  needsAccount: true,
+  load: () => import('@/app/screens/membership/MembershipScreen'),
+};
+
 export const Moderation: Route = {
   path: 'moderation',
   tab: 'Account',

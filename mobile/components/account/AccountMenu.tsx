@@ -21,6 +21,11 @@ export function AccountMenu({ user }: Props) {
     <>
       <MenuGroup title={t('account.yourGarden')}>
         <MenuRow
+          icon="ribbon-outline"
+          label={t('account.member')}
+          onPress={() => navigate('Membership')}
+        />
+        <MenuRow
           icon="cloud-upload-outline"
           label={t('sync.title')}
           value={

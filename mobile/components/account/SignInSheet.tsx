@@ -9,6 +9,8 @@ import { Text } from '@/components/ui/Text';
 import { useSignInForm } from '@/hooks/useSignInForm';
 import { useSite } from '@/hooks/useSite';
 import { closePrompt } from '@/stores/prompts';
+import { AppleSignInButton } from './AppleSignInButton';
+import { SiteLinks } from './SiteLinks';
 
 interface Props {
   reason?: string;
@@ -81,6 +83,13 @@ export default function SignInSheet({ reason }: Props) {
             autoCorrect={false}
             onSubmitEditing={sendCode}
           />
+          <AppleSignInButton />
+          {!!site?.termsUrl && (
+            <Text variant="small" tone="faint" center>
+              {t('account.acceptTerms')}
+            </Text>
+          )}
+          <SiteLinks />
         </>
       )}
     </Sheet>

@@ -41,6 +41,7 @@ export const contributions = {
   why: 'A moderator looks at it first. Then everyone sees a copy, credited to your display name.',
   takeOrPick: 'Take or choose a photo',
   fromGarden: 'Or one from your garden',
+  chosen: 'The chosen photo',
   send: 'Send this photo',
   sent: 'Thank you. Your photo is waiting for a moderator.',
   pending: 'Waiting',

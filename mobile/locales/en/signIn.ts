@@ -13,6 +13,8 @@ export const signIn = {
   code: 'Six-digit code',
   sendAgain: 'Send a new code',
   changeAddress: 'Change address',
+  appleFailed:
+    'Sign in with Apple did not work. Try again, or use an e-mail code.',
   signOut: 'Sign out',
   signOutTitle: 'Sign out with unsent work?',
   signOutUnsent_one:

@@ -1,5 +1,4 @@
 import { userSchema } from '@dahlia/domain/accounts/user';
-import { Refusal } from '@dahlia/domain/common/refusal';
 import { textSchema } from '@dahlia/domain/common/text';
 import { eq } from 'drizzle-orm';
 import { z } from 'zod';
@@ -8,6 +7,8 @@ import { toUser } from '../accounts/users';
 import { onlyRow } from '../db/database';
 import { userOf } from '../http/access';
 import type { Feature } from '../platform/feature';
+import { storeNotSetUp } from './store';
+import { recheckSubscriptions, redeemReceipt } from './subscriptions';
 
 const receiptSchema = z.object({
   store: z.enum(users.memberStore.enumValues, 'Name the store that sold it.'),
@@ -29,24 +30,33 @@ export const membership: Feature = {
         },
       },
       async request => {
-        const { store } = request.body;
-        if (store !== 'local' || settings.mode !== 'local')
-          throw new Refusal(
-            'store_not_set_up',
-            'This server does not take Garden+ purchases from that store.',
-            'store'
+        const { store, receipt } = request.body;
+        const { id } = userOf(request);
+        if (store !== 'local')
+          return toUser(
+            await redeemReceipt(services, id, store, receipt),
+            services
           );
+        if (settings.mode !== 'local') throw storeNotSetUp();
 
         const memberUntil = new Date(clock.now());
         memberUntil.setUTCFullYear(memberUntil.getUTCFullYear() + 1);
         const member = await db
           .update(users)
           .set({ memberUntil, memberStore: store })
-          .where(eq(users.id, userOf(request).id))
+          .where(eq(users.id, id))
           .returning()
           .then(onlyRow);
         return toUser(member, services);
       }
     );
   },
+
+  sweeps: [
+    {
+      name: 'subscriptions',
+      schedule: '*/5 * * * *',
+      run: recheckSubscriptions,
+    },
+  ],
 };

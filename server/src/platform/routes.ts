@@ -1,6 +1,7 @@
 import { siteSchema } from '@dahlia/domain/accounts/signIn';
 import { sql } from 'drizzle-orm';
 import { z } from 'zod';
+import { hasAppleSignIn } from '../apple/appleId';
 import type { Feature } from './feature';
 
 export const platform: Feature = {
@@ -31,6 +32,7 @@ export const platform: Feature = {
       },
       async () => ({
         mode: settings.mode,
+        appleSignIn: hasAppleSignIn(settings) || undefined,
         termsUrl: settings.TERMS_URL,
         privacyUrl: settings.PRIVACY_URL,
         contactEmail: settings.CONTACT_EMAIL,

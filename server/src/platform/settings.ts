@@ -2,6 +2,7 @@ import { BlockList, isIPv6 } from 'node:net';
 import path from 'node:path';
 import { z } from 'zod';
 import { SetupError } from './setupError';
+import { STORE_VARIABLES } from './storeSettings';
 
 const portMessage = 'must be a port number, 0 to 65535';
 
@@ -51,6 +52,7 @@ const variablesSchema = z.object({
     .optional(),
   MAIL_FROM: z.string().includes('@', 'must be an e-mail address').optional(),
   SIGNING_KEY: z.string().min(32, 'must be 32 characters or more').optional(),
+  ...STORE_VARIABLES,
   TERMS_URL: pageSchema,
   PRIVACY_URL: pageSchema,
   CONTACT_EMAIL: z.email('must be an e-mail address').optional(),

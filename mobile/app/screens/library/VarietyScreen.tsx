@@ -3,6 +3,7 @@ import type { ScreenProps } from '@/app/navigation/params';
 import { Screen } from '@/components/layout/Screen';
 import { VarietyBanner } from '@/components/library/VarietyBanner';
 import { VarietyFacts } from '@/components/library/VarietyFacts';
+import { VarietyGallery } from '@/components/library/VarietyGallery';
 import { LoadFailed } from '@/components/ui/LoadFailed';
 import { Loading } from '@/components/ui/Loading';
 import { useVariety } from '@/hooks/useVariety';
@@ -27,6 +28,7 @@ export default function VarietyScreen({ route }: ScreenProps<'Variety'>) {
     <Screen title={variety.name}>
       <VarietyBanner variety={variety} />
       <VarietyFacts variety={variety} />
+      <VarietyGallery varietyId={variety.id} />
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
 import type { ScreenProps } from '@/app/navigation/params';
 import { Screen } from '@/components/layout/Screen';
+import { SuggestVarietyButton } from '@/components/library/SuggestVarietyButton';
 import { PhotoStrip } from '@/components/photos/PhotoStrip';
 import { PlantHeader } from '@/components/plant/PlantHeader';
 import { PlantLifeCard } from '@/components/plant/PlantLifeCard';
@@ -26,6 +27,7 @@ export default function PlantScreen({
       <PhotoStrip plantId={plant.id} year={year} />
       <PlantStockCard plantId={plant.id} year={year} />
       <PlantLifeCard seasons={seasons} year={year} onChange={showYear} />
+      <SuggestVarietyButton plant={plant.plant} />
     </Screen>
   );
 }

@@ -1,0 +1,2 @@
+/** Sign in with Apple is offered on iOS alone. */
+export const AppleSignInButton = () => null;

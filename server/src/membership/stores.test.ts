@@ -1,0 +1,135 @@
+import { afterAll, beforeEach, describe, expect, test } from 'vitest';
+import { DAY_MS } from '../platform/clock';
+import { startStoresStandIn } from '../testing/storesStandIn';
+import { startTestApi } from '../testing/testApi';
+import { PRODUCTION } from '../testing/testServices';
+
+const stores = await startStoresStandIn(() => api.clock);
+const api = await startTestApi({
+  env: { ...PRODUCTION, ...stores.env },
+  log: { info() {}, error() {} },
+});
+afterAll(() => Promise.all([api.close(), stores.close()]));
+
+let buyer, receipt;
+let receipts = 1000;
+beforeEach(async () => {
+  buyer = await api.signIn();
+  receipt = String(receipts++);
+  stores.isDown = false;
+});
+const inDays = days => new Date(api.clock.now().getTime() + days * DAY_MS);
+const redeem = (store, who = buyer) =>
+  who.post('/membership/receipt', { store, receipt });
+const me = async () => (await buyer.get('/me')).json();
+async function wait(days) {
+  api.clock.advance(days * DAY_MS);
+  await api.sweep('subscriptions');
+}
+
+describe('the App Store', () => {
+  async function sell(status, paid = {}) {
+    const latest = {
+      status,
+      originalTransactionId: receipt,
+      signedRenewalInfo: await stores.signAsApple({
+        gracePeriodExpiresDate: +inDays(6),
+      }),
+      signedTransactionInfo: await stores.signAsApple({
+        bundleId: stores.appId,
+        productId: 'garden_plus',
+        expiresDate: +inDays(30),
+        appAccountToken: buyer.user.id.toUpperCase(),
+        ...paid,
+      }),
+    };
+    stores.purchases.set(receipt, { data: [{ lastTransactions: [latest] }] });
+  }
+
+  test.each([
+    [1, 30],
+    [4, 6],
+  ])('status %i gives %i days, to the buyer alone', async (status, days) => {
+    await sell(status);
+    expect((await redeem('apple', await api.signIn())).statusCode).toBe(409);
+    expect((await redeem('apple')).json().memberUntil).toBe(
+      inDays(days).toISOString()
+    );
+  });
+
+  test.each([
+    [2, {}],
+    [3, {}],
+    [5, {}],
+    [1, { revocationDate: 1 }],
+    [1, { expiresDate: 1 }],
+    [1, { productId: 'another' }],
+    [1, { bundleId: 'another.app' }],
+  ])('status %i with %j gives nothing', async (status, paid) => {
+    await sell(status, paid);
+    expect((await redeem('apple')).statusCode).toBe(422);
+    expect((await me()).isMember).toBe(false);
+  });
+
+  test('a renewal extends it, an outage ends nothing, and a refund ends it', async () => {
+    await sell(1);
+    await redeem('apple');
+    await sell(1, { expiresDate: +inDays(60) });
+    await wait(29.5);
+    stores.isDown = true;
+    await wait(2);
+    expect((await me()).isMember).toBe(true);
+    expect((await redeem('apple')).json().code).toBe('provider_down');
+
+    stores.isDown = false;
+    await sell(5);
+    await wait(2);
+    api.clock.advance(1);
+    expect((await me()).isMember).toBe(false);
+  });
+});
+
+describe('Google Play', () => {
+  const sell = (state, days, more = {}) =>
+    stores.purchases.set(receipt, {
+      subscriptionState: `SUBSCRIPTION_STATE_${state}`,
+      acknowledgementState: 'ACKNOWLEDGEMENT_STATE_PENDING',
+      externalAccountIdentifiers: {
+        obfuscatedExternalAccountId: buyer.user.id,
+      },
+      lineItems: [
+        { productId: 'garden_plus', expiryTime: inDays(days).toISOString() },
+      ],
+      ...more,
+    });
+
+  test.each([
+    ['ACTIVE', true],
+    ['IN_GRACE_PERIOD', true],
+    ['CANCELED', true],
+    ['ON_HOLD', false],
+    ['PENDING', false],
+  ])('%s is granted and acknowledged: %s', async (state, isGranted) => {
+    sell(state, 30);
+    await redeem('google');
+    expect((await me()).isMember).toBe(isGranted);
+    expect(stores.acknowledged.includes(`${receipt}:acknowledge`)).toBe(
+      isGranted
+    );
+  });
+
+  test('a purchase that replaces another retires it', async () => {
+    sell('ACTIVE', 365);
+    await redeem('google');
+    const linkedPurchaseToken = receipt;
+    receipt = 'changed-plan';
+    sell('ACTIVE', 30, { linkedPurchaseToken });
+    expect((await redeem('google')).json().memberUntil).toBe(
+      inDays(30).toISOString()
+    );
+  });
+
+  test('an unknown token is refused in words', async () => {
+    expect((await redeem('google')).json().code).toBe('unknown_receipt');
+  });
+});
