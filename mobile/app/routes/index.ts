@@ -6,3 +6,4 @@ export * from './photos';
 export * from './seasons';
 export * from './library';
 export * from './account';
+export * from './garden';

@@ -194,6 +194,17 @@ export const garden = {
     deleted_one: '1 has no history, and is deleted.',
     deleted_other: '{{count, number}} have no history, and are deleted.',
     since: 'Date',
+    plantedOn: 'Planted on',
+    each: 'How many of each',
+    sourceHint: 'Leave it blank to plant from your own store.',
+    skipped_one:
+      '1 was already planted in {{year}} and is left as it is. Open it to add a second planting.',
+    skipped_other:
+      '{{count, number}} were already planted in {{year}} and are left as they are. Open one to add a second planting.',
+    planted_one: 'Planted {{name}}',
+    planted_other: 'Planted {{count, number}} plants',
+    planned_one: 'Planned {{name}}',
+    planned_other: 'Planned {{count, number}} plantings',
     needsDay: 'Choose a date.',
   },
   order: {

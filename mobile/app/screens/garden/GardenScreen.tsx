@@ -1,7 +1,86 @@
+import { PlantSummary } from '@dahlia/domain/garden/plantSummaries';
 import { useTranslation } from 'react-i18next';
+import type { ScreenProps } from '@/app/navigation/params';
+import { GardenGrid } from '@/components/garden/GardenGrid';
+import { GardenSelectionBar } from '@/components/garden/GardenSelectionBar';
+import { GardenToolbar } from '@/components/garden/GardenToolbar';
+import { GardenWelcome } from '@/components/garden/GardenWelcome';
 import { Screen } from '@/components/layout/Screen';
+import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
+import { useGardenView } from '@/hooks/useGardenView';
+import { useSelection } from '@/hooks/useSelection';
 
-export default function GardenScreen() {
+export default function GardenScreen({ navigation }: ScreenProps<'Garden'>) {
   const { t } = useTranslation();
-  return <Screen title={t('tabs.Garden')} />;
+  const view = useGardenView();
+  const selection = useSelection();
+  const { ids } = selection;
+
+  const actions = (
+    <>
+      <IconButton
+        icon="images-outline"
+        label={t('garden.gallery')}
+        onPress={() => navigation.navigate('Gallery')}
+      />
+      <IconButton
+        icon="create-outline"
+        label={t('garden.edit')}
+        onPress={() => navigation.navigate('EditGarden')}
+      />
+      <IconButton
+        icon="add"
+        variant="primary"
+        label={t('garden.add')}
+        onPress={() => navigation.navigate('AddPlants')}
+      />
+    </>
+  );
+
+  function selecting(ticked: ReadonlySet<string>) {
+    const plants = view.plants.filter(({ id }) => ticked.has(id));
+    const inSight = view.entries.flatMap(entry =>
+      entry instanceof PlantSummary ? entry.id : []
+    );
+    const isAll = inSight.length > 0 && inSight.every(id => ticked.has(id));
+    return {
+      title: t('garden.select.count', { count: plants.length }),
+      onBack: selection.end,
+      actions: (
+        <Button
+          small
+          variant="quiet"
+          label={t(isAll ? 'garden.select.none' : 'garden.select.all')}
+          onPress={() => selection.set(inSight, !isAll)}
+        />
+      ),
+      footer: <GardenSelectionBar plants={plants} onDone={selection.end} />,
+    };
+  }
+
+  if (view.isEmpty) {
+    return (
+      <Screen title={t('tabs.Garden')} width="wide" actions={actions}>
+        <GardenWelcome />
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      title={t('tabs.Garden')}
+      width="wide"
+      scroll={false}
+      actions={actions}
+      toolbar={
+        <GardenToolbar
+          view={view}
+          onSelect={ids ? undefined : selection.start}
+        />
+      }
+      {...(ids && selecting(ids))}
+    >
+      <GardenGrid view={view} selection={selection} />
+    </Screen>
+  );
 }

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '@/app/navigation/params';
+import { AddToGardenButton } from '@/components/garden/AddToGardenButton';
 import { Screen } from '@/components/layout/Screen';
 import { VarietyBanner } from '@/components/library/VarietyBanner';
 import { VarietyFacts } from '@/components/library/VarietyFacts';
@@ -25,7 +26,10 @@ export default function VarietyScreen({ route }: ScreenProps<'Variety'>) {
     );
   }
   return (
-    <Screen title={variety.name}>
+    <Screen
+      title={variety.name}
+      footer={<AddToGardenButton variety={variety} />}
+    >
       <VarietyBanner variety={variety} />
       <VarietyFacts variety={variety} />
       <VarietyGallery varietyId={variety.id} />

@@ -1,4 +1,5 @@
 import type { ScreenProps } from '@/app/navigation/params';
+import { PlantActions } from '@/components/garden/PlantActions';
 import { Screen } from '@/components/layout/Screen';
 import { SuggestVarietyButton } from '@/components/library/SuggestVarietyButton';
 import { PhotoStrip } from '@/components/photos/PhotoStrip';
@@ -20,7 +21,7 @@ export default function PlantScreen({
   const showYear = (chosen: number) => navigation.setParams({ year: chosen });
 
   return (
-    <Screen title={plant.name}>
+    <Screen title={plant.name} actions={<PlantActions plantId={plant.id} />}>
       <PlantHeader plant={plant} seasons={seasons} />
       <PlantSeasonSelector seasons={seasons} year={year} onChange={showYear} />
       <PlantSeasonCard plant={plant} year={year} />

@@ -1,0 +1,30 @@
+import { expect, test } from 'vitest';
+import { seedlingSummaries } from '../breeding/seedlingSummaries';
+import { TestGarden } from '../testing/testGarden';
+import { plantSummaries } from './plantSummaries';
+import { livingSeedlings, matchVerdict } from './seedlingPlants';
+
+const today = '2026-12-01';
+
+test('the Seedling filter shows each one not culled once, promoted or not', () => {
+  const garden = new TestGarden();
+  const cross = { year: 2025, openPollinated: true, seedSource: 'Swap' };
+  const crossId = garden.add('cross', cross).id;
+  const plain = garden.add('seedling', { crossId, code: '26-10' });
+  const promoted = garden.add('seedling', { crossId, code: '26-2' });
+  garden.add('seedling', { crossId, code: '26-3', verdict: 'cull' });
+  const plant = garden.add('plant', { seedlingId: promoted.id });
+  const moment = { on: today, today, now: '', newId: garden.newId };
+  const shown = () =>
+    livingSeedlings(
+      seedlingSummaries(garden),
+      plantSummaries(garden, today)
+    ).map(({ id }) => id);
+
+  expect(shown()).toEqual([plant.id, plain.id]);
+  expect(matchVerdict(garden, plant, false, moment)).toEqual([]);
+  garden.edit(...matchVerdict(garden, plant, true, moment));
+  expect(shown()).toEqual([plain.id]);
+  garden.edit(...matchVerdict(garden, plant, false, moment));
+  expect(shown()).toEqual([plant.id, plain.id]);
+});

@@ -1,0 +1,43 @@
+import type { SeedlingSummary } from '../breeding/seedlingSummaries';
+import { verdictOf } from '../breeding/verdicts';
+import type { Plant } from '../records/record';
+import { find, type Garden } from '../records/view';
+import { add, type Change } from '../sync/edit';
+import type { Moment } from './changeStatus';
+import type { PlantSummary } from './plantSummaries';
+
+export type GardenEntry = PlantSummary | SeedlingSummary;
+
+/** The seedlings not culled, by code. A promoted one stands as its plant. */
+export function livingSeedlings(
+  seedlings: readonly SeedlingSummary[],
+  plants: readonly PlantSummary[]
+): GardenEntry[] {
+  const promoted = new Map<string, PlantSummary>();
+  for (const each of plants) {
+    if (each.plant.fields.seedlingId) promoted.set(each.id, each);
+  }
+  const living: GardenEntry[] = [];
+  for (const seedling of seedlings) {
+    if (seedling.verdict === 'cull') continue;
+    const plant = seedling.plantId && promoted.get(seedling.plantId);
+    if (!plant) living.push(seedling);
+    else if (plant.isActive) living.push(plant);
+  }
+  return living;
+}
+
+/** A seedling and its plant are one: both are culled, or both come back. */
+export function matchVerdict(
+  garden: Garden,
+  plant: Plant,
+  isCulled: boolean,
+  { on, newId }: Moment
+): Change[] {
+  const seedling = find(garden, 'seedling', plant.fields.seedlingId);
+  if (!seedling || isCulled === (verdictOf(garden, seedling) === 'cull')) {
+    return [];
+  }
+  const verdict = isCulled ? 'cull' : 'watch';
+  return [add('verdict', newId(), { seedlingId: seedling.id, on, verdict })];
+}

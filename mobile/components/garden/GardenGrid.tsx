@@ -1,0 +1,60 @@
+import { PlantSummary } from '@dahlia/domain/garden/plantSummaries';
+import type { GardenEntry } from '@dahlia/domain/garden/seedlingPlants';
+import { useNavigation } from '@react-navigation/native';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useCallback, useLayoutEffect, useRef } from 'react';
+import { List } from '@/components/layout/List';
+import type { GardenView } from '@/hooks/useGardenView';
+import type { Selection } from '@/hooks/useSelection';
+import { GardenJobRow } from './GardenJobRow';
+import { GardenNoMatches } from './GardenNoMatches';
+import { GardenTile } from './GardenTile';
+
+interface Props {
+  view: GardenView;
+  selection: Selection;
+}
+
+export function GardenGrid({ view, selection: { ids, toggle } }: Props) {
+  const navigation = useNavigation();
+  const list = useRef<FlashListRef<GardenEntry>>(null);
+  const { typed, status, filters, sort } = view;
+  useLayoutEffect(
+    () => list.current?.scrollToOffset({ offset: 0, animated: false }),
+    [typed, status, filters, sort]
+  );
+
+  const open = useCallback(
+    (entry: GardenEntry) =>
+      entry instanceof PlantSummary
+        ? navigation.navigate('Plant', { plantId: entry.id })
+        : navigation.navigate('Gallery', { seedlingId: entry.id }),
+    [navigation]
+  );
+  const tick = useCallback(({ id }: GardenEntry) => toggle(id), [toggle]);
+
+  return (
+    <List
+      ref={list}
+      data={view.entries}
+      keyExtractor={entry => entry.id}
+      minItemWidth={156}
+      keyboardDismissMode="on-drag"
+      header={!ids && !typed && <GardenJobRow />}
+      empty={<GardenNoMatches view={view} />}
+      renderItem={({ item, width }) => {
+        const canTick = item instanceof PlantSummary;
+        return (
+          <GardenTile
+            entry={item}
+            width={width}
+            showsBloom={sort === 'bloom'}
+            selected={canTick ? ids?.has(item.id) : undefined}
+            onPress={canTick && ids ? tick : open}
+            onLongPress={canTick ? tick : undefined}
+          />
+        );
+      }}
+    />
+  );
+}

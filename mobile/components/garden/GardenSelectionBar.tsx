@@ -1,0 +1,60 @@
+import type { PlantSummary } from '@dahlia/domain/garden/plantSummaries';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { loadOnDemand } from '@/components/layout/loadOnDemand';
+import { Row } from '@/components/layout/Row';
+import { Button } from '@/components/ui/Button';
+import { bringPlantsBack } from '@/stores/catalogue/plantStatus';
+
+const PlantManySheet = loadOnDemand(() => import('./PlantManySheet'));
+const MarkManySheet = loadOnDemand(() => import('./MarkManySheet'));
+
+interface Props {
+  plants: readonly PlantSummary[];
+  onDone: () => void;
+}
+
+/** What can be done to the ticked plants, each as one action. */
+export function GardenSelectionBar({ plants, onDone }: Props) {
+  const { t } = useTranslation();
+  const [open, setOpen] = useState<'plant' | 'mark' | 'remove'>();
+  const disabled = plants.length === 0;
+  const areGone = !disabled && plants.every(plant => !plant.isActive);
+  const sheet = { plants, onClose: () => setOpen(undefined), onSaved: onDone };
+
+  return (
+    <>
+      <Row wrap>
+        <Button
+          grow
+          label={t('garden.select.plant')}
+          disabled={disabled}
+          onPress={() => setOpen('plant')}
+        />
+        {areGone ? (
+          <Button
+            grow
+            variant="secondary"
+            label={t('garden.select.bringBack')}
+            onPress={async () => (await bringPlantsBack(plants)) && onDone()}
+          />
+        ) : (
+          (['mark', 'remove'] as const).map(job => (
+            <Button
+              key={job}
+              grow
+              variant="secondary"
+              label={t(`garden.select.${job}`)}
+              disabled={disabled}
+              onPress={() => setOpen(job)}
+            />
+          ))
+        )}
+      </Row>
+      {open === 'plant' && <PlantManySheet {...sheet} />}
+      {(open === 'mark' || open === 'remove') && (
+        <MarkManySheet {...sheet} removes={open === 'remove'} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,110 @@
+import { PlantSummary } from '@dahlia/domain/garden/plantSummaries';
+import type { GardenEntry } from '@dahlia/domain/garden/seedlingPlants';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Badge } from '@/components/ui/Badge';
+import { Card } from '@/components/ui/Card';
+import { CheckMark } from '@/components/ui/CheckMark';
+import { Text } from '@/components/ui/Text';
+import { describeTraits } from '@/locales/describe';
+import { describeAmount } from '@/locales/describeStock';
+import { formatDay } from '@/locales/format';
+import { space } from '@/theme/tokens';
+import { PlantPicture } from './PlantPicture';
+import { statusBadge } from './PlantStatusBadge';
+
+const BORDERS = 2;
+
+interface Props {
+  entry: GardenEntry;
+  width: number;
+  /** Tells of the first bloom in place of the traits. */
+  showsBloom: boolean;
+  /** When true or false, the tile is a check box. */
+  selected?: boolean;
+  onPress: (entry: GardenEntry) => void;
+  onLongPress?: (entry: GardenEntry) => void;
+}
+
+export const GardenTile = memo(function GardenTile({
+  entry,
+  width,
+  showsBloom,
+  selected,
+  onPress,
+  onLongPress,
+}: Props) {
+  const { t } = useTranslation();
+  const plant = entry instanceof PlantSummary ? entry : undefined;
+  const bloomOn = showsBloom && plant?.firstBloomOn;
+  const detail = bloomOn
+    ? t('garden.bloomed', { day: formatDay(bloomOn) })
+    : describeTraits({ ...entry.traits, sizeClass: null });
+  const stock = plant?.stock;
+  const isInStore = stock && stock.lots.length > 0;
+
+  return (
+    <Card
+      flush
+      testID="garden-tile"
+      selected={selected}
+      onPress={() => onPress(entry)}
+      onLongPress={onLongPress && (() => onLongPress(entry))}
+      style={styles.card}
+    >
+      <PlantPicture
+        plant={entry}
+        size={width - BORDERS}
+        height={Math.round(width * 0.78)}
+      />
+      <View style={styles.words}>
+        <Text variant="cardTitle" numberOfLines={2}>
+          {entry.name}
+        </Text>
+        {!!detail && (
+          <Text variant="caption" tone="faint" numberOfLines={1}>
+            {detail}
+          </Text>
+        )}
+        <View style={styles.badges}>
+          {entry instanceof PlantSummary ? (
+            <Badge {...statusBadge(entry.status)} />
+          ) : (
+            <Badge label={t('garden.shelves.seedling')} tone="gold" />
+          )}
+          {isInStore && (
+            <Text variant="caption" tone="second">
+              {describeAmount({ tubers: stock.stored, clumps: stock.clumps })}
+            </Text>
+          )}
+        </View>
+      </View>
+      {selected !== undefined && (
+        <View style={styles.check}>
+          <CheckMark checked={selected} />
+        </View>
+      )}
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1 },
+  words: {
+    flexGrow: 1,
+    gap: 2,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+  },
+  badges: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.sm,
+    rowGap: space.xs,
+    marginTop: 'auto',
+    paddingVertical: space.xs,
+  },
+  check: { position: 'absolute', top: space.sm, left: space.sm },
+});

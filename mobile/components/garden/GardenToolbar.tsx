@@ -1,0 +1,90 @@
+import { STATUS_FILTERS } from '@dahlia/domain/garden/filters';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ChoiceField } from '@/components/forms/ChoiceField';
+import { loadOnDemand } from '@/components/layout/loadOnDemand';
+import { Row } from '@/components/layout/Row';
+import { Chip } from '@/components/ui/Chip';
+import { ChipRow } from '@/components/ui/ChipRow';
+import { IconButton } from '@/components/ui/IconButton';
+import { SearchBox } from '@/components/ui/SearchBox';
+import type { GardenView } from '@/hooks/useGardenView';
+import { capitalized } from '@/locales/describe';
+
+const GardenFilterSheet = loadOnDemand(() => import('./GardenFilterSheet'));
+
+interface Props {
+  view: GardenView;
+  /** Left out while selecting. */
+  onSelect?: () => void;
+}
+
+export function GardenToolbar({ view, onSelect }: Props) {
+  const { t } = useTranslation();
+  const [isFiltering, setFiltering] = useState(false);
+  const { filters, counts, status } = view;
+  const { year, form, color } = filters;
+  const chosen = Object.entries({
+    year: year && String(year),
+    form: form && t(`traits.forms.${form}`),
+    color: color && capitalized(color),
+  }).flatMap(([name, label]) => (label ? [{ name, label }] : []));
+  const statuses = STATUS_FILTERS.filter(
+    each => each !== 'gone' || status === 'gone' || counts.gone
+  );
+
+  return (
+    <>
+      <Row>
+        <SearchBox
+          grow
+          label={t('garden.search')}
+          value={view.typed}
+          onChange={view.setTyped}
+        />
+        <IconButton
+          icon="options-outline"
+          variant={chosen.length > 0 ? 'primary' : 'secondary'}
+          label={t('garden.filters')}
+          onPress={() => setFiltering(true)}
+        />
+        {onSelect && (
+          <IconButton
+            icon="checkmark-done-outline"
+            variant="secondary"
+            label={t('garden.select.start')}
+            onPress={onSelect}
+          />
+        )}
+      </Row>
+      <ChoiceField
+        scroll
+        hideLabel
+        label={t('garden.status')}
+        options={statuses.map(value => ({
+          value,
+          label: t(`garden.shelves.${value}`),
+          count: counts[value],
+        }))}
+        value={status}
+        onChange={view.setStatus}
+      />
+      {chosen.length > 0 && (
+        <ChipRow>
+          {chosen.map(({ name, label }) => (
+            <Chip
+              key={name}
+              icon="close"
+              label={label}
+              aria-label={t('library.removeFilter', { label })}
+              onPress={() => view.setFilters({ ...filters, [name]: undefined })}
+            />
+          ))}
+        </ChipRow>
+      )}
+      {isFiltering && (
+        <GardenFilterSheet view={view} onClose={() => setFiltering(false)} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,128 @@
+import {
+  addDays,
+  daySchema,
+  yearOf,
+  type Day,
+} from '@dahlia/domain/common/days';
+import { Refusal } from '@dahlia/domain/common/refusal';
+import type { PlantSummary } from '@dahlia/domain/garden/plantSummaries';
+import { START_TYPES } from '@dahlia/domain/records/catalogue';
+import {
+  isPlanted,
+  plantInBulk,
+  type BulkPlanting,
+} from '@dahlia/domain/seasons/plantInBulk';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { BoundChoiceField } from '@/components/forms/ChoiceField';
+import { BoundCountField } from '@/components/forms/CountField';
+import { BoundDayField } from '@/components/forms/DayField';
+import { BoundTextField } from '@/components/forms/TextField';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { Sheet } from '@/components/ui/Sheet';
+import { useEditForm } from '@/hooks/useEditForm';
+import { useGarden } from '@/hooks/useGarden';
+import { useToday } from '@/hooks/useToday';
+import { naming } from '@/stores/catalogue/plantStatus';
+
+type Values = Pick<BulkPlanting, 'startCount' | 'startType'> & {
+  plantedOn: Day | null;
+  source: string;
+};
+
+interface Props {
+  plants: readonly PlantSummary[];
+  onClose: () => void;
+  onSaved: () => void;
+}
+
+export default function PlantManySheet({ plants, onClose, onSaved }: Props) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const garden = useGarden();
+  const unplanted = (year: number) =>
+    plants.filter(({ id }) => !isPlanted(garden, id, year, today));
+
+  const { control, isDirty, submit } = useEditForm<Values>({
+    initial: {
+      plantedOn: today,
+      startCount: 1,
+      startType: 'tuber',
+      source: '',
+    },
+    toEdit({ plantedOn, source, ...start }, _, latest) {
+      if (!plantedOn) {
+        throw new Refusal('invalid', t('garden.select.needsDay'), 'plantedOn');
+      }
+      const planting = { ...start, plantedOn, source: source.trim() };
+      const waiting = unplanted(yearOf(plantedOn));
+      const done = plantedOn > today ? 'planned' : 'planted';
+      return {
+        label: t(`garden.select.${done}`, naming(waiting)),
+        changes: waiting.flatMap(({ id }) =>
+          plantInBulk(latest, { ...planting, plantId: id }, today)
+        ),
+      };
+    },
+    onSaved,
+  });
+  const day = daySchema.safeParse(
+    useWatch({ control, name: 'plantedOn' })
+  ).data;
+  const year = yearOf(day ?? today);
+  const skipped = plants.length - unplanted(year).length;
+
+  return (
+    <Sheet
+      open
+      title={t('garden.select.plantTitle', naming(plants))}
+      dirty={isDirty}
+      onClose={onClose}
+      footer={
+        <Button
+          label={t('garden.select.plant')}
+          disabled={skipped === plants.length}
+          onPress={submit}
+        />
+      }
+    >
+      {skipped > 0 && (
+        <Notice
+          message={t('garden.select.skipped', { count: skipped, year })}
+        />
+      )}
+      <BoundDayField
+        control={control}
+        name="plantedOn"
+        label={t('garden.select.plantedOn')}
+        clearable={false}
+        quickDays={[
+          { label: t('common.today'), day: today },
+          { label: t('common.yesterday'), day: addDays(today, -1) },
+        ]}
+      />
+      <BoundChoiceField
+        control={control}
+        name="startType"
+        label={t('garden.pdf.columns.started')}
+        options={START_TYPES.map(value => ({
+          value,
+          label: t(`starts.types.${value}`),
+        }))}
+      />
+      <BoundCountField
+        stepper
+        control={control}
+        name="startCount"
+        label={t('garden.select.each')}
+      />
+      <BoundTextField
+        control={control}
+        name="source"
+        label={t('garden.pdf.columns.source')}
+        hint={t('garden.select.sourceHint')}
+      />
+    </Sheet>
+  );
+}
