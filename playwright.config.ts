@@ -6,6 +6,7 @@ export default defineConfig({
   fullyParallel: true,
   forbidOnly: !!process.env.CI,
   // Each worker runs a browser, a server and a database.
+  testMatch: '*.spec.ts',
   workers: 2,
   timeout: 90_000,
   expect: { timeout: 15_000 },
