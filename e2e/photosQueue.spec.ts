@@ -154,8 +154,9 @@ test('a refused photo says why and holds up nothing; a sent one stays 30 days, f
   await clock.advance(2 * DAY);
   await expect(async () => {
     await page.reload();
-    await expect.poll(() => filesOnDevice(page), { timeout: 3000 }).toBe(0);
+    await expect.poll(() => filesOnDevice(page), { timeout: 3000 }).toBe(2);
   }).toPass();
+  await goOffline(page);
   await page.goto('/gallery');
   await expect(photoTiles(page).locator('img')).toHaveCount(2);
 });

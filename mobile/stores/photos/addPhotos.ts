@@ -39,7 +39,7 @@ async function addPhoto(shot: Shot, place: PhotoPlace): Promise<string> {
     if (!saved) throw new Error('Signed out.');
     return id;
   } catch (error) {
-    await queue.kept.remove([id]);
+    await queue.kept.remove(id);
     throw error;
   } finally {
     [shot.uri, full, thumb].forEach(pictureFiles.release);

@@ -51,11 +51,19 @@ export class KeptPhotos {
     return pictureFiles.open(this.shelf, fileName(photoId, size));
   }
 
-  async remove(photoIds: string[]): Promise<void> {
-    await pictureFiles.remove(
-      this.shelf,
-      photoIds.flatMap(id => PICTURE_SIZES.map(size => fileName(id, size)))
-    );
-    await deviceStore.remove(photoIds.map(id => this.prefix + id));
+  /** Lets a sent photo go, leaving its thumbnail among the pictures seen. */
+  async retire(photoId: string, mediaId?: string | null): Promise<void> {
+    const thumb = mediaId && (await this.open(photoId, 'thumb'));
+    if (thumb) {
+      await pictureFiles.keep({ ...this.shelf, kind: 'thumb' }, mediaId, thumb);
+      pictureFiles.release(thumb);
+    }
+    await this.remove(photoId);
+  }
+
+  async remove(photoId: string): Promise<void> {
+    const names = PICTURE_SIZES.map(size => fileName(photoId, size));
+    await pictureFiles.remove(this.shelf, names);
+    await deviceStore.remove([this.prefix + photoId]);
   }
 }

@@ -182,17 +182,18 @@ class PhotoQueue {
     }
   }
 
-  /** Once after opening, when no Undo is on offer and no edit is unsent. */
+  /** Once after opening, unless an unsent edit may still need a picture. */
   private async prune(): Promise<void> {
     const { garden, phase, unsent, held } = useGardenState.getState();
     if (this.isPruned || this.closing.signal.aborted) return;
     this.isPruned = true;
     if (phase !== 'open' || unsent + held.length > 0) return;
-    const old = Array.from(this.notes)
-      .filter(([, { since }]) => since < Date.now() - PICTURE_KEEP_MS)
-      .map(([id]) => id)
-      .filter(id => find(garden, 'photo', id)?.fields.mediaId !== null);
-    if (old.length > 0) await this.kept.remove(old);
+    for (const [id, { since }] of this.notes) {
+      const photo = find(garden, 'photo', id);
+      const isUnsent = photo && !photo.fields.mediaId;
+      if (!isUnsent && since < Date.now() - PICTURE_KEEP_MS)
+        await this.kept.retire(id, photo?.fields.mediaId);
+    }
   }
 }
 
