@@ -7,3 +7,4 @@ export * from './seasons';
 export * from './library';
 export * from './account';
 export * from './garden';
+export * from './wishlist';

@@ -68,6 +68,12 @@ export const GARDEN_JOBS: readonly GardenJob[] = [
     route: 'Cuttings',
     months: [2, 3, 4],
   },
+  {
+    label: 'wishlist.title',
+    icon: 'heart-outline',
+    route: 'Wishlist',
+    months: [12, 1, 2],
+  },
 ];
 
 /** The jobs in season come first, then those whose season is nearest. */

@@ -12,3 +12,5 @@ export * from './plant';
 export * from './library';
 export * from './account';
 export * from './seasons';
+export * from './map';
+export * from './wishlist';

@@ -1,0 +1,82 @@
+import { boundsOf } from '@dahlia/domain/map/geometry';
+import { add, update } from '@dahlia/domain/sync/edit';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Row } from '@/components/layout/Row';
+import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
+import { Notice } from '@/components/ui/Notice';
+import { Text } from '@/components/ui/Text';
+import type { BedSketch } from '@/hooks/useBedSketch';
+import { askToDiscard } from '@/hooks/useLeaveGuard';
+import { newId } from '@/services/ids';
+import { saveWithUndo } from '@/stores/garden/saveEdit';
+import { BedNameSheet } from './BedNameSheet';
+
+interface Props {
+  sketch: BedSketch;
+  bedCount: number;
+}
+
+/** What to do while an outline is drawn, and its Save. */
+export function BedSketchBar({ sketch, bedCount }: Props) {
+  const { t } = useTranslation();
+  const [isNaming, setIsNaming] = useState(false);
+  const { bed, points, fault } = sketch;
+  const { min, max } = boundsOf(points);
+  const width = (max.x - min.x).toFixed(1);
+  const height = (max.y - min.y).toFixed(1);
+
+  async function finish() {
+    if (!sketch.check()) return;
+    if (!bed) return setIsNaming(true);
+    const saved = await saveWithUndo({
+      label: t('map.bedSaved', { name: bed.fields.name }),
+      changes: [update(bed, { points })],
+    });
+    if (saved) sketch.close();
+  }
+
+  async function cancel() {
+    if (!sketch.isChanged || (await askToDiscard())) sketch.close();
+  }
+
+  return (
+    <>
+      {fault ? (
+        <Notice tone="bad" message={fault} />
+      ) : (
+        <Text variant="small" tone="second">
+          {t(bed ? 'map.reshapeHint' : 'map.drawHint')}{' '}
+          {points.length > 1 && (
+            <Text variant="label">{t('map.bedSize', { width, height })}</Text>
+          )}
+        </Text>
+      )}
+      <Row wrap>
+        <IconButton
+          variant="secondary"
+          icon="arrow-undo-outline"
+          label={t('map.undoCorner')}
+          disabled={!sketch.isChanged}
+          onPress={sketch.undo}
+        />
+        <Button
+          grow
+          variant="secondary"
+          label={t('common.cancel')}
+          onPress={cancel}
+        />
+        <Button grow label={t('common.done')} onPress={finish} />
+      </Row>
+      {isNaming && (
+        <BedNameSheet
+          name={t('map.defaultName', { number: bedCount + 1 })}
+          toChange={name => add('bed', newId(), { name, points })}
+          onSaved={sketch.close}
+          onClose={() => setIsNaming(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,85 @@
+import type { MapFlower } from '@dahlia/domain/map/flowers';
+import { boundsOf, type Point } from '@dahlia/domain/map/geometry';
+import {
+  toScreen,
+  type Size,
+  type Viewport,
+} from '@dahlia/domain/map/viewport';
+import type { Bed } from '@dahlia/domain/records/record';
+import { StyleSheet } from 'react-native';
+import { Text } from '@/components/ui/Text';
+import { dotWidth } from './flowerDots';
+
+interface Props {
+  view: Viewport;
+  size: Size;
+  beds: readonly Bed[];
+  flowers: readonly MapFlower[];
+}
+
+/** Names show once a meter is this many points long, and few are in sight. */
+const NAMES_FROM = 60;
+const MOST_NAMES = 120;
+const LINE = 13;
+const WIDEST = 112;
+
+/** Names are plain text over the canvas, so they have the system's font. */
+export function MapLabels({ view, size, beds, flowers }: Props) {
+  const inSight = (view.scale < NAMES_FROM ? [] : flowers)
+    .map(flower => ({ flower, ...toScreen(view, flower.placement.fields) }))
+    .filter(({ x, y }) => x > 0 && y > 0 && x < size.width && y < size.height);
+  const named = inSight.length <= MOST_NAMES ? inSight : [];
+  /** A name is as wide as its neighbors in the row allow. */
+  const widthAt = (spot: Point) =>
+    named
+      .filter(other => other !== spot && Math.abs(other.y - spot.y) < LINE)
+      .reduce((room, { x }) => Math.min(room, Math.abs(x - spot.x)), WIDEST);
+
+  return (
+    <>
+      {beds.map(({ id, fields }) => {
+        const { min, max } = boundsOf(fields.points);
+        const { x, y } = toScreen(view, min);
+        const maxWidth = Math.max(48, (max.x - min.x) * view.scale);
+        return (
+          <Text
+            key={id}
+            variant="label"
+            tone="good"
+            numberOfLines={1}
+            style={[
+              styles.label,
+              { left: x, bottom: size.height - y + 2, maxWidth },
+            ]}
+          >
+            {fields.name}
+          </Text>
+        );
+      })}
+      {named.map(spot => {
+        const { flower, x, y } = spot;
+        const width = Math.max(dotWidth(view), widthAt(spot) - 2);
+        return (
+          <Text
+            key={flower.placement.id}
+            variant="caption"
+            center
+            numberOfLines={view.scale * 0.6 > dotWidth(view) + 2 * LINE ? 2 : 1}
+            style={[
+              styles.label,
+              styles.name,
+              { width, left: x - width / 2, top: y + dotWidth(view) / 2 + 1 },
+            ]}
+          >
+            {flower.name}
+          </Text>
+        );
+      })}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: { position: 'absolute' },
+  name: { lineHeight: LINE },
+});

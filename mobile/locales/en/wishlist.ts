@@ -1,0 +1,14 @@
+export const wishlist = {
+  title: 'Wishlist',
+  add: 'Add to wishlist',
+  remove: 'Remove from wishlist',
+  removeNamed: 'Remove {{name}}',
+  added: 'Added {{name}} to your wishlist',
+  removed: 'Removed {{name}} from your wishlist',
+  signIn: 'Sign in to keep a wishlist.',
+  forSale: 'For sale',
+  alerts: 'We e-mail you when one of these is listed for sale.',
+  emptyTitle: 'Nothing on your wishlist yet',
+  emptyMessage: 'Open a variety in the Library and tap Add to wishlist.',
+  browse: 'Browse the Library',
+};
