@@ -19,8 +19,10 @@ interface Props {
 
 /** Names show once a meter is this many points long, and few are in sight. */
 const NAMES_FROM = 60;
+const CRAMPED_NAMES_FROM = 95;
 const MOST_NAMES = 120;
 const LINE = 13;
+const NARROWEST = 54;
 const WIDEST = 112;
 
 /** Names are plain text over the canvas, so they have the system's font. */
@@ -59,6 +61,7 @@ export function MapLabels({ view, size, beds, flowers }: Props) {
       {named.map(spot => {
         const { flower, x, y } = spot;
         const width = Math.max(dotWidth(view), widthAt(spot) - 2);
+        if (width < NARROWEST && view.scale < CRAMPED_NAMES_FROM) return null;
         return (
           <Text
             key={flower.placement.id}
