@@ -21,6 +21,11 @@ export function AccountMenu({ user }: Props) {
     <>
       <MenuGroup title={t('account.yourGarden')}>
         <MenuRow
+          icon="heart-outline"
+          label={t('wishlist.title')}
+          onPress={() => navigate('Wishlist')}
+        />
+        <MenuRow
           icon="ribbon-outline"
           label={t('account.member')}
           onPress={() => navigate('Membership')}

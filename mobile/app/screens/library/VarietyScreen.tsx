@@ -7,6 +7,7 @@ import { VarietyFacts } from '@/components/library/VarietyFacts';
 import { VarietyGallery } from '@/components/library/VarietyGallery';
 import { LoadFailed } from '@/components/ui/LoadFailed';
 import { Loading } from '@/components/ui/Loading';
+import { WishlistButton } from '@/components/wishlist/WishlistButton';
 import { useVariety } from '@/hooks/useVariety';
 import { problemOf } from '@/services/problems';
 
@@ -31,6 +32,7 @@ export default function VarietyScreen({ route }: ScreenProps<'Variety'>) {
       footer={<AddToGardenButton variety={variety} />}
     >
       <VarietyBanner variety={variety} />
+      <WishlistButton variety={variety} />
       <VarietyFacts variety={variety} />
       <VarietyGallery varietyId={variety.id} />
     </Screen>
