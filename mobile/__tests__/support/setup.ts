@@ -1,3 +1,4 @@
+import { configure } from '@testing-library/react-native';
 import '@/locales/i18n';
 
 jest.mock('react-native-worklets', () =>
@@ -28,3 +29,6 @@ jest.mock('expo-linking', () => ({
 
 // Stops Babel's import helper from tripping React Native's lazy native getters.
 Object.setPrototypeOf(jest.requireActual('react-native'), {});
+
+// The first render compiles its modules, which takes a while on a small machine.
+configure({ asyncUtilTimeout: 20_000 });
