@@ -51,19 +51,18 @@ test('one variety, one winter', async ({ page, server, account }) => {
     await page.reload();
   }
   async function plant() {
-    const planting = { plantId, plantedOn: '2026-05-15' };
-    await addRecord(account, 'seasonRecord', { ...planting, startCount: 8 });
-    await addRecord(account, 'seasonRecord', {
-      ...planting,
-      startCount: 5,
-      startType: 'cutting',
+    const Planted = '2026-05-15';
+    await page.goto(`/plants/${plantId}?year=2026`);
+    await opening(page, 'Add a planting')({ Planted, 'How many': 8 });
+    const another = opening(page, 'Add another');
+    await another({ Planted, 'How many': 5, Cutting: true });
+    await another({
+      Planted,
+      'How many': 2,
+      Tuber: true,
+      Source: 'Club sale',
     });
-    await addRecord(account, 'seasonRecord', {
-      ...planting,
-      startCount: 2,
-      fromStore: false,
-    });
-    await page.reload();
+    await button(page, /See why/).tap();
   }
 
   const winter = [

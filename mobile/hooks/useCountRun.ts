@@ -1,4 +1,5 @@
 import type { CountRow } from '@dahlia/domain/storage/countRows';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useLayoutEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { onTypedKey } from '@/services/typedKeys';
@@ -12,8 +13,13 @@ import { useLeaveGuard } from './useLeaveGuard';
 export function useCountRun<Row extends CountRow>(job: CountJob<Row>) {
   const [run] = useState(() => new CountRun(job));
   useLayoutEffect(() => run.follow(job));
-  useLeaveGuard(
-    useStore(run.store, state => state.digits !== '' || state.failed.length > 0)
+  useLeaveGuard(useStore(run.store, state => state.failed.length > 0));
+
+  // Leaving saves a typed number, as leaving its row does.
+  const navigation = useNavigation();
+  useEffect(
+    () => navigation.addListener('beforeRemove', () => run.select(null)),
+    [navigation, run]
   );
 
   const onTop = useIsOnTop();

@@ -1,10 +1,8 @@
 import { searchFor } from '@dahlia/domain/common/text';
 import type { CountRow } from '@dahlia/domain/storage/countRows';
-import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { List } from '@/components/layout/List';
 import { Row } from '@/components/layout/Row';
 import { Screen } from '@/components/layout/Screen';
 import { IconButton } from '@/components/ui/IconButton';
@@ -15,6 +13,7 @@ import { useKeyboardOpen } from '@/hooks/useKeyboardOpen';
 import type { CountRun, Typed } from '@/stores/countRun';
 import { CountPanel, type RowControls } from './CountPanel';
 import { CountRowCard, type RowWords } from './CountRowCard';
+import { CountRowList } from './CountRowList';
 
 interface Props<Item extends CountRow> {
   title: string;
@@ -30,9 +29,6 @@ interface Props<Item extends CountRow> {
   empty: ReactNode;
   children?: ReactNode;
 }
-
-/** Farther than this, rows have not been measured and the list must seek. */
-const NEAR_ROWS = 3;
 
 /** A list that is counted through, row by row, above the keypad. */
 export function CountRunLayout<Item extends CountRow>({
@@ -59,21 +55,20 @@ export function CountRunLayout<Item extends CountRow>({
   const shown = matching(search);
   // With no match, a number must not land on a row that is out of sight.
   const current = shown.length > 0 ? run.rowOf(rows, key) : undefined;
-  const index = current ? shown.indexOf(current) : -1;
 
-  const list = useRef<FlashListRef<Item>>(null);
-  const lastIndex = useRef(0);
-  const [isLoaded, setIsLoaded] = useState(false);
-  useEffect(() => {
-    if (index < 0 || !isLoaded) return;
-    const above = Math.max(0, index - 1);
-    const offset = list.current?.getLayout(above)?.y;
-    const isNear = Math.abs(index - lastIndex.current) <= NEAR_ROWS;
-    lastIndex.current = index;
-    if (isNear && offset !== undefined) {
-      list.current?.scrollToOffset({ offset, animated: false });
-    } else void list.current?.scrollToIndex({ index: above, animated: false });
-  }, [index, isLoaded]);
+  function draw(index: number) {
+    const row = shown[index];
+    return (
+      row && (
+        <CountRowCard
+          row={row}
+          isCurrent={row === current}
+          run={run}
+          {...wordsOf(row)}
+        />
+      )
+    );
+  }
 
   const hasRows = rows.length > 0;
   return (
@@ -121,35 +116,23 @@ export function CountRunLayout<Item extends CountRow>({
         </>
       }
       footer={
-        hasRows &&
         !isKeyboardOpen &&
         shown.length > 0 && (
           <CountPanel run={run} row={current} controlsOf={controlsOf} />
         )
       }
     >
-      <List
-        ref={list}
-        data={shown}
-        gap="xs"
-        keyExtractor={row => row.key}
-        onLoad={() => setIsLoaded(true)}
-        renderItem={({ item }) => (
-          <CountRowCard
-            row={item}
-            isCurrent={item === current}
-            run={run}
-            {...wordsOf(item)}
-          />
-        )}
-        empty={
-          hasRows ? (
-            <NothingHere icon="search" title={t('counting.noMatch')} />
-          ) : (
-            empty
-          )
-        }
-      />
+      {shown.length > 0 ? (
+        <CountRowList
+          rows={shown}
+          currentIndex={current ? shown.indexOf(current) : -1}
+          draw={draw}
+        />
+      ) : hasRows ? (
+        <NothingHere icon="search" title={t('counting.noMatch')} />
+      ) : (
+        empty
+      )}
       {children}
     </Screen>
   );

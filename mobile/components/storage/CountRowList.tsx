@@ -1,0 +1,68 @@
+import type { CountRow } from '@dahlia/domain/storage/countRows';
+import type { FlashListRef } from '@shopify/flash-list';
+import {
+  createContext,
+  use,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
+import { List } from '@/components/layout/List';
+
+interface Props {
+  rows: readonly CountRow[];
+  /** The row to keep in sight, or -1. */
+  currentIndex: number;
+  draw: (index: number) => ReactElement | undefined;
+}
+
+/** Farther than this, rows have not been measured and the list must seek. */
+const NEAR_ROWS = 3;
+/** No saved text can hold it. */
+const BETWEEN_KEYS = '\0';
+
+const DrawRow = createContext<Props['draw']>(() => undefined);
+
+const Cell = ({ index }: { index: number }) => use(DrawRow)(index);
+
+/**
+ * The list is laid out again only when rows come or go. A save reaches its row
+ * through the context, so it costs the same however long the list is.
+ */
+export function CountRowList({ rows, currentIndex, draw }: Props) {
+  const ref = useRef<FlashListRef<string>>(null);
+  const lastIndex = useRef(0);
+  const [isLoaded, setIsLoaded] = useState(false);
+  const keys = useMemo(
+    () => rows.map(row => row.key).join(BETWEEN_KEYS),
+    [rows]
+  );
+  const list = useMemo(
+    () => (
+      <List
+        ref={ref}
+        data={keys.split(BETWEEN_KEYS)}
+        gap="xs"
+        keyExtractor={key => key}
+        onLoad={() => setIsLoaded(true)}
+        renderItem={({ index }) => <Cell index={index} />}
+      />
+    ),
+    [keys]
+  );
+
+  useEffect(() => {
+    if (currentIndex < 0 || !isLoaded) return;
+    const above = Math.max(0, currentIndex - 1);
+    const offset = ref.current?.getLayout(above)?.y;
+    const isNear = Math.abs(currentIndex - lastIndex.current) <= NEAR_ROWS;
+    lastIndex.current = currentIndex;
+    if (isNear && offset !== undefined) {
+      ref.current?.scrollToOffset({ offset, animated: false });
+    } else void ref.current?.scrollToIndex({ index: above, animated: false });
+  }, [currentIndex, isLoaded]);
+
+  return <DrawRow value={draw}>{list}</DrawRow>;
+}
