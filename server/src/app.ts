@@ -15,14 +15,17 @@ import { serveWebApp } from './http/webApp';
 import { library } from './library/routes';
 import { mail } from './mail/mailer';
 import { pictures } from './media/routes';
+import { market } from './market/routes';
 import { membership } from './membership/routes';
 import { moderation } from './moderation/routes';
+import { servePayPages } from './payments/pages';
 import { MINUTE_MS } from './platform/clock';
 import type { Api, Feature } from './platform/feature';
 import { platform } from './platform/routes';
 import type { Services } from './platform/services';
 import { stock } from './stock/routes';
 import { sync } from './sync/routes';
+import { wishlist } from './wishlist/routes';
 
 // prettier-ignore
 const FEATURES: Feature[] = [
@@ -34,6 +37,8 @@ const FEATURES: Feature[] = [
   sync,
   pictures,
   stock,
+  market,
+  wishlist,
   library,
   contributions,
   moderation,
@@ -73,6 +78,7 @@ export async function buildApp(
   await protectSite(app, settings);
   await app.register(compress, { globalDecompression: false });
   await serveWebApp(app, webRoot);
+  await app.register(scope => servePayPages(scope, services));
   await app.register(root => addApi(root, services), { prefix: '/api' });
   return app;
 }

@@ -35,11 +35,13 @@ export async function startServer(services: Services): Promise<RunningServer> {
           : `The server cannot listen on ${HOST}, port ${PORT} (${error.code}). Check HOST and PORT.`
       );
     });
+  // Links in mail need the port that was picked for 0.
+  services.settings.PORT = PORT || Number(new URL(url).port);
   const stopSweeps = scheduleSweeps(SWEEPS, services);
 
   return {
     url,
-    port: PORT || Number(new URL(url).port),
+    port: services.settings.PORT,
     servesWebApp,
     async stop() {
       const cutOff = setTimeout(

@@ -8,3 +8,4 @@ export * from './library';
 export * from './account';
 export * from './garden';
 export * from './wishlist';
+export * from './market';

@@ -4,6 +4,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Row } from '@/components/layout/Row';
+import { Stack } from '@/components/layout/Stack';
+import { ReportButton } from '@/components/market/ReportButton';
 import { Picture } from '@/components/photos/Picture';
 import { PictureViewer } from '@/components/photos/PictureViewer';
 import { Badge } from '@/components/ui/Badge';
@@ -43,25 +45,29 @@ export function VarietyGallery({ varietyId }: Props) {
       {photos?.length ? (
         <Row wrap align="flex-start">
           {photos.map((photo, index) => (
-            <Touchable
-              key={photo.id}
-              aria-label={creditOf(photo)}
-              style={styles.tile}
-              onPress={() => setViewed(index)}
-            >
-              <Picture
-                mediaId={photo.mediaId}
-                size={TILE}
-                style={styles.picture}
-              />
-              {photo.status === 'pending' ? (
-                <Badge tone="watch" label={t('contributions.pending')} />
-              ) : (
-                <Text variant="caption" tone="faint" numberOfLines={2}>
-                  {creditOf(photo)}
-                </Text>
+            <Stack key={photo.id} gap="none" align="flex-start">
+              <Touchable
+                aria-label={creditOf(photo)}
+                style={styles.tile}
+                onPress={() => setViewed(index)}
+              >
+                <Picture
+                  mediaId={photo.mediaId}
+                  size={TILE}
+                  style={styles.picture}
+                />
+                {photo.status === 'pending' ? (
+                  <Badge tone="watch" label={t('contributions.pending')} />
+                ) : (
+                  <Text variant="caption" tone="faint" numberOfLines={2}>
+                    {creditOf(photo)}
+                  </Text>
+                )}
+              </Touchable>
+              {photo.status === 'approved' && (
+                <ReportButton kind="photo" targetId={photo.mediaId} />
               )}
-            </Touchable>
+            </Stack>
           ))}
         </Row>
       ) : (

@@ -13,7 +13,7 @@ import { Notice } from '@/components/ui/Notice';
 import { describeLine } from '@/locales/describeHistory';
 import { describeAmount, describeCount } from '@/locales/describeStock';
 import { formatShortDay } from '@/locales/format';
-import { openTab } from '@/services/navigation';
+import { appNavigation } from '@/services/navigation';
 import { saveWithUndo } from '@/stores/garden/saveEdit';
 
 interface Props {
@@ -54,7 +54,7 @@ export function StockProblems({ garden, stock }: Props) {
               : listed > 0
                 ? {
                     label: t('stock.problems.openListings'),
-                    onPress: () => openTab('Market'),
+                    onPress: () => appNavigation.navigate('OwnListings'),
                   }
                 : undefined
           }

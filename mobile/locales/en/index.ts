@@ -14,3 +14,4 @@ export * from './account';
 export * from './seasons';
 export * from './map';
 export * from './wishlist';
+export * from './market';

@@ -1,6 +1,7 @@
 import { eq } from 'drizzle-orm';
 import { withdrawPhotos } from '../contributions/photos';
 import { queuedMail } from '../mail/tables';
+import { leaveMarket } from '../market/leaving';
 import { removePicturesOf } from '../media/pictures';
 import type { Services } from '../platform/services';
 import type { Departure } from './departure';
@@ -8,6 +9,7 @@ import { signInCodes, type UserRow, users } from './tables';
 
 // prettier-ignore
 const DEPARTURES: Departure[] = [
+  leaveMarket,
   withdrawPhotos,
 ];
 

@@ -1,4 +1,5 @@
 import { libraryPictures } from '../contributions/photos';
+import { marketPhotos } from '../market/mediaUse';
 import { gardenPhotos } from './gardenPhotos';
 import type { MediaUse } from './mediaUse';
 
@@ -7,4 +8,5 @@ import type { MediaUse } from './mediaUse';
 export const MEDIA_USES: MediaUse[] = [
   gardenPhotos,
   libraryPictures,
+  marketPhotos,
 ];

@@ -6,6 +6,7 @@ import { openPostgres } from '../db/postgres';
 import { Mailer } from '../mail/mailer';
 import { mailTransport } from '../mail/transport';
 import { type FileStore, folderStore } from '../media/fileStore';
+import { Payments } from '../payments/payments';
 import { type Clock, systemClock } from './clock';
 import { type Log, terminalLog } from './log';
 import type { Settings } from './settings';
@@ -18,6 +19,7 @@ export interface Services {
   clock: Clock;
   log: Log;
   mail: Mailer;
+  payments: Payments;
   files: FileStore;
   signingKey: Uint8Array;
   close(): Promise<void>;
@@ -41,6 +43,7 @@ export async function openServices(
       ? await openPostgres(settings.DATABASE_URL, log)
       : await openEmbedded(settings.DATA_DIR));
   const mail = new Mailer(db, clock, log, mailTransport(settings));
+  const payments = new Payments(settings, clock);
 
   return {
     db,
@@ -48,10 +51,12 @@ export async function openServices(
     clock,
     log,
     mail,
+    payments,
     files: folderStore(path.join(settings.DATA_DIR, 'media')),
     signingKey,
     async close() {
       await mail.stop();
+      await payments.close();
       await close();
     },
   };

@@ -56,6 +56,14 @@ const variablesSchema = z.object({
   TERMS_URL: pageSchema,
   PRIVACY_URL: pageSchema,
   CONTACT_EMAIL: z.email('must be an e-mail address').optional(),
+  STRIPE_SECRET_KEY: z
+    .string()
+    .regex(/^[sr]k_/, 'must start with sk_ or rk_')
+    .optional(),
+  STRIPE_WEBHOOK_SECRET: z
+    .string()
+    .startsWith('whsec_', 'must start with whsec_')
+    .optional(),
   TRUST_PROXY: z
     .string()
     .transform(list => list.split(',').map(proxy => proxy.trim()))
@@ -91,6 +99,8 @@ function modeProblems(settings: Settings): string[] {
   const problems = (['SMTP_URL', 'SIGNING_KEY'] as const)
     .filter(name => !settings[name])
     .map(name => `${name} is needed once PUBLIC_URL is set`);
+  if (!settings.STRIPE_SECRET_KEY !== !settings.STRIPE_WEBHOOK_SECRET)
+    problems.push('STRIPE_SECRET_KEY and STRIPE_WEBHOOK_SECRET go together');
   if (settings.lan) problems.push('--lan is for local mode; set HOST instead');
   return problems;
 }

@@ -5,6 +5,7 @@ import { AccountProfileCard } from '@/components/account/AccountProfileCard';
 import { SiteLinks } from '@/components/account/SiteLinks';
 import { ChoiceField } from '@/components/forms/ChoiceField';
 import { Screen } from '@/components/layout/Screen';
+import { MarketAccountMenu } from '@/components/market/MarketAccountMenu';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { MenuGroup } from '@/components/ui/MenuGroup';
@@ -30,6 +31,7 @@ export default function AccountScreen({ navigation }: ScreenProps<'Account'>) {
         <>
           <AccountProfileCard key={user.id} user={user} />
           <AccountMenu user={user} />
+          <MarketAccountMenu userId={user.id} />
         </>
       ) : (
         <Card>

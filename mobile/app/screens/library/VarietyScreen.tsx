@@ -5,6 +5,7 @@ import { Screen } from '@/components/layout/Screen';
 import { VarietyBanner } from '@/components/library/VarietyBanner';
 import { VarietyFacts } from '@/components/library/VarietyFacts';
 import { VarietyGallery } from '@/components/library/VarietyGallery';
+import { VarietyListings } from '@/components/market/VarietyListings';
 import { LoadFailed } from '@/components/ui/LoadFailed';
 import { Loading } from '@/components/ui/Loading';
 import { WishlistButton } from '@/components/wishlist/WishlistButton';
@@ -35,6 +36,7 @@ export default function VarietyScreen({ route }: ScreenProps<'Variety'>) {
       <WishlistButton variety={variety} />
       <VarietyFacts variety={variety} />
       <VarietyGallery varietyId={variety.id} />
+      <VarietyListings varietyId={variety.id} />
     </Screen>
   );
 }

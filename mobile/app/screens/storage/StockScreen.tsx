@@ -83,6 +83,14 @@ export default function StockScreen({
     >
       <StockSum figures={stock} />
       <StockProblems garden={garden} stock={stock} />
+      {stock.stored > 0 && (
+        <Button
+          variant="secondary"
+          icon="pricetag-outline"
+          label={t('market.sellExtras')}
+          onPress={() => navigation.navigate('ListingEditor', { plantId })}
+        />
+      )}
       <StockHoldings stock={stock} onOpenSeason={openSeason} />
       {stock.history.length === 0 ? (
         <NothingHere

@@ -110,6 +110,11 @@ export default function StorageScreen({ navigation }: ScreenProps<'Storage'>) {
         <>
           {insights}
           <IconButton
+            icon="pricetag-outline"
+            label={t('market.sellExtras')}
+            onPress={() => navigation.navigate('ListingEditor')}
+          />
+          <IconButton
             icon="keypad-outline"
             label={t('storage.stocktake')}
             onPress={() => navigation.navigate('Stocktake')}

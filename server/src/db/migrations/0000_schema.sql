@@ -95,6 +95,113 @@ CREATE TABLE "queued_mail" (
 	"expires_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "blocks" (
+	"user_id" uuid NOT NULL,
+	"blocked_id" uuid NOT NULL,
+	CONSTRAINT "blocks_user_id_blocked_id_pk" PRIMARY KEY("user_id","blocked_id")
+);
+--> statement-breakpoint
+CREATE TABLE "listings" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"seller_id" uuid NOT NULL,
+	"variety_id" uuid,
+	"name" text NOT NULL,
+	"plant_id" uuid,
+	"type" text NOT NULL,
+	"quantity" integer NOT NULL,
+	"price_cents" integer NOT NULL,
+	"shipping_cents" integer NOT NULL,
+	"ships_to" text[] NOT NULL,
+	"description" text NOT NULL,
+	"photo_ids" uuid[] NOT NULL,
+	"status" text NOT NULL,
+	"removed" boolean NOT NULL,
+	"alert_due" boolean NOT NULL,
+	"listed_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "listings_not_oversold" CHECK ("listings"."quantity" >= 0)
+);
+--> statement-breakpoint
+CREATE TABLE "orders" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"mode" text NOT NULL,
+	"listing_id" uuid,
+	"buyer_id" uuid,
+	"seller_id" uuid,
+	"name" text NOT NULL,
+	"type" text NOT NULL,
+	"plant_id" uuid,
+	"qty" integer NOT NULL,
+	"price_cents" integer NOT NULL,
+	"shipping_cents" integer NOT NULL,
+	"total_cents" integer NOT NULL,
+	"fee_cents" integer NOT NULL,
+	"payout_cents" integer NOT NULL,
+	"status" text NOT NULL,
+	"address" jsonb,
+	"tracking" text DEFAULT '' NOT NULL,
+	"dispute_reason" text DEFAULT '' NOT NULL,
+	"return_url" text,
+	"checkout_url" text,
+	"payment_ref" text,
+	"charge_id" text,
+	"settlement_ref" text,
+	"charged_back" boolean DEFAULT false NOT NULL,
+	"owed" text,
+	"setup_asked" boolean DEFAULT false NOT NULL,
+	"failures" integer DEFAULT 0 NOT NULL,
+	"due_at" timestamp (3) with time zone,
+	"leased_until" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"shipped_at" timestamp (3) with time zone,
+	"shipped_on" date,
+	"release_at" timestamp (3) with time zone,
+	"disputed_at" timestamp (3) with time zone,
+	CONSTRAINT "orders_paymentRef_unique" UNIQUE("payment_ref"),
+	CONSTRAINT "orders_chargeId_unique" UNIQUE("charge_id")
+);
+--> statement-breakpoint
+CREATE TABLE "payout_accounts" (
+	"user_id" uuid NOT NULL,
+	"mode" text NOT NULL,
+	"account_id" text NOT NULL,
+	CONSTRAINT "payout_accounts_user_id_mode_pk" PRIMARY KEY("user_id","mode")
+);
+--> statement-breakpoint
+CREATE TABLE "removed_pictures" (
+	"media_id" uuid PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "reports" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"reporter_id" uuid,
+	"kind" text NOT NULL,
+	"target_id" uuid NOT NULL,
+	"reason" text NOT NULL,
+	"excerpt" text NOT NULL,
+	"media_ids" uuid[] NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "reports_targetId_kind_reporterId_unique" UNIQUE("target_id","kind","reporter_id")
+);
+--> statement-breakpoint
+CREATE TABLE "reviews" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"mode" text NOT NULL,
+	"order_id" uuid NOT NULL,
+	"seller_id" uuid NOT NULL,
+	"buyer_id" uuid,
+	"stars" integer NOT NULL,
+	"text" text NOT NULL,
+	"reply" text DEFAULT '' NOT NULL,
+	"removed" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "reviews_orderId_unique" UNIQUE("order_id")
+);
+--> statement-breakpoint
+CREATE TABLE "storefront_pictures" (
+	"media_id" uuid PRIMARY KEY NOT NULL,
+	"owner_id" uuid NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "media" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"owner_id" uuid NOT NULL,
@@ -146,17 +253,44 @@ CREATE TABLE "sync_state" (
 	"epoch" uuid DEFAULT gen_random_uuid() NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "wishlist_alerts" (
+	"user_id" uuid NOT NULL,
+	"variety_id" uuid NOT NULL,
+	"last_alert_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "wishlist_alerts_user_id_variety_id_pk" PRIMARY KEY("user_id","variety_id")
+);
+--> statement-breakpoint
+CREATE TABLE "wishlist_opt_outs" (
+	"user_id" uuid PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "apple_identities" ADD CONSTRAINT "apple_identities_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "variety_photos" ADD CONSTRAINT "variety_photos_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "variety_photos" ADD CONSTRAINT "variety_photos_variety_id_varieties_id_fk" FOREIGN KEY ("variety_id") REFERENCES "public"."varieties"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "variety_suggestions" ADD CONSTRAINT "variety_suggestions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "blocks" ADD CONSTRAINT "blocks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "listings" ADD CONSTRAINT "listings_seller_id_users_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "listings" ADD CONSTRAINT "listings_variety_id_varieties_id_fk" FOREIGN KEY ("variety_id") REFERENCES "public"."varieties"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_buyer_id_users_id_fk" FOREIGN KEY ("buyer_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_seller_id_users_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payout_accounts" ADD CONSTRAINT "payout_accounts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "removed_pictures" ADD CONSTRAINT "removed_pictures_media_id_media_id_fk" FOREIGN KEY ("media_id") REFERENCES "public"."media"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reviews" ADD CONSTRAINT "reviews_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reviews" ADD CONSTRAINT "reviews_seller_id_users_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reviews" ADD CONSTRAINT "reviews_buyer_id_users_id_fk" FOREIGN KEY ("buyer_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "storefront_pictures" ADD CONSTRAINT "storefront_pictures_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media" ADD CONSTRAINT "media_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "applied_edits" ADD CONSTRAINT "applied_edits_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "gardens" ADD CONSTRAINT "gardens_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "record_links" ADD CONSTRAINT "record_links_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "records" ADD CONSTRAINT "records_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "wishlist_alerts" ADD CONSTRAINT "wishlist_alerts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "wishlist_opt_outs" ADD CONSTRAINT "wishlist_opt_outs_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sign_in_codes_email" ON "sign_in_codes" USING btree ("email");--> statement-breakpoint
 CREATE INDEX "variety_photos_media" ON "variety_photos" USING btree ("media_id");--> statement-breakpoint
@@ -167,6 +301,19 @@ CREATE INDEX "varieties_words" ON "varieties" USING gin ("name_words" gin_trgm_o
 CREATE INDEX "varieties_hybridizer" ON "varieties" USING btree ("hybridizer_key");--> statement-breakpoint
 CREATE INDEX "varieties_revision" ON "varieties" USING btree ("revision");--> statement-breakpoint
 CREATE INDEX "queued_mail_due" ON "queued_mail" USING btree ("due_at");--> statement-breakpoint
+CREATE INDEX "blocks_blocked" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint
+CREATE INDEX "listings_feed" ON "listings" USING btree ("status","listed_at","id");--> statement-breakpoint
+CREATE INDEX "listings_variety" ON "listings" USING btree ("variety_id");--> statement-breakpoint
+CREATE INDEX "listings_seller" ON "listings" USING btree ("seller_id");--> statement-breakpoint
+CREATE INDEX "listings_photos" ON "listings" USING gin ("photo_ids");--> statement-breakpoint
+CREATE INDEX "listings_alerts" ON "listings" USING btree ("alert_due");--> statement-breakpoint
+CREATE INDEX "orders_buyer" ON "orders" USING btree ("buyer_id","created_at");--> statement-breakpoint
+CREATE INDEX "orders_seller" ON "orders" USING btree ("seller_id","created_at");--> statement-breakpoint
+CREATE INDEX "orders_listing" ON "orders" USING btree ("listing_id");--> statement-breakpoint
+CREATE INDEX "orders_due" ON "orders" USING btree ("due_at");--> statement-breakpoint
+CREATE INDEX "orders_status" ON "orders" USING btree ("status");--> statement-breakpoint
+CREATE INDEX "reviews_seller" ON "reviews" USING btree ("seller_id","created_at");--> statement-breakpoint
+CREATE INDEX "storefront_pictures_owner" ON "storefront_pictures" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "media_owner" ON "media" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "subscriptions_user" ON "subscriptions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "subscriptions_due" ON "subscriptions" USING btree ("check_at");--> statement-breakpoint

@@ -1,0 +1,124 @@
+import { z } from 'zod';
+import { US_STATES } from '../accounts/states';
+import { daySchema } from '../common/days';
+import { idSchema } from '../common/ids';
+import { Refusal } from '../common/refusal';
+import { notesSchema, shortTextSchema } from '../common/text';
+import {
+  type Listing,
+  LISTING_TYPES,
+  quantitySchema,
+  typedStateSchema,
+} from './listing';
+import { amountsOf, formatMoney, MIN_CHARGE_CENTS } from './money';
+import { ORDER_STATUSES } from './orderMachine';
+import { reviewSchema } from './review';
+
+const lineSchema = shortTextSchema.regex(/^\P{Cc}*$/u, 'Keep it on one line.');
+
+export const addressSchema = z.object({
+  name: lineSchema.min(1, 'Enter a name.'),
+  line1: lineSchema.min(1, 'Enter a street address.'),
+  line2: lineSchema.default(''),
+  city: lineSchema.min(1, 'Enter a city.'),
+  state: typedStateSchema,
+  postalCode: z
+    .string('Enter a ZIP code, like 97013.')
+    .trim()
+    .regex(/^\d{5}([- ]?\d{4})?$/, 'Enter a ZIP code, like 97013.'),
+  country: z
+    .string()
+    .regex(/^(us|usa|united states)$/i, 'Orders ship only within the US.')
+    .optional(),
+});
+export type Address = z.output<typeof addressSchema>;
+
+export const returnSchema = z.object({
+  /** The processor's page then ends on a note to go back to the phone app. */
+  fromPhone: z.boolean().optional(),
+});
+
+export const newOrderSchema = returnSchema.extend({
+  listingId: idSchema,
+  qty: quantitySchema,
+  address: addressSchema,
+});
+export type NewOrder = z.output<typeof newOrderSchema>;
+
+export const shipmentSchema = z.object({
+  tracking: lineSchema.optional(),
+  /** The seller's own day, which the stored count goes by. */
+  on: daySchema.optional(),
+});
+export type Shipment = z.output<typeof shipmentSchema>;
+
+export const disputeSchema = z.object({
+  reason: notesSchema.trim().min(1, 'Say what went wrong.'),
+});
+
+export const orderSchema = z.object({
+  id: z.string(),
+  listingId: z.string().nullable(),
+  buyerId: z.string().nullable(),
+  sellerId: z.string().nullable(),
+  buyerName: z.string(),
+  sellerName: z.string(),
+  name: z.string(),
+  type: z.enum(LISTING_TYPES),
+  qty: z.int(),
+  priceCents: z.int(),
+  shippingCents: z.int(),
+  totalCents: z.int(),
+  feeCents: z.int(),
+  payoutCents: z.int(),
+  paymentRef: z.string().nullable(),
+  status: z.enum(ORDER_STATUSES),
+  /** Money that is decided, and has not moved yet. */
+  owed: z.enum(['payout', 'refund']).nullable(),
+  /** For the buyer, while it is unpaid. */
+  checkoutUrl: z.string().nullable(),
+  address: addressSchema.extend({ state: z.string() }).nullable(),
+  tracking: z.string(),
+  disputeReason: z.string(),
+  review: reviewSchema.nullable(),
+  createdAt: z.string(),
+  shippedAt: z.string().nullable(),
+  releaseAt: z.string().nullable(),
+});
+export type Order = z.infer<typeof orderSchema>;
+
+export const payoutAccountSchema = z.object({
+  status: z.enum(['none', 'unfinished', 'ready']),
+  /** Earned, and not yet sent. */
+  waitingCents: z.int(),
+});
+export type PayoutAccount = z.infer<typeof payoutAccountSchema>;
+
+type Offer = Pick<
+  Listing,
+  'status' | 'quantity' | 'shipsTo' | 'priceCents' | 'shippingCents'
+>;
+
+/** Throws if the order cannot be placed. `inBox` is what the plant can fill. */
+export function checkPurchase(
+  listing: Offer,
+  { qty, address }: Pick<NewOrder, 'qty' | 'address'>,
+  inBox = Infinity
+): void {
+  const left = Math.min(listing.quantity, inBox);
+  if (listing.status !== 'active' || left <= 0)
+    throw new Refusal('conflict', 'This listing is no longer for sale.');
+  if (qty > left) throw new Refusal('conflict', `Only ${left} left.`, 'qty');
+  if (!listing.shipsTo.includes(address.state))
+    throw new Refusal(
+      'not_shipped_there',
+      `This seller does not ship to ${US_STATES[address.state]}.`,
+      'address.state'
+    );
+  if (amountsOf(listing, qty).totalCents < MIN_CHARGE_CENTS)
+    throw new Refusal(
+      'total_too_small',
+      `A card cannot be charged less than ${formatMoney(MIN_CHARGE_CENTS)}. Order more of it.`,
+      'qty'
+    );
+}

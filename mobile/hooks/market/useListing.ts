@@ -1,0 +1,5 @@
+import { marketService } from '@/services/market.service';
+import { useMarketQuery } from './useMarketQuery';
+
+export const useListing = (id: string) =>
+  useMarketQuery(['listing', id], () => marketService.listing(id));

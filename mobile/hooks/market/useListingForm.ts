@@ -1,0 +1,102 @@
+import { STATE_CODES } from '@dahlia/domain/accounts/states';
+import {
+  type Listing,
+  type ListingChange,
+  listingChangeSchema,
+  type ListingType,
+  newListingSchema,
+} from '@dahlia/domain/market/listing';
+import { priceText, readPrice } from '@dahlia/domain/market/money';
+import { checked } from '@dahlia/domain/common/checked';
+import { Refusal } from '@dahlia/domain/common/refusal';
+import { t } from 'i18next';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useSubmit } from '@/hooks/useSubmit';
+import { newId } from '@/services/ids';
+import { marketService } from '@/services/market.service';
+import { syncNow } from '@/stores/garden/openGarden';
+import { refreshMarket } from '@/stores/market';
+import { showToast } from '@/stores/toasts';
+
+/** Prices are dollars as typed, until they are sent. */
+export interface ListingValues {
+  varietyId: string | null;
+  name: string;
+  plantId: string | null;
+  type: ListingType;
+  quantity: number | null;
+  priceCents: string;
+  shippingCents: string;
+  shipsTo: string[];
+  description: string;
+  photoIds: string[];
+}
+
+const BLANK: ListingValues = {
+  varietyId: null,
+  name: '',
+  plantId: null,
+  type: 'tuber',
+  quantity: 1,
+  priceCents: '',
+  shippingCents: '',
+  shipsTo: STATE_CODES,
+  description: '',
+  photoIds: [],
+};
+
+const valuesOf = (listing: Listing): ListingValues => ({
+  ...listing,
+  priceCents: priceText(listing.priceCents),
+  shippingCents: priceText(listing.shippingCents),
+});
+
+export function useListingForm(
+  listing?: Listing,
+  preset?: Partial<ListingValues>
+) {
+  const [id] = useState(newId);
+  const form = useForm<ListingValues>({
+    defaultValues: listing ? valuesOf(listing) : { ...BLANK, ...preset },
+  });
+  const { isDirty, dirtyFields, isSubmitting } = form.formState;
+  const leave = useLeaveGuard(isDirty);
+
+  const saveAs =
+    (status?: ListingChange['status']) => async (values: ListingValues) => {
+      if (!values.name.trim())
+        throw new Refusal('invalid', t('listing.needsName'), 'varietyId');
+      const fields = {
+        ...values,
+        priceCents: readPrice(values.priceCents),
+        shippingCents: readPrice(values.shippingCents) ?? 0,
+      };
+      // A plant that was added offline has to reach the server first.
+      if (values.plantId) await syncNow();
+      if (listing) {
+        const touched = Object.entries(fields).filter(
+          ([name]) => dirtyFields[name as keyof ListingValues]
+        );
+        const change = { ...Object.fromEntries(touched), status };
+        await marketService.changeListing(
+          listing.id,
+          checked(listingChangeSchema, change)
+        );
+      } else
+        await marketService.addListing(
+          checked(newListingSchema, { ...fields, id, status })
+        );
+      void refreshMarket();
+      showToast(t(status === 'active' ? 'listing.published' : 'listing.saved'));
+      leave();
+    };
+
+  return {
+    form,
+    isSubmitting,
+    publish: useSubmit(form, saveAs('active')),
+    save: useSubmit(form, saveAs(listing ? undefined : 'draft')),
+  };
+}

@@ -1,0 +1,101 @@
+import { MAX_QUANTITY } from '@dahlia/domain/market/listing';
+import {
+  allows,
+  givesStockBack,
+  type OrderEvent,
+  owedOn,
+  type Party,
+  PROTECTION_DAYS,
+  statusAfter,
+} from '@dahlia/domain/market/orderMachine';
+import { eq } from 'drizzle-orm';
+import { onlyRow } from '../db/database';
+import { DAY_MS, later } from '../platform/clock';
+import type { Services } from '../platform/services';
+import { mailParties } from './orderMail';
+import { inShop, listingIn, setClaim, type Shop, storeListing } from './shop';
+import { type OrderRow, orders } from './tables';
+
+type Details = Partial<OrderRow>;
+
+export async function claimFor(shop: Shop, order: OrderRow): Promise<void> {
+  const { id, plantId, qty, shippedOn } = order;
+  const count = givesStockBack(order) ? 0 : qty;
+  if (plantId) await setClaim(shop, id, { plantId, count, shippedOn });
+}
+
+async function restock(shop: Shop, { listingId, qty }: OrderRow) {
+  const listing = listingId && (await listingIn(shop, listingId));
+  if (!listing) return;
+  const quantity = Math.min(listing.quantity + qty, MAX_QUANTITY);
+  await storeListing(shop, listing, { ...listing, quantity });
+}
+
+/** The one way that an order's status changes. Read `order` under the lock. */
+export async function advance(
+  shop: Shop,
+  order: OrderRow,
+  event: OrderEvent,
+  by: Party,
+  details: Details = {}
+): Promise<OrderRow> {
+  const now = shop.services.clock.now();
+  const status = statusAfter(order, event, by);
+  const owed = details.settlementRef ? null : owedOn(status);
+  const releaseAt = later(now, PROTECTION_DAYS * DAY_MS);
+  const next = await shop.tx
+    .update(orders)
+    .set({
+      status,
+      owed,
+      dueAt: owed ? now : null,
+      failures: 0,
+      checkoutUrl: null,
+      returnUrl: null,
+      ...(status === 'shipped' && {
+        shippedAt: now,
+        releaseAt,
+        dueAt: releaseAt,
+      }),
+      ...(status === 'disputed' && { disputedAt: now }),
+      ...(status === 'expired' && { address: null }),
+      ...details,
+    })
+    .where(eq(orders.id, order.id))
+    .returning()
+    .then(onlyRow);
+
+  if (event === 'ship' || givesStockBack(next)) await claimFor(shop, next);
+  if (givesStockBack(next)) await restock(shop, next);
+  await mailParties(shop, next, event);
+  return next;
+}
+
+export const rereadOrder = ({ tx }: Shop, id: string): Promise<OrderRow> =>
+  tx.select().from(orders).where(eq(orders.id, id)).then(onlyRow);
+
+/** Works on an order as it stands once its shop is locked. */
+export const withOrder = (
+  services: Services,
+  order: OrderRow,
+  work: (shop: Shop, current: OrderRow) => Promise<OrderRow>
+): Promise<OrderRow> =>
+  // An account is deleted only once its orders are final.
+  order.sellerId === null
+    ? Promise.resolve(order)
+    : inShop(services, order.sellerId, async shop =>
+        work(shop, await rereadOrder(shop, order.id))
+      );
+
+/** A step of the server's own, which is skipped if the order has moved on. */
+export const advanceIfDue = (
+  services: Services,
+  order: OrderRow,
+  event: OrderEvent,
+  details?: Details
+): Promise<OrderRow> =>
+  withOrder(services, order, async (shop, current) =>
+    allows(current, event, 'system')
+      ? advance(shop, current, event, 'system', details)
+      : current
+  );

@@ -1,0 +1,41 @@
+import { Refusal } from '@dahlia/domain/common/refusal';
+import { FINAL_STATUSES } from '@dahlia/domain/market/orderMachine';
+import { and, eq, isNotNull, notInArray, or } from 'drizzle-orm';
+import { type UserRow, users } from '../accounts/tables';
+import type { Database } from '../db/database';
+import type { Services } from '../platform/services';
+import { countedOrders } from './readOrders';
+import { lockShop, removeListings } from './shop';
+import { orders, reviews } from './tables';
+
+/** Runs in the transaction that deletes an account, and may refuse it. */
+export async function leaveMarket(
+  tx: Database,
+  services: Services,
+  { id: userId }: UserRow
+): Promise<void> {
+  // These two locks keep out a new sale, and a new purchase.
+  const shop = await lockShop(tx, services, userId);
+  await tx.select().from(users).where(eq(users.id, userId)).for('update');
+
+  const isParty = or(eq(orders.buyerId, userId), eq(orders.sellerId, userId));
+  const isOpen = or(
+    notInArray(orders.status, [...FINAL_STATUSES]),
+    isNotNull(orders.owed)
+  );
+  if (await tx.$count(orders, and(isParty, isOpen, countedOrders(services))))
+    throw new Refusal(
+      'conflict',
+      'You have orders that are still open, or money on its way. Finish them under Orders and Payouts first.'
+    );
+
+  await removeListings(shop);
+  await tx
+    .update(orders)
+    .set({ address: null, tracking: '', disputeReason: '' })
+    .where(isParty);
+  await tx
+    .update(reviews)
+    .set({ text: '', reply: '' })
+    .where(eq(reviews.buyerId, userId));
+}

@@ -1,0 +1,105 @@
+import { formatMoney } from '@dahlia/domain/market/money';
+import {
+  type OrderEvent,
+  PROTECTION_DAYS,
+} from '@dahlia/domain/market/orderMachine';
+import { eq } from 'drizzle-orm';
+import { users } from '../accounts/tables';
+import { siteUrlOf } from '../platform/siteUrl';
+import type { Shop } from './shop';
+import type { OrderRow } from './tables';
+
+export type Occasion = OrderEvent | 'payoutWaits' | 'review';
+type Note = [subject: string, text: string];
+
+const toBoth = (note: Note) => ({ buyer: note, seller: note });
+
+function notesOn(
+  order: OrderRow,
+  occasion: Occasion
+): { buyer?: Note; seller?: Note } {
+  const total = formatMoney(order.totalCents);
+  const payout = formatMoney(order.payoutCents);
+  switch (occasion) {
+    case 'pay':
+      return {
+        buyer: [
+          'Order confirmed',
+          `You paid ${total}. We will write again when it ships.`,
+        ],
+        seller: [
+          'New order to ship',
+          `Ship it, then mark it as shipped. You will receive ${payout}.`,
+        ],
+      };
+    case 'ship':
+      return {
+        buyer: [
+          'Shipped',
+          `Confirm when it arrives, or report a problem within ${PROTECTION_DAYS} days. After that the seller is paid.`,
+        ],
+      };
+    case 'cancel':
+      return toBoth([
+        'Order canceled',
+        `It is not to be shipped. The buyer gets back ${total}.`,
+      ]);
+    case 'dispute':
+    case 'chargeBack':
+      return toBoth([
+        'Order disputed',
+        `The money is held until a moderator decides.\n\n${order.disputeReason}`,
+      ]);
+    case 'refund':
+    case 'loseToBank':
+      return toBoth([
+        'Order refunded',
+        `The dispute was decided for the buyer, who gets back ${total}.`,
+      ]);
+    case 'release':
+      return toBoth([
+        'Dispute closed',
+        order.shippedAt
+          ? 'A moderator released the money to the seller.'
+          : 'A moderator let the order stand. It can be shipped.',
+      ]);
+    case 'payoutWaits':
+      return {
+        seller: [
+          'Set up payouts',
+          `${payout} is waiting for you. Finish payout setup under Account to receive it.`,
+        ],
+      };
+    case 'payOut':
+      return { seller: ['Payout sent', `${payout} is on its way to you.`] };
+    case 'review':
+      return {
+        seller: ['New review', 'The buyer left a review. You can reply.'],
+      };
+    case 'expire':
+    case 'receive':
+      return {};
+  }
+}
+
+export async function mailParties(
+  { tx, services }: Pick<Shop, 'tx' | 'services'>,
+  order: OrderRow,
+  occasion: Occasion
+): Promise<void> {
+  const { buyer, seller } = notesOn(order, occasion);
+  const link = `${siteUrlOf(services.settings)}/orders/${order.id}`;
+  for (const [id, note] of [
+    [order.buyerId, buyer],
+    [order.sellerId, seller],
+  ] as const) {
+    if (!id || !note) continue;
+    const [user] = await tx.select().from(users).where(eq(users.id, id));
+    if (!user) continue;
+    await services.mail.queue(tx, {
+      to: user.email,
+      subject: `${note[0]}: ${order.qty} x ${order.name}`,
+      text: `${note[1]}\n\nSee the order:\n${link}\n`,
+    });
+  }
+}

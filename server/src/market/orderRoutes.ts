@@ -1,0 +1,148 @@
+import { daysBetween, utcDayOf } from '@dahlia/domain/common/days';
+import { Refusal } from '@dahlia/domain/common/refusal';
+import { pageSchema } from '@dahlia/domain/market/listing';
+import {
+  disputeSchema,
+  newOrderSchema,
+  orderSchema,
+  shipmentSchema,
+} from '@dahlia/domain/market/order';
+import type { OrderEvent } from '@dahlia/domain/market/orderMachine';
+import { and, eq, isNotNull } from 'drizzle-orm';
+import type { FastifyRequest } from 'fastify';
+import { z } from 'zod';
+import { userOf } from '../http/access';
+import type { Api } from '../platform/feature';
+import type { Services } from '../platform/services';
+import { siteUrlOf } from '../platform/siteUrl';
+import { advance, withOrder } from './advanceOrder';
+import { followPayment } from './followPayment';
+import { byIdSchema, cursorSchema } from './paging';
+import { placeOrder } from './placeOrder';
+import { orderFor, orderPage, readOrder } from './readOrders';
+import { settleDue } from './settle';
+import { type OrderRow, orders } from './tables';
+
+type OrderRequest = FastifyRequest<{ Params: { id: string } }>;
+
+export const aboutOneOrder = <Body extends object>(
+  summary: string,
+  body?: Body
+) => ({
+  config: { access: 'user' as const },
+  schema: {
+    summary,
+    params: byIdSchema,
+    response: { 200: orderSchema },
+    ...(body as Body),
+  },
+});
+
+export function orderRoutes(api: Api, services: Services): void {
+  const shown = (request: OrderRequest) =>
+    readOrder(services, userOf(request), request.params.id);
+
+  async function act(
+    request: OrderRequest,
+    event: OrderEvent,
+    details?: Partial<OrderRow>
+  ) {
+    const { id } = request.params;
+    const { order, party } = await orderFor(services, userOf(request), id);
+    await withOrder(services, order, (shop, current) =>
+      advance(shop, current, event, party, details)
+    );
+    await settleDue(services, eq(orders.id, id));
+    return shown(request);
+  }
+
+  api.post(
+    '/orders',
+    {
+      config: { access: 'user' },
+      schema: {
+        summary: 'Reserve part of a listing, and get the card page',
+        body: newOrderSchema,
+        response: { 200: orderSchema },
+      },
+    },
+    async request => {
+      const buyer = userOf(request);
+      const site = siteUrlOf(services.settings, request);
+      const id = await placeOrder(services, buyer, request.body, site);
+      return readOrder(services, buyer, id);
+    }
+  );
+
+  api.get(
+    '/orders',
+    {
+      config: { access: 'user' },
+      schema: {
+        summary: 'Your purchases, or your paid sales, newest first',
+        querystring: cursorSchema.extend({
+          as: z.enum(['buyer', 'seller']).default('buyer'),
+        }),
+        response: { 200: pageSchema(orderSchema) },
+      },
+    },
+    request => {
+      const user = userOf(request);
+      const where =
+        request.query.as === 'buyer'
+          ? eq(orders.buyerId, user.id)
+          : and(eq(orders.sellerId, user.id), isNotNull(orders.chargeId));
+      return orderPage(services, user, where, request.query.cursor);
+    }
+  );
+
+  api.get('/orders/:id', aboutOneOrder('One order'), async request => {
+    const { id } = request.params;
+    const { order } = await orderFor(services, userOf(request), id);
+    // The buyer can be back before the webhook. The sweep logs failures.
+    await followPayment(services, order).catch(() => undefined);
+    return shown(request);
+  });
+
+  api.post(
+    '/orders/:id/cancel',
+    aboutOneOrder('Cancel an unshipped order, for a full refund'),
+    async request => {
+      const { id } = request.params;
+      const { order, party } = await orderFor(services, userOf(request), id);
+      const close = party !== 'moderator';
+      const { status } = await followPayment(services, order, { close });
+      return status === 'expired' ? shown(request) : act(request, 'cancel');
+    }
+  );
+
+  api.post(
+    '/orders/:id/ship',
+    aboutOneOrder('Mark a sale as shipped', { body: shipmentSchema.nullish() }),
+    request => {
+      const today = utcDayOf(services.clock.now());
+      const { on = today, tracking = '' } = request.body ?? {};
+      if (Math.abs(daysBetween(on, today)) > 1)
+        throw new Refusal(
+          'invalid',
+          'The day must be today. Check your clock.'
+        );
+      return act(request, 'ship', { shippedOn: on, tracking });
+    }
+  );
+
+  api.post(
+    '/orders/:id/receive',
+    aboutOneOrder('Confirm receipt, which releases the money'),
+    request => act(request, 'receive')
+  );
+
+  api.post(
+    '/orders/:id/dispute',
+    aboutOneOrder('Hold the money until a moderator decides', {
+      body: disputeSchema.partial().nullish(),
+    }),
+    request =>
+      act(request, 'dispute', { disputeReason: request.body?.reason ?? '' })
+  );
+}

@@ -1,0 +1,159 @@
+import { randomUUID } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
+import { addDays, utcDayOf } from '@dahlia/domain/common/days';
+import { Refusal } from '@dahlia/domain/common/refusal';
+import { amountsOf } from '@dahlia/domain/market/money';
+import { checkPurchase, type NewOrder } from '@dahlia/domain/market/order';
+import { survivorOf } from '@dahlia/domain/records/merged';
+import { stockOf } from '@dahlia/domain/stock/stock';
+import { and, eq, isNotNull } from 'drizzle-orm';
+import type { UserRow } from '../accounts/tables';
+import { onlyRow } from '../db/database';
+import { PHONE_RETURN_PATH } from '../payments/pages';
+import { HOUR_MS, later, MINUTE_MS } from '../platform/clock';
+import type { Services } from '../platform/services';
+import { StoredGarden } from '../sync/storedGarden';
+import { advance, claimFor, withOrder } from './advanceOrder';
+import { readListing } from './readListings';
+import { countedOrders } from './readOrders';
+import {
+  claimIdOf,
+  inShop,
+  listingIn,
+  noSuchListing,
+  type Shop,
+  storeListing,
+} from './shop';
+import { listings, type OrderRow, orders } from './tables';
+
+/** Unpaid orders hold stock, so nobody may pile them up. */
+const MAX_UNPAID = 10;
+
+/** The plant's tubers that no other order has taken. */
+async function unsoldInBox({ tx, seller, services }: Shop, plantId: string) {
+  const offers = await tx
+    .select({ id: listings.id })
+    .from(listings)
+    .where(and(eq(listings.sellerId, seller.id), isNotNull(listings.plantId)));
+  const unsold = new Set(offers.map(({ id }) => claimIdOf(id)));
+  // The seller's day can be ahead of the server's.
+  const day = addDays(utcDayOf(services.clock.now()), 1);
+  const { tubers, claims } = await new StoredGarden(tx, seller.id).read(
+    garden => stockOf(garden, survivorOf(garden, plantId), day)
+  );
+  return claims
+    .filter(claim => !unsold.has(claim.id))
+    .reduce((left, claim) => left - claim.fields.count, tubers);
+}
+
+async function reserve(
+  shop: Shop,
+  buyer: UserRow,
+  wanted: NewOrder & { name: string },
+  site: string
+): Promise<OrderRow> {
+  const { tx, services } = shop;
+  const { listingId, qty, address, name } = wanted;
+  const listing = await listingIn(shop, listingId);
+  if (!listing) throw noSuchListing();
+
+  const unpaid = await tx
+    .select()
+    .from(orders)
+    .where(
+      and(
+        eq(orders.buyerId, buyer.id),
+        eq(orders.status, 'pending'),
+        countedOrders(services)
+      )
+    );
+  const repeated = unpaid.find(
+    order =>
+      order.listingId === listingId &&
+      order.qty === qty &&
+      isDeepStrictEqual(order.address, address)
+  );
+  if (repeated) return repeated;
+  if (unpaid.length >= MAX_UNPAID)
+    throw new Refusal(
+      'too_many',
+      `You have ${MAX_UNPAID} unpaid orders. Pay or cancel one first.`
+    );
+
+  const { plantId, type, priceCents, shippingCents } = listing;
+  const inBox = plantId ? await unsoldInBox(shop, plantId) : undefined;
+  checkPurchase(listing, wanted, inBox);
+
+  const id = randomUUID();
+  const now = services.clock.now();
+  const order = await tx
+    .insert(orders)
+    .values({
+      ...{ id, listingId, name, type, plantId, qty, address },
+      ...{ priceCents, shippingCents, ...amountsOf(listing, qty) },
+      mode: services.settings.mode,
+      buyerId: buyer.id,
+      sellerId: listing.sellerId,
+      status: 'pending',
+      returnUrl:
+        site + (wanted.fromPhone ? PHONE_RETURN_PATH : `/orders/${id}`),
+      createdAt: now,
+      dueAt: later(now, MINUTE_MS),
+    })
+    .returning()
+    .then(onlyRow);
+  await claimFor(shop, order);
+  const quantity = listing.quantity - qty;
+  await storeListing(shop, listing, { ...listing, quantity });
+  return order;
+}
+
+/** Reserves the stock, then opens the card page. Asking again gives the same. */
+export async function placeOrder(
+  services: Services,
+  buyer: UserRow,
+  wanted: NewOrder,
+  site: string
+): Promise<string> {
+  const processor = await services.payments.processor();
+  const { sellerId, name } = await readListing(
+    services,
+    buyer.id,
+    wanted.listingId
+  );
+  if (sellerId === buyer.id)
+    throw new Refusal('own_listing', 'You cannot buy your own listing.');
+  const order = await inShop(services, sellerId, shop =>
+    reserve(shop, buyer, { ...wanted, name }, site)
+  );
+  if (order.paymentRef) return order.id;
+
+  const checkout = await processor
+    .openCheckout({
+      ...order,
+      orderId: order.id,
+      returnUrl: order.returnUrl ?? site,
+      // We close it sooner. This is for when the server is down.
+      expiresAt: later(order.createdAt, HOUR_MS),
+    })
+    .catch(error =>
+      services.log.error('A card page did not open.', String(error))
+    );
+
+  const { paymentRef } = await withOrder(services, order, async (shop, now) => {
+    if (now.status !== 'pending' || now.paymentRef) return now;
+    // Nobody was given the page's address, so it cannot be paid.
+    if (!checkout) return advance(shop, now, 'expire', 'system');
+    return shop.tx
+      .update(orders)
+      .set({ paymentRef: checkout.id, checkoutUrl: checkout.url })
+      .where(eq(orders.id, order.id))
+      .returning()
+      .then(onlyRow);
+  });
+  if (paymentRef) return order.id;
+  throw new Refusal(
+    'processor_failed',
+    'The card processor did not answer. Nothing was charged. Try again.'
+  );
+}

@@ -1,0 +1,27 @@
+import type { Feature } from '../platform/feature';
+import { listingRoutes } from './listingRoutes';
+import { orderRoutes } from './orderRoutes';
+import { paymentRoutes } from './paymentRoutes';
+import { reviewRoutes } from './reviewRoutes';
+import { safetyRoutes } from './safetyRoutes';
+import { settleDue } from './settle';
+import { storefrontRoutes } from './storefrontRoutes';
+
+export const market: Feature = {
+  async routes(api, services) {
+    listingRoutes(api, services);
+    storefrontRoutes(api, services);
+    orderRoutes(api, services);
+    reviewRoutes(api, services);
+    safetyRoutes(api, services);
+    await paymentRoutes(api, services);
+  },
+
+  sweeps: [
+    {
+      name: 'orders',
+      schedule: '*/10 * * * * *',
+      run: services => settleDue(services),
+    },
+  ],
+};

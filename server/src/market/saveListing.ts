@@ -1,0 +1,129 @@
+import { randomUUID } from 'node:crypto';
+import { Refusal } from '@dahlia/domain/common/refusal';
+import { seedlingName } from '@dahlia/domain/garden/plantFacts';
+import {
+  isOffered,
+  type ListingChange,
+  type NewListing,
+} from '@dahlia/domain/market/listing';
+import { survivorOf } from '@dahlia/domain/records/merged';
+import { find } from '@dahlia/domain/records/view';
+import { eq } from 'drizzle-orm';
+import { toUser } from '../accounts/users';
+import { varieties } from '../library/tables';
+import { requireOwnPictures } from '../media/pictures';
+import { StoredGarden } from '../sync/storedGarden';
+import { listingIn, noSuchListing, type Shop, storeListing } from './shop';
+import { type ListingRow, listings, orders } from './tables';
+
+const invalid = (field: string, message: string) =>
+  new Refusal('invalid', message, field);
+
+/** A plant lends its name to a listing that has none. */
+async function withPlant(
+  { tx, seller, services }: Shop,
+  row: ListingRow,
+  plantId: string
+): Promise<ListingRow> {
+  const { plant, seedling } = await new StoredGarden(tx, seller.id).read(
+    garden => {
+      const plant = find(garden, 'plant', survivorOf(garden, plantId));
+      const seedling = find(garden, 'seedling', plant?.fields.seedlingId);
+      return { plant, seedling };
+    }
+  );
+  if (!plant) throw invalid('plantId', 'Your garden has no such plant.');
+  const { varietyId, label } = plant.fields;
+  if (row.varietyId && varietyId && row.varietyId !== varietyId)
+    throw invalid('plantId', 'That plant is another variety.');
+  return {
+    ...row,
+    ...(!row.varietyId &&
+      !row.name && {
+        varietyId,
+        name: label || (seedling ? seedlingName(seedling) : ''),
+      }),
+    // Without Garden+ there is no count to draw on.
+    plantId: toUser(seller, services).isMember ? plant.id : null,
+  };
+}
+
+async function checkLinks({ tx, seller }: Shop, row: ListingRow) {
+  const { varietyId, photoIds } = row;
+  if (!varietyId && !row.name)
+    throw invalid('varietyId', 'Choose a variety, or enter a name.');
+  if (varietyId && !(await tx.$count(varieties, eq(varieties.id, varietyId))))
+    throw invalid('varietyId', 'The Library has no such variety.');
+  await requireOwnPictures(tx, seller.id, photoIds, 'photoIds');
+}
+
+async function save(
+  shop: Shop,
+  before: ListingRow | undefined,
+  wanted: ListingRow
+): Promise<void> {
+  const isRelinked =
+    wanted.plantId !== before?.plantId || wanted.varietyId !== before.varietyId;
+  const row =
+    wanted.plantId && isRelinked
+      ? await withPlant(shop, wanted, wanted.plantId)
+      : wanted;
+  if (row.type !== 'tuber') row.plantId = null;
+  if (row.varietyId) row.name = '';
+  await checkLinks(shop, row);
+  await storeListing(shop, before, row);
+}
+
+export async function changeListing(
+  shop: Shop,
+  id: string,
+  change: ListingChange
+): Promise<void> {
+  const before = await listingIn(shop, id);
+  if (!before) throw noSuchListing();
+  if (before.removed)
+    throw new Refusal('conflict', 'A moderator took this listing down.');
+  const row = { ...before, ...change };
+  // A canceled order restocks its listing, which must still be the same thing.
+  const isAnother =
+    row.type !== before.type || row.varietyId !== before.varietyId;
+  if (isAnother && (await shop.tx.$count(orders, eq(orders.listingId, id))))
+    throw new Refusal(
+      'conflict',
+      'This listing has orders, so its variety and type stay. Make a new listing instead.'
+    );
+  if (!isOffered(before.status)) row.listedAt = shop.services.clock.now();
+  await save(shop, before, row);
+}
+
+export async function createListing(
+  shop: Shop,
+  { id = randomUUID(), ...fields }: NewListing
+): Promise<string> {
+  const sent = await listingIn(shop, id);
+  if (sent) {
+    // The first reply was lost, and some may have sold since.
+    const hasSold = await shop.tx.$count(orders, eq(orders.listingId, id));
+    const quantity = hasSold ? sent.quantity : fields.quantity;
+    await changeListing(shop, id, { ...fields, quantity });
+    return id;
+  }
+  if (await shop.tx.$count(listings, eq(listings.id, id)))
+    throw new Refusal('conflict', 'That id is taken.', 'id');
+  await save(shop, undefined, {
+    id,
+    sellerId: shop.seller.id,
+    varietyId: null,
+    name: '',
+    plantId: null,
+    shippingCents: 0,
+    description: '',
+    photoIds: [],
+    status: 'draft',
+    removed: false,
+    alertDue: false,
+    listedAt: shop.services.clock.now(),
+    ...fields,
+  });
+  return id;
+}

@@ -1,0 +1,135 @@
+import type { Day } from '@dahlia/domain/common/days';
+import { derivedId } from '@dahlia/domain/common/ids';
+import { Refusal } from '@dahlia/domain/common/refusal';
+import { statusWith } from '@dahlia/domain/market/listing';
+import { survivorOf } from '@dahlia/domain/records/merged';
+import { find } from '@dahlia/domain/records/view';
+import {
+  add,
+  changesSomething,
+  remove,
+  update,
+} from '@dahlia/domain/sync/edit';
+import { and, eq, sql } from 'drizzle-orm';
+import { type UserRow, users } from '../accounts/tables';
+import type { Database } from '../db/database';
+import { varieties } from '../library/tables';
+import type { Services } from '../platform/services';
+import { lockGarden, writeChanges } from '../sync/push';
+import { StoredGarden } from '../sync/storedGarden';
+import { type ListingRow, listings } from './tables';
+
+/** One seller's listings, orders and garden, held against all other writers. */
+export interface Shop {
+  tx: Database;
+  services: Services;
+  seller: UserRow;
+}
+
+export const noSuchListing = () =>
+  new Refusal('not_found', 'This listing is no longer there.');
+
+/** Every change to a listing or an order takes this one lock first. */
+export async function lockShop(
+  tx: Database,
+  services: Services,
+  sellerId: string
+): Promise<Shop> {
+  const [seller] = await tx.select().from(users).where(eq(users.id, sellerId));
+  if (!seller) throw noSuchListing();
+  await lockGarden(tx, sellerId);
+  return { tx, services, seller };
+}
+
+export const inShop = <Result>(
+  services: Services,
+  sellerId: string,
+  work: (shop: Shop) => Promise<Result>
+): Promise<Result> =>
+  services.db.transaction(async tx =>
+    work(await lockShop(tx, services, sellerId))
+  );
+
+export async function listingIn(
+  { tx, seller }: Shop,
+  id: string
+): Promise<ListingRow | undefined> {
+  const [row] = await tx
+    .select()
+    .from(listings)
+    .where(and(eq(listings.id, id), eq(listings.sellerId, seller.id)));
+  return row;
+}
+
+export const claimIdOf = (holderId: string) => derivedId('claim', holderId);
+
+/** Tells the stored count what a listing or an order holds of a plant. */
+export async function setClaim(
+  { tx, services, seller }: Shop,
+  holderId: string,
+  held: { plantId: string | null; count: number; shippedOn: Day | null }
+): Promise<void> {
+  const id = claimIdOf(holderId);
+  const change = await new StoredGarden(tx, seller.id).read(garden => {
+    const claim = find(garden, 'stockClaim', id);
+    if (!held.plantId || held.count === 0) return claim && remove(claim);
+    const fields = { ...held, plantId: survivorOf(garden, held.plantId) };
+    return claim ? update(claim, fields) : add('stockClaim', id, fields);
+  });
+  if (change && changesSomething(change))
+    await writeChanges(tx, services, seller, [change], { writesClaims: true });
+}
+
+const countedUnder = (row?: ListingRow) =>
+  row?.status === 'active' ? row.varietyId : null;
+
+async function addToCount(tx: Database, id: string | null, step: number) {
+  if (!id) return;
+  await tx
+    .update(varieties)
+    .set({ activeListingCount: sql`${varieties.activeListingCount} + ${step}` })
+    .where(eq(varieties.id, id));
+}
+
+/** The one way to write a listing, so that all that follows from it stays true. */
+export async function storeListing(
+  shop: Shop,
+  before: ListingRow | undefined,
+  wanted: ListingRow
+): Promise<void> {
+  const { tx } = shop;
+  const row = { ...wanted, status: statusWith(wanted.status, wanted.quantity) };
+  const [was, is] = [countedUnder(before), countedUnder(row)];
+  row.alertDue = is !== null && (is !== was || row.alertDue);
+
+  if (before) await tx.update(listings).set(row).where(eq(listings.id, row.id));
+  else await tx.insert(listings).values(row);
+  if (row.plantId || before?.plantId)
+    await setClaim(shop, row.id, {
+      plantId: row.plantId,
+      count: row.status === 'active' ? row.quantity : 0,
+      shippedOn: null,
+    });
+  if (was === is) return;
+  await addToCount(tx, was, -1);
+  await addToCount(tx, is, 1);
+}
+
+/** Takes down one of a shop's listings, or all of them, for good. */
+export async function removeListings(shop: Shop, id?: string): Promise<void> {
+  const rows = await shop.tx
+    .select()
+    .from(listings)
+    .where(
+      and(
+        eq(listings.sellerId, shop.seller.id),
+        id ? eq(listings.id, id) : undefined
+      )
+    );
+  for (const row of rows)
+    await storeListing(shop, row, {
+      ...row,
+      status: 'withdrawn',
+      removed: true,
+    });
+}
