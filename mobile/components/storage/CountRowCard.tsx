@@ -15,20 +15,21 @@ export interface RowWords {
   value: string;
 }
 
-interface Props extends RowWords {
-  row: CountRow;
+interface Props<Row> {
+  row: Row;
+  wordsOf(row: Row): RowWords;
   isCurrent: boolean;
   run: { select(key: string): void };
 }
 
-export const CountRowCard = memo(function CountRowCard({
+function RowCard<Row extends CountRow>({
   row,
-  detail,
-  value,
+  wordsOf,
   isCurrent,
   run,
-}: Props) {
+}: Props<Row>) {
   const styles = useStyles();
+  const { detail, value } = wordsOf(row);
   return (
     <Touchable
       testID="count-row"
@@ -64,7 +65,9 @@ export const CountRowCard = memo(function CountRowCard({
       />
     </Touchable>
   );
-});
+}
+
+export const CountRowCard = memo(RowCard) as typeof RowCard;
 
 const useStyles = themedStyles(palette => ({
   card: {

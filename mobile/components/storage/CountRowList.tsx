@@ -20,6 +20,8 @@ interface Props {
 
 /** Farther than this, rows have not been measured and the list must seek. */
 const NEAR_ROWS = 3;
+/** The row just saved shows its count before the list moves on. */
+const SCROLL_AFTER_MS = 150;
 /** No saved text can hold it. */
 const BETWEEN_KEYS = '\0';
 
@@ -54,14 +56,17 @@ export function CountRowList({ rows, currentIndex, draw }: Props) {
   );
 
   useEffect(() => {
-    if (currentIndex < 0 || !isLoaded) return;
-    const above = Math.max(0, currentIndex - 1);
-    const offset = ref.current?.getLayout(above)?.y;
-    const isNear = Math.abs(currentIndex - lastIndex.current) <= NEAR_ROWS;
-    lastIndex.current = currentIndex;
-    if (isNear && offset !== undefined) {
-      ref.current?.scrollToOffset({ offset, animated: false });
-    } else void ref.current?.scrollToIndex({ index: above, animated: false });
+    if (currentIndex < 0 || !isLoaded) return undefined;
+    const timer = setTimeout(() => {
+      const above = Math.max(0, currentIndex - 1);
+      const offset = ref.current?.getLayout(above)?.y;
+      const isNear = Math.abs(currentIndex - lastIndex.current) <= NEAR_ROWS;
+      lastIndex.current = currentIndex;
+      if (isNear && offset !== undefined) {
+        ref.current?.scrollToOffset({ offset, animated: false });
+      } else void ref.current?.scrollToIndex({ index: above, animated: false });
+    }, SCROLL_AFTER_MS);
+    return () => clearTimeout(timer);
   }, [currentIndex, isLoaded]);
 
   return <DrawRow value={draw}>{list}</DrawRow>;

@@ -64,7 +64,7 @@ export function CountRunLayout<Item extends CountRow>({
           row={row}
           isCurrent={row === current}
           run={run}
-          {...wordsOf(row)}
+          wordsOf={wordsOf}
         />
       )
     );
