@@ -3,6 +3,7 @@ import {
   plainPicture,
   sidewaysPhoto,
 } from '@dahlia/server/testing/testPictures';
+import { expectAccessible } from './support/axe';
 import { importFiles, photoTiles, pressShutter } from './support/camera';
 import { expect, test } from './support/fixtures';
 import { addRecord, gardenOnServer } from './support/garden';
@@ -10,6 +11,46 @@ import { uploadPictures } from './support/pictures';
 import { goOffline, openSignedIn } from './support/signIn';
 
 const button = (page, name) => page.getByRole('button', { name, exact: true });
+
+test('acceptance 4: a new plant shows its placeholder until a photo of it is taken', async ({
+  page,
+  account,
+}) => {
+  await openSignedIn(page, account, '/garden');
+  await button(page, 'Find it in the Library').click();
+  await page.getByRole('searchbox').fill('cornel');
+  await button(page, 'Add Cornel').click();
+  await expect(page.getByRole('status')).toContainText('Added Cornel');
+  await button(page, 'Back').click();
+  const tile = page.getByTestId('garden-tile');
+  await tile.click();
+  await button(page, 'Add a planting').click();
+  const form = page.getByRole('dialog');
+  await form.getByLabel('Planted', { exact: true }).fill('2026-05-10');
+  await form.getByLabel('First bloom', { exact: true }).fill('2026-08-01');
+  await button(form, 'Save').click();
+  await expect(page.getByRole('main')).toContainText('Aug 1, 2026');
+  await button(page, 'Back').click();
+  await expect(tile.locator('svg')).toBeVisible();
+  await expect(tile.locator('img')).toHaveCount(0);
+
+  await tile.click();
+  await button(page, 'Add photo').click();
+  await pressShutter(page);
+  await expect(photoTiles(page)).toHaveCount(1);
+  await expectAccessible(page);
+  const taken = await photoTiles(page).locator('img').getAttribute('src');
+  await button(page, 'Done').click();
+  await button(page, 'Back').click();
+  await expect(tile.locator('img').first()).toHaveAttribute('src', taken);
+  await expect(tile.locator('svg')).toHaveCount(0);
+
+  await button(page, 'Gallery').click();
+  await expect(button(page, /^Photo: Cornel, Oct 15/)).toBeVisible();
+  await expectAccessible(page);
+  await photoTiles(page).click();
+  await expectAccessible(page);
+});
 
 test('an import stands upright on the day it was taken, and can be moved, deleted and brought back', async ({
   page,
@@ -49,6 +90,12 @@ test('an import stands upright on the day it was taken, and can be moved, delete
   await expect(photoTiles(page)).toHaveCount(1);
   await button(page, 'Undo').click();
   await expect(button(page, imported).locator('img')).toBeVisible();
+  await button(page, 'Select').click();
+  for (const box of await page.getByRole('checkbox').all()) await box.click();
+  await button(page, 'Delete').click();
+  await expect(page.getByRole('status')).toContainText('2 photos deleted');
+  await button(page, 'Undo').click();
+  await expect(photoTiles(page)).toHaveCount(2);
 
   const placed = async () =>
     (await gardenOnServer(server, account))

@@ -83,7 +83,7 @@ test('photos taken offline outlast a restart and a failed upload, and two tabs s
     code: '26-001',
   });
   await openSignedIn(page, account, `/camera?seedlingId=${seedlingId}`);
-  await expect(page.getByText('26-001')).toBeVisible();
+  await expect(page.getByRole('main').getByText('26-001')).toBeVisible();
   await goOffline(page);
   for (const count of [1, 2]) {
     await pressShutter(page);

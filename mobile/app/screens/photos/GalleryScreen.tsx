@@ -14,6 +14,7 @@ import { RefusedPhotoCards } from '@/components/photos/RefusedPhotoCards';
 import { Button } from '@/components/ui/Button';
 import { NothingHere } from '@/components/ui/NothingHere';
 import { useGarden } from '@/hooks/useGarden';
+import { useSelection } from '@/hooks/useSelection';
 import { photoDayOf } from '@/stores/photos/photoDay';
 import { placeName } from '@/stores/photos/photoSubject';
 
@@ -25,14 +26,9 @@ export default function GalleryScreen({ route }: ScreenProps<'Gallery'>) {
   const photos = subject ? photosOf(garden, subject) : garden.all('photo');
   const months = useMemo(() => photosByMonth(photos, photoDayOf), [photos]);
   const [openId, setOpenId] = useState<string>();
-  const [chosen, setChosen] = useState<string[]>();
-  const endSelecting = () => setChosen(undefined);
-  const toggle = (id: string) =>
-    setChosen((ids = []) =>
-      ids.includes(id) ? ids.filter(each => each !== id) : [...ids, id]
-    );
+  const { ids: chosen, start, toggle, end: endSelecting } = useSelection();
   const tally = chosen
-    ? t('photos.selected', { count: chosen.length })
+    ? t('photos.selected', { count: chosen.size })
     : t('photos.count', { count: photos.length });
 
   return (
@@ -41,20 +37,20 @@ export default function GalleryScreen({ route }: ScreenProps<'Gallery'>) {
       width="wide"
       title={subject ? placeName(garden, place) : t('photos.gallery')}
       subtitle={photos.length > 0 ? tally : undefined}
-      onBack={chosen && endSelecting}
+      onBack={chosen ? endSelecting : undefined}
       actions={
         photos.length > 0 && (
           <Button
             small
             variant="quiet"
             label={t(chosen ? 'common.cancel' : 'photos.select')}
-            onPress={() => setChosen(chosen ? undefined : [])}
+            onPress={chosen ? endSelecting : start}
           />
         )
       }
       footer={
         chosen ? (
-          <GallerySelectionBar photoIds={chosen} onDone={endSelecting} />
+          <GallerySelectionBar photoIds={[...chosen]} onDone={endSelecting} />
         ) : (
           <PhotoAddButtons place={place} />
         )
@@ -80,7 +76,7 @@ export default function GalleryScreen({ route }: ScreenProps<'Gallery'>) {
             photo={photo}
             name={placeName(garden, photo.fields)}
             size={size}
-            checked={chosen?.includes(photo.id)}
+            checked={chosen?.has(photo.id)}
             onPress={() => (chosen ? toggle : setOpenId)(photo.id)}
             onLongPress={() => toggle(photo.id)}
           />
