@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { BreedersGarden } from '../testing/breedersGarden';
-import { codesFrom, suggestCode, withCodes } from './codes';
+import { codesFrom, searchSeedlings, suggestCode, withCodes } from './codes';
 import { addSeedlings } from './editSeedlings';
 import { seedlingSummaries } from './seedlingSummaries';
 
@@ -46,6 +46,11 @@ describe('codes', () => {
   it('finds a code used twice, however it is padded', () => {
     const { list } = gardenWith(['26-014', '26-14', '26-140']);
     expect(withCodes(list, ['26-14'])).toHaveLength(2);
+  });
+
+  it.each(['14', '26-14', '26 014'])('puts 26-014 first for %s', typed => {
+    const { list } = gardenWith(['26-001', '26-014', '26-114', '26-140']);
+    expect(searchSeedlings(list, typed)[0].code).toBe('26-014');
   });
 
   it('never repeats a code when the suggestions are taken', () => {

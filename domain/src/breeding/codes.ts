@@ -1,4 +1,5 @@
 import { compareText, sortKey } from '../common/text';
+import { searchPlants } from '../garden/plantSummaries';
 import type { SeedlingSummary } from './seedlingSummaries';
 
 /** A code around the number that counts up in it. */
@@ -90,4 +91,15 @@ export function withCodes(
 ): SeedlingSummary[] {
   const keys = new Set(codes.map(sortKey));
   return seedlings.filter(each => keys.has(each.sortKey));
+}
+
+/** As on a tag: "14" and "26-14" both put 26-014 first. */
+export function searchSeedlings(
+  seedlings: readonly SeedlingSummary[],
+  typed: string
+): readonly SeedlingSummary[] {
+  const key = sortKey(typed);
+  if (key === '') return seedlings;
+  const exact = seedlings.filter(each => each.sortKey.endsWith(key));
+  return Array.from(new Set([...exact, ...searchPlants(seedlings, typed)]));
 }

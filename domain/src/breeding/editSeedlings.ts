@@ -12,6 +12,9 @@ import { plantOfSeedling } from './growOn';
 export const MOST_AT_ONCE = 2_000;
 
 export interface Batch {
+  /** Null for bought or mixed seed, which has a source in its place. */
+  crossId: string | null;
+  seedSource: string;
   count: number | null;
   /** The first one's. The rest count up from it. */
   code: string;
@@ -23,7 +26,7 @@ export const isBatchSize = (count: number | null): count is number =>
 
 export function addSeedlings(
   crossId: string,
-  { count, code, year }: Batch,
+  { count, code, year }: Pick<Batch, 'count' | 'code' | 'year'>,
   newId: () => string
 ): Change[] {
   if (!isBatchSize(count)) {
@@ -47,7 +50,7 @@ export function likelyYear(garden: Garden, cross: Cross, today: Day): number {
 }
 
 /** Bought or mixed seed from one source in one year is one cross. */
-export function crossOfBoughtSeed(
+function crossOfBoughtSeed(
   garden: Garden,
   source: string,
   year: number,
@@ -69,6 +72,17 @@ export function crossOfBoughtSeed(
   const crossId = newId();
   const fields = { year, seedSource, openPollinated: true };
   return { crossId, changes: [add('cross', crossId, fields)] };
+}
+
+export function addBatch(
+  garden: Garden,
+  batch: Batch,
+  newId: () => string
+): Change[] {
+  const { crossId, changes } = batch.crossId
+    ? { crossId: batch.crossId, changes: [] }
+    : crossOfBoughtSeed(garden, batch.seedSource, batch.year, newId);
+  return [...changes, ...addSeedlings(crossId, batch, newId)];
 }
 
 export interface SeedlingDetails extends Traits {

@@ -1,6 +1,7 @@
 import { yearOf, type Day } from '../common/days';
 import { bringBack, changeStatus, type Moment } from '../garden/changeStatus';
 import { plantStatus } from '../garden/plantFacts';
+import type { VerdictValue } from '../records/breeding';
 import type { Seedling } from '../records/record';
 import type { Garden, GardenView } from '../records/view';
 import { add, update, type Change } from '../sync/edit';
@@ -70,7 +71,7 @@ export function followHistory(
 }
 
 /** The reasons that the grower has given for such a verdict, commonest first. */
-export function usedReasons(garden: Garden, verdict: Judgment): string[] {
+export function usedReasons(garden: Garden, verdict: VerdictValue): string[] {
   const counts = new Map<string, number>();
   for (const { fields } of garden.all('verdict')) {
     if (fields.verdict !== verdict) continue;

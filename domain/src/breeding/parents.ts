@@ -1,5 +1,5 @@
 import { pictureOf, plantName, plantTraits } from '../garden/plantFacts';
-import type { Traits } from '../library/variety';
+import type { Traits, Variety } from '../library/variety';
 import type { ParentKind } from '../records/breeding';
 import type { Cross, Photo } from '../records/record';
 import { find, linkedTo, type Garden } from '../records/view';
@@ -23,22 +23,22 @@ export interface Parent extends ParentRef {
   seedling?: SeedlingSummary;
 }
 
+export const varietyAsParent = (variety: Variety): Parent => ({
+  kind: 'variety',
+  id: variety.id,
+  identity: variety.id,
+  name: variety.name,
+  traits: variety,
+  picture: undefined,
+});
+
 export function parentOf(
   garden: Garden,
   { kind, id }: ParentRef
 ): Parent | undefined {
   if (kind === 'variety') {
     const variety = garden.variety(id);
-    if (!variety) return undefined;
-    const { name } = variety;
-    return {
-      kind,
-      id,
-      identity: id,
-      name,
-      traits: variety,
-      picture: undefined,
-    };
+    return variety && varietyAsParent(variety);
   }
   const plant = find(garden, 'plant', id);
   const seedling = findSeedling(garden, plant ? plant.fields.seedlingId : id);

@@ -9,3 +9,4 @@ export * from './account';
 export * from './garden';
 export * from './wishlist';
 export * from './market';
+export * from './breeding';

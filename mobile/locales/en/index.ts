@@ -15,3 +15,4 @@ export * from './seasons';
 export * from './map';
 export * from './wishlist';
 export * from './market';
+export * from './breeding';

@@ -1,0 +1,122 @@
+import { deleteCross } from '@dahlia/domain/breeding/crosses';
+import { crossName } from '@dahlia/domain/breeding/parents';
+import { broodOf } from '@dahlia/domain/breeding/seedlingSummaries';
+import { find } from '@dahlia/domain/records/view';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ScreenProps } from '@/app/navigation/params';
+import { CrossOverviewCard } from '@/components/crosses/CrossOverviewCard';
+import { CrossSeedCard } from '@/components/crosses/CrossSeedCard';
+import { MissingRecordScreen } from '@/components/crosses/MissingRecordScreen';
+import { Screen } from '@/components/layout/Screen';
+import { AddSeedlingsSheet } from '@/components/seedlings/AddSeedlingsSheet';
+import { CullBar } from '@/components/seedlings/CullBar';
+import { SeedlingList } from '@/components/seedlings/SeedlingList';
+import { ActionSheet } from '@/components/ui/ActionSheet';
+import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
+import { Notice } from '@/components/ui/Notice';
+import { useGarden } from '@/hooks/useGarden';
+import { useSelection } from '@/hooks/useSelection';
+import { saveWithUndo } from '@/stores/garden/saveEdit';
+
+export default function CrossScreen({
+  route,
+  navigation,
+}: ScreenProps<'Cross'>) {
+  const { t } = useTranslation();
+  const { crossId } = route.params;
+  const garden = useGarden();
+  const selection = useSelection();
+  const [sheet, setSheet] = useState<'menu' | 'seedlings'>();
+  const close = () => setSheet(undefined);
+  const cross = find(garden, 'cross', crossId);
+  const brood = useMemo(() => broodOf(garden, crossId), [garden, crossId]);
+  if (!cross) {
+    return (
+      <MissingRecordScreen
+        title={t('crosses.one')}
+        heading={t('crosses.missing')}
+      />
+    );
+  }
+  const name = crossName(garden, cross);
+
+  const remove = async () => {
+    const edit = {
+      label: t('crosses.deleted'),
+      changes: deleteCross(garden, cross),
+    };
+    if (await saveWithUndo(edit)) navigation.goBack();
+  };
+
+  return (
+    <Screen
+      scroll={false}
+      title={name}
+      subtitle={String(cross.fields.year)}
+      onBack={selection.ids ? selection.end : undefined}
+      actions={
+        <IconButton
+          icon="ellipsis-horizontal"
+          label={t('common.more')}
+          onPress={() => setSheet('menu')}
+        />
+      }
+      footer={
+        selection.ids ? (
+          <CullBar selection={selection} />
+        ) : (
+          <Button
+            icon="add"
+            label={t('seedlings.addSome')}
+            onPress={() => setSheet('seedlings')}
+          />
+        )
+      }
+    >
+      <SeedlingList
+        seedlings={brood}
+        selection={selection}
+        header={
+          <>
+            <CrossOverviewCard
+              garden={garden}
+              cross={cross}
+              raised={brood.length}
+            />
+            <CrossSeedCard garden={garden} cross={cross} />
+          </>
+        }
+        empty={
+          <Notice
+            tone="neutral"
+            title={t('seedlings.noneYet')}
+            message={t('seedlings.noneYetMessage')}
+          />
+        }
+      />
+      {sheet === 'seedlings' && (
+        <AddSeedlingsSheet cross={cross} onClose={close} />
+      )}
+      <ActionSheet
+        open={sheet === 'menu'}
+        title={name}
+        onClose={close}
+        actions={[
+          {
+            icon: 'create-outline',
+            label: t('crosses.edit'),
+            onPress: () => navigation.navigate('CrossEditor', { crossId }),
+          },
+          {
+            icon: 'trash-outline',
+            tone: 'bad',
+            label: t('crosses.delete'),
+            onPress: remove,
+          },
+        ]}
+      />
+    </Screen>
+  );
+}

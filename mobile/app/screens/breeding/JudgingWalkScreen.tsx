@@ -1,0 +1,164 @@
+import { tallyOf } from '@dahlia/domain/breeding/verdicts';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+import type { ScreenProps } from '@/app/navigation/params';
+import { ChoiceField } from '@/components/forms/ChoiceField';
+import { Screen } from '@/components/layout/Screen';
+import { Stack } from '@/components/layout/Stack';
+import { SeedlingPortrait } from '@/components/seedlings/SeedlingPortrait';
+import { tallyBadges } from '@/components/seedlings/verdictBadge';
+import { WalkFooter } from '@/components/seedlings/WalkFooter';
+import { WalkJumpSheet } from '@/components/seedlings/WalkJumpSheet';
+import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
+import { NothingHere } from '@/components/ui/NothingHere';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { useGarden } from '@/hooks/useGarden';
+import { useJudgingWalk } from '@/hooks/useJudgingWalk';
+
+/** What the header, the caption and the buttons take of the screen's height. */
+const FRAME_HEIGHT = 440;
+
+export default function JudgingWalkScreen({
+  navigation,
+}: ScreenProps<'JudgingWalk'>) {
+  const { t } = useTranslation();
+  const garden = useGarden();
+  const walk = useJudgingWalk();
+  const { height } = useWindowDimensions();
+  const [isJumping, setJumping] = useState(false);
+  const { current, seedlings, year, years, judgedToday } = walk;
+
+  if (!year) {
+    return (
+      <Screen title={t('judging.title')}>
+        <NothingHere
+          icon="walk-outline"
+          title={t('judging.none')}
+          message={t('judging.noneMessage')}
+        >
+          <Button
+            label={t('seedlings.new')}
+            onPress={() => navigation.navigate('NewSeedling')}
+          />
+        </NothingHere>
+      </Screen>
+    );
+  }
+  const progress = t('judging.progress', {
+    done: judgedToday.length,
+    total: seedlings.length,
+  });
+
+  return (
+    <Screen
+      title={t('judging.title')}
+      subtitle={progress}
+      actions={
+        <>
+          <IconButton
+            icon="search"
+            label={t('judging.jump')}
+            onPress={() => setJumping(true)}
+          />
+          <IconButton
+            icon="list"
+            label={t('seedlings.selectMany')}
+            onPress={() => navigation.navigate('Seedlings', { year })}
+          />
+        </>
+      }
+      toolbar={
+        <Stack gap="xs">
+          <ProgressBar
+            value={judgedToday.length}
+            total={seedlings.length}
+            label={progress}
+          />
+          {years.length > 1 && (
+            <ChoiceField
+              hideLabel
+              scroll
+              label={t('judging.year')}
+              value={year}
+              onChange={walk.setYear}
+              options={years.map(value => ({ value, label: String(value) }))}
+            />
+          )}
+        </Stack>
+      }
+      footer={
+        (current || walk.last) && <WalkFooter garden={garden} walk={walk} />
+      }
+    >
+      {current ? (
+        <SeedlingPortrait
+          garden={garden}
+          seedling={current}
+          height={Math.max(160, Math.min(480, height - FRAME_HEIGHT))}
+          overlay={
+            <>
+              <IconButton
+                variant="secondary"
+                icon="chevron-back"
+                label={t('judging.previous')}
+                onPress={() => walk.step(-1)}
+              />
+              <Button
+                small
+                icon="camera-outline"
+                label={t('judging.photo')}
+                onPress={() =>
+                  navigation.navigate('Camera', { seedlingId: current.id })
+                }
+              />
+              <IconButton
+                variant="secondary"
+                icon="chevron-forward"
+                label={t('judging.skip')}
+                onPress={() => walk.step(1)}
+              />
+            </>
+          }
+          action={
+            <IconButton
+              icon="information-circle-outline"
+              label={t('judging.open', { name: current.name })}
+              onPress={() => {
+                walk.goTo(current.id);
+                navigation.navigate('Seedling', { seedlingId: current.id });
+              }}
+            />
+          }
+        />
+      ) : (
+        <NothingHere
+          icon="checkmark-done-outline"
+          tone="good"
+          title={t('judging.done')}
+          message={tallyBadges(tallyOf(judgedToday))
+            .map(badge => badge.label)
+            .join(' · ')}
+        >
+          <Button
+            label={t('common.done')}
+            onPress={() => navigation.goBack()}
+          />
+          <Button
+            variant="quiet"
+            label={t('judging.again')}
+            onPress={() => walk.goTo(seedlings[0]?.id)}
+          />
+        </NothingHere>
+      )}
+      {isJumping && (
+        <WalkJumpSheet
+          seedlings={seedlings}
+          onPick={walk.goTo}
+          onClose={() => setJumping(false)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,160 @@
+import { withCodes } from '@dahlia/domain/breeding/codes';
+import { deleteSeedling } from '@dahlia/domain/breeding/editSeedlings';
+import {
+  findSeedling,
+  seedlingSummaries,
+} from '@dahlia/domain/breeding/seedlingSummaries';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ScreenProps } from '@/app/navigation/params';
+import { MissingRecordScreen } from '@/components/crosses/MissingRecordScreen';
+import { ParentageCard } from '@/components/crosses/ParentageCard';
+import { Screen } from '@/components/layout/Screen';
+import { SeedlingEditSheet } from '@/components/seedlings/SeedlingEditSheet';
+import { SeedlingPortrait } from '@/components/seedlings/SeedlingPortrait';
+import { SeedlingVerdictCard } from '@/components/seedlings/SeedlingVerdictCard';
+import { ActionSheet } from '@/components/ui/ActionSheet';
+import { Button } from '@/components/ui/Button';
+import { DetailsCard } from '@/components/ui/DetailsCard';
+import { IconButton } from '@/components/ui/IconButton';
+import { Notice } from '@/components/ui/Notice';
+import { useGarden } from '@/hooks/useGarden';
+import { capitalized } from '@/locales/describe';
+import { promote } from '@/stores/breeding/seedlings';
+import { saveWithUndo } from '@/stores/garden/saveEdit';
+
+export default function SeedlingScreen({
+  route,
+  navigation,
+}: ScreenProps<'Seedling'>) {
+  const { t } = useTranslation();
+  const garden = useGarden();
+  const [sheet, setSheet] = useState<'menu' | 'edit' | 'name'>();
+  const close = () => setSheet(undefined);
+  const seedling = findSeedling(garden, route.params.seedlingId);
+  if (!seedling) {
+    return (
+      <MissingRecordScreen
+        title={t('seedlings.one')}
+        heading={t('seedlings.missing')}
+      />
+    );
+  }
+  const { id, name, code, year, verdict, plantId, traits } = seedling;
+  const isCodeShared = withCodes(seedlingSummaries(garden), [code]).length > 1;
+  const isWanted = verdict === 'keep' || verdict === 'watch';
+
+  const remove = async () => {
+    const changes = deleteSeedling(garden, seedling.seedling);
+    const label = t('seedlings.deleted', { name });
+    if (await saveWithUndo({ label, changes })) navigation.goBack();
+  };
+
+  const nextStep = plantId ? (
+    <Button
+      variant="secondary"
+      label={t('seedlings.openPlant')}
+      onPress={() => navigation.navigate('Plant', { plantId })}
+    />
+  ) : (
+    isWanted && (
+      <Button
+        label={t(verdict === 'keep' ? 'seedlings.promote' : 'seedlings.growOn')}
+        onPress={() => promote(seedling)}
+      />
+    )
+  );
+
+  return (
+    <Screen
+      title={t('seedlings.one')}
+      actions={
+        <IconButton
+          icon="ellipsis-horizontal"
+          label={t('common.more')}
+          onPress={() => setSheet('menu')}
+        />
+      }
+      footer={nextStep}
+    >
+      <SeedlingPortrait
+        garden={garden}
+        seedling={seedling}
+        height={seedling.picture ? 280 : 180}
+        action={
+          verdict === 'keep' &&
+          name === code && (
+            <Button
+              small
+              variant="quiet"
+              label={t('seedlings.giveName')}
+              onPress={() => setSheet('name')}
+            />
+          )
+        }
+      />
+      {isCodeShared && (
+        <Notice tone="watch" message={t('seedlings.codeTaken', { code })} />
+      )}
+      <SeedlingVerdictCard garden={garden} seedling={seedling} />
+      <DetailsCard
+        title={t('seedlings.details')}
+        icon="flower-outline"
+        action={
+          <Button
+            small
+            variant="quiet"
+            label={t('common.edit')}
+            onPress={() => setSheet('edit')}
+          />
+        }
+        details={[
+          {
+            label: t('traits.form'),
+            value: traits.form && t(`traits.forms.${traits.form}`),
+          },
+          {
+            label: t('traits.size'),
+            value: traits.sizeClass && t(`traits.sizes.${traits.sizeClass}`),
+          },
+          {
+            label: t('traits.color'),
+            value: capitalized(traits.colors.join(', ')),
+          },
+          { label: t('seedlings.year'), value: String(year) },
+          {
+            label: t('crosses.notes'),
+            value: seedling.seedling.fields.notes,
+            wide: true,
+          },
+        ]}
+      />
+      <ParentageCard kind="seedling" id={id} />
+      {(sheet === 'edit' || sheet === 'name') && (
+        <SeedlingEditSheet
+          seedling={seedling}
+          isNaming={sheet === 'name'}
+          onClose={close}
+        />
+      )}
+      <ActionSheet
+        open={sheet === 'menu'}
+        title={name}
+        onClose={close}
+        actions={[
+          {
+            icon: 'create-outline',
+            label: t('seedlings.edit'),
+            onPress: () => setSheet('edit'),
+          },
+          {
+            icon: 'trash-outline',
+            tone: 'bad',
+            label: t('seedlings.delete'),
+            onPress: remove,
+          },
+        ]}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,44 @@
+import { searchSeedlings } from '@dahlia/domain/breeding/codes';
+import { seedlingSummaries } from '@dahlia/domain/breeding/seedlingSummaries';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ScreenProps } from '@/app/navigation/params';
+import { Screen } from '@/components/layout/Screen';
+import { CullBar } from '@/components/seedlings/CullBar';
+import { SeedlingList } from '@/components/seedlings/SeedlingList';
+import { SearchBox } from '@/components/ui/SearchBox';
+import { useGarden } from '@/hooks/useGarden';
+import { useSelection } from '@/hooks/useSelection';
+
+export default function SeedlingsScreen({ route }: ScreenProps<'Seedlings'>) {
+  const { t } = useTranslation();
+  const { year } = route.params;
+  const all = seedlingSummaries(useGarden());
+  const selection = useSelection();
+  const [typed, setTyped] = useState('');
+  const shown = useMemo(
+    () =>
+      searchSeedlings(
+        all.filter(each => each.year === year),
+        typed
+      ),
+    [all, year, typed]
+  );
+  return (
+    <Screen
+      scroll={false}
+      title={t('seedlings.ofYear', { year })}
+      onBack={selection.ids ? selection.end : undefined}
+      toolbar={
+        <SearchBox
+          label={t('seedlings.search')}
+          value={typed}
+          onChange={setTyped}
+        />
+      }
+      footer={selection.ids && <CullBar selection={selection} />}
+    >
+      <SeedlingList seedlings={shown} selection={selection} />
+    </Screen>
+  );
+}

@@ -1,0 +1,105 @@
+import { crossName } from '@dahlia/domain/breeding/parents';
+import type { SeedlingSummary } from '@dahlia/domain/breeding/seedlingSummaries';
+import { yearOf } from '@dahlia/domain/common/days';
+import { find, type Garden } from '@dahlia/domain/records/view';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { PlantPicture } from '@/components/garden/PlantPicture';
+import { Row } from '@/components/layout/Row';
+import { Stack } from '@/components/layout/Stack';
+import { Badge } from '@/components/ui/Badge';
+import { Card } from '@/components/ui/Card';
+import { Text } from '@/components/ui/Text';
+import { useToday } from '@/hooks/useToday';
+import { describeTraits } from '@/locales/describe';
+import { size, space } from '@/theme/tokens';
+import { verdictBadge } from './verdictBadge';
+
+interface Props {
+  garden: Garden;
+  seedling: SeedlingSummary;
+  height: number;
+  /** Buttons along the foot of the picture. */
+  overlay?: ReactNode;
+  /** At the right of its name. */
+  action?: ReactNode;
+}
+
+/** A seedling, large: its picture, code, cross, year and standing verdict. */
+export function SeedlingPortrait({
+  garden,
+  seedling,
+  height,
+  overlay,
+  action,
+}: Props) {
+  const { t } = useTranslation();
+  const window = useWindowDimensions();
+  const [measured, setMeasured] = useState<number>();
+  const { name, code, year, verdict, traits, plantId } = seedling;
+  const cross = find(garden, 'cross', seedling.seedling.fields.crossId);
+  const nth = yearOf(useToday()) - year + 1;
+  const isStanding = verdict !== 'cull';
+  const badge = verdictBadge(verdict);
+  const looks = describeTraits(traits);
+
+  return (
+    <Card flush>
+      <View
+        onLayout={({ nativeEvent }) =>
+          setMeasured(nativeEvent.layout.width || undefined)
+        }
+      >
+        <PlantPicture
+          plant={seedling}
+          size={measured ?? Math.min(window.width, size.page) - 2 * space.lg}
+          height={height}
+        />
+        {!!overlay && (
+          <Row justify="space-between" style={styles.overlay}>
+            {overlay}
+          </Row>
+        )}
+      </View>
+      <Row style={styles.caption}>
+        <Stack grow gap="xs">
+          <Row wrap>
+            <Text variant="figure" heading={2} testID="portrait">
+              {name}
+            </Text>
+            {name !== code && <Badge label={code} />}
+            {badge && <Badge {...badge} />}
+            {isStanding && nth >= 1 && (
+              <Badge label={t('seedlings.nthYear', { nth })} tone="gold" />
+            )}
+            {isStanding && !!plantId && (
+              <Badge label={t('seedlings.isPlant')} tone="action" />
+            )}
+          </Row>
+          {cross && <Text tone="second">{crossName(garden, cross)}</Text>}
+          {!!looks && (
+            <Text variant="small" tone="faint">
+              {looks}
+            </Text>
+          )}
+        </Stack>
+        {action}
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: {
+    position: 'absolute',
+    left: space.md,
+    right: space.md,
+    bottom: space.md,
+  },
+  caption: {
+    paddingVertical: space.md,
+    paddingLeft: space.lg,
+    paddingRight: space.sm,
+  },
+});
