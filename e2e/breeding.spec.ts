@@ -9,7 +9,8 @@ import { addRecord, gardenOnServer } from './support/garden';
 import { goOffline, goOnline, openSignedIn } from './support/signIn';
 import { countTaps } from './support/taps';
 
-const heading = (page, name) => page.getByRole('heading', { name, exact: true });
+const heading = (page, name) =>
+  page.getByRole('heading', { name, exact: true });
 const radio = (page, name) => page.getByRole('radio', { name, exact: true });
 
 async function addSeedlings(page, count) {
@@ -27,10 +28,15 @@ async function nameSeedling(page, name) {
   await expect(heading(page, name)).toBeVisible();
 }
 
-test('three generations, from a cross to a named plant that is a parent, partly offline', async ({ page, server, account }) => {
+test('three generations, from a cross to a named plant that is a parent, partly offline', async ({
+  page,
+  server,
+  account,
+}) => {
   test.slow();
   await server.joinGardenPlus(account);
-  for (const label of ['Cornel', 'Ivanetti']) await addRecord(account, 'plant', { label });
+  for (const label of ['Cornel', 'Ivanetti'])
+    await addRecord(account, 'plant', { label });
   await openSignedIn(page, account, '/crosses');
   await expect(heading(page, 'No crosses yet')).toBeVisible();
 
@@ -53,7 +59,9 @@ test('three generations, from a cross to a named plant that is a parent, partly 
   await expect(page.getByRole('alert')).toContainText('More cannot come up');
   await page.getByRole('textbox', { name: 'Came up' }).fill('50');
   await tapButton(page, 'Save');
-  await expect(page.getByRole('button', { name: /50 of 64 came up.*78%/ })).toBeVisible();
+  await expect(
+    page.getByRole('button', { name: /50 of 64 came up.*78%/ })
+  ).toBeVisible();
   await tapButton(page, 'Back');
 
   const seedlingTaps = await countTaps(page, async () => {
@@ -95,7 +103,8 @@ test('three generations, from a cross to a named plant that is a parent, partly 
 
   await tapButton(page, 'Select many');
   await tapButton(page, 'Select');
-  for (const name of ['26-002', '26-003']) await page.getByRole('checkbox', { name }).click();
+  for (const name of ['26-002', '26-003'])
+    await page.getByRole('checkbox', { name }).click();
   await tapButton(page, 'Cull 2');
   await expect(page.getByRole('radio', { name: /Culled\s*3/ })).toBeVisible();
   await page.reload();
@@ -124,7 +133,9 @@ test('three generations, from a cross to a named plant that is a parent, partly 
   await addSeedlings(page, 1);
   await tapButton(page, /26-052/);
   await tapButton(page, 'Pedigree');
-  await expect(page.getByRole('button', { name: /parent of .*: Cornel/ })).toHaveCount(2);
+  await expect(
+    page.getByRole('button', { name: /parent of .*: Cornel/ })
+  ).toHaveCount(2);
   await expectAccessible(page);
   await tapButton(page, 'Seed parent of Cinder: Ember');
   await expect(heading(page, 'Ember')).toBeVisible();
@@ -133,27 +144,42 @@ test('three generations, from a cross to a named plant that is a parent, partly 
     .poll(async () => {
       const garden = await gardenOnServer(server, account);
       return {
-        crosses: garden.all('cross').map(cross => crossName(garden, cross)).sort(),
+        crosses: garden
+          .all('cross')
+          .map(cross => crossName(garden, cross))
+          .sort(),
         tally: tallyOf(seedlingSummaries(garden)),
         reasons: garden.all('verdict').flatMap(({ fields }) => fields.reasons),
-        pictured: seedlingSummaries(garden).filter(each => each.picture?.fields.mediaId).map(each => each.name),
+        pictured: seedlingSummaries(garden)
+          .filter(each => each.picture?.fields.mediaId)
+          .map(each => each.name),
       };
     })
     .toEqual({
-      crosses: ['Cinder × probably Ember', 'Cornel × Ivanetti', 'Ember × Cornel'],
+      crosses: [
+        'Cinder × probably Ember',
+        'Cornel × Ivanetti',
+        'Ember × Cornel',
+      ],
       tally: { raised: 52, keep: 2, watch: 0, cull: 3, none: 47 },
       reasons: ['Weak stems'],
       pictured: ['Ember'],
     });
 });
 
-test('acceptance check 8: a cross with no pollen parent is rejected with a message', async ({ page, server, account }) => {
+test('acceptance check 8: a cross with no pollen parent is rejected with a message', async ({
+  page,
+  server,
+  account,
+}) => {
   await addRecord(account, 'plant', { label: 'Cornel' });
   await openSignedIn(page, account, '/crosses');
   await tapButton(page, 'New cross');
   await pickParent(page, 'Seed parent', 'Cornel');
   await tapButton(page, 'Save');
-  await expect(page.getByRole('alert')).toContainText('Choose a pollen parent, or mark the cross open pollinated.');
+  await expect(page.getByRole('alert')).toContainText(
+    'Choose a pollen parent, or mark the cross open pollinated.'
+  );
   await expectAccessible(page);
   expect((await gardenOnServer(server, account)).count('cross')).toBe(0);
 
@@ -163,7 +189,11 @@ test('acceptance check 8: a cross with no pollen parent is rejected with a messa
   await expect(page.getByRole('status')).toContainText('Cross saved');
   await tapButton(page, /^Pollen parent: The plant/);
   await page.getByRole('searchbox').fill('cafe au lait');
-  await page.getByRole('dialog').getByRole('button', { name: /Caf. au Lait/ }).first().click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /Caf. au Lait/ })
+    .first()
+    .click();
   await tapButton(page, 'Save');
   await expect(heading(page, /^Cornel × Caf. au Lait/)).toBeVisible();
   await tapButton(page, 'Back');
@@ -171,7 +201,11 @@ test('acceptance check 8: a cross with no pollen parent is rejected with a messa
   await expect(page.getByRole('button', { name: /Cornel ×/ })).toHaveCount(1);
 });
 
-test('culling a grown-on seedling culls its plant and asks about its stock', async ({ page, server, account }) => {
+test('culling a grown-on seedling culls its plant and asks about its stock', async ({
+  page,
+  server,
+  account,
+}) => {
   await server.joinGardenPlus(account);
   const { seedlingIds } = await raiseSeedlings(account, 1);
   await openSignedIn(page, account, `/seedlings/${seedlingIds[0]}`);
@@ -183,7 +217,12 @@ test('culling a grown-on seedling culls its plant and asks about its stock', asy
     return plant && summaryOf(garden, plant, '2026-10-15');
   }
   await expect.poll(grown).toBeDefined();
-  await addRecord(account, 'digRecord', { plantId: (await grown()).id, year: 2026, dugOn: '2026-10-10', yieldCount: 5 });
+  await addRecord(account, 'digRecord', {
+    plantId: (await grown()).id,
+    year: 2026,
+    dugOn: '2026-10-10',
+    yieldCount: 5,
+  });
   await page.reload();
   await tapButton(page, 'Open its seasons and stock');
   await expect(page.getByText('5 tubers').first()).toBeVisible();

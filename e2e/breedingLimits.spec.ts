@@ -3,19 +3,30 @@ import { expect, test } from './support/fixtures';
 import { addRecord, gardenOnServer } from './support/garden';
 import { goOffline, goOnline, openSignedIn } from './support/signIn';
 
-const held = async (server, account) => (await gardenOnServer(server, account)).count('seedling');
-const upgradeSheet = page => page.getByRole('dialog', { name: 'Upgrade to Garden+' });
-const shows = (page, name) => expect(page.getByRole('heading', { name, exact: true })).toBeVisible();
+const held = async (server, account) =>
+  (await gardenOnServer(server, account)).count('seedling');
+const upgradeSheet = page =>
+  page.getByRole('dialog', { name: 'Upgrade to Garden+' });
+const shows = (page, name) =>
+  expect(page.getByRole('heading', { name, exact: true })).toBeVisible();
 
 async function addOne(page) {
   await tapButton(page, 'Add seedlings');
   await tapButton(page, 'Add 1 seedling');
 }
 
-test('acceptance check 6: a free account with 20 seedlings, culled ones included, cannot add one', async ({ page, server, account }) => {
+test('acceptance check 6: a free account with 20 seedlings, culled ones included, cannot add one', async ({
+  page,
+  server,
+  account,
+}) => {
   const { crossId, seedlingIds } = await raiseSeedlings(account, 20);
   for (const seedlingId of seedlingIds.slice(0, 3)) {
-    await addRecord(account, 'verdict', { seedlingId, on: '2026-09-01', verdict: 'cull' });
+    await addRecord(account, 'verdict', {
+      seedlingId,
+      on: '2026-09-01',
+      verdict: 'cull',
+    });
   }
   await openSignedIn(page, account, `/crosses/${crossId}`);
   await tapButton(page, 'Add seedlings');
@@ -32,7 +43,12 @@ test('acceptance check 6: a free account with 20 seedlings, culled ones included
   await expect.poll(() => held(server, account)).toBe(21);
 });
 
-test('of two phones racing for the twentieth, one waits under Needs attention', async ({ page, newPhone, server, account }) => {
+test('of two phones racing for the twentieth, one waits under Needs attention', async ({
+  page,
+  newPhone,
+  server,
+  account,
+}) => {
   const { crossId } = await raiseSeedlings(account, 19);
   const loser = await newPhone();
   for (const phone of [page, loser]) {
@@ -48,14 +64,23 @@ test('of two phones racing for the twentieth, one waits under Needs attention', 
   await tapButton(loser, '1 change needs attention');
   await shows(loser, 'Needs attention');
   await expect(loser.getByText('Added seedling 26-020').first()).toBeVisible();
-  await expect(loser.getByText('A free account holds 20 seedlings').first()).toBeVisible();
+  await expect(
+    loser.getByText('A free account holds 20 seedlings').first()
+  ).toBeVisible();
   expect(await held(server, account)).toBe(20);
 });
 
-test('after a lapse every seedling stays and can be judged, and none is added', async ({ page, server, account, clock }) => {
+test('after a lapse every seedling stays and can be judged, and none is added', async ({
+  page,
+  server,
+  account,
+  clock,
+}) => {
   const { user } = await server.joinGardenPlus(account);
   const { crossId } = await raiseSeedlings(account, 25);
-  await clock.set(new Date(Date.parse(user.memberUntil) + 60_000).toISOString());
+  await clock.set(
+    new Date(Date.parse(user.memberUntil) + 60_000).toISOString()
+  );
   const lapsed = await server.signIn(user.email);
   await openSignedIn(page, lapsed, '/judging');
   await page.getByRole('radio', { name: 'Keep' }).click();
@@ -67,13 +92,18 @@ test('after a lapse every seedling stays and can be judged, and none is added', 
   expect(await held(server, lapsed)).toBe(25);
 });
 
-test('an empty garden takes a seedling from bought seed', async ({ page, account }) => {
+test('an empty garden takes a seedling from bought seed', async ({
+  page,
+  account,
+}) => {
   await openSignedIn(page, account, '/garden');
   await tapButton(page, 'New seedling');
   await expect(page.getByText('20 of your 20 free seedlings')).toBeVisible();
   await tapButton(page, 'Add 1 seedling');
   await expect(page.getByRole('alert')).toContainText('Say where the seed');
-  await page.getByRole('textbox', { name: 'Where the seed came from' }).fill('Club swap');
+  await page
+    .getByRole('textbox', { name: 'Where the seed came from' })
+    .fill('Club swap');
   await tapButton(page, 'Add 1 seedling');
   await shows(page, '26-001');
   await expect(page.getByText('Seed from Club swap').first()).toBeVisible();

@@ -7,7 +7,11 @@ import type { Account } from './server';
 /** An open-pollinated cross of 2025, with seedlings from 26-001 on. */
 export async function raiseSeedlings(account: Account, count: number) {
   const seedParentId = await addRecord(account, 'plant', { label: 'Cornel' });
-  const crossId = await addRecord(account, 'cross', { year: 2025, seedParentId, openPollinated: true });
+  const crossId = await addRecord(account, 'cross', {
+    year: 2025,
+    seedParentId,
+    openPollinated: true,
+  });
   const batch = { count, code: '26-001', year: 2026 };
   const changes = addSeedlings(crossId, batch, randomUUID);
   await saveChanges(account, ...changes);

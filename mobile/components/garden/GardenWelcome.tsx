@@ -38,6 +38,12 @@ export function GardenWelcome() {
           label={t('garden.ownName')}
           onPress={() => setNaming(true)}
         />
+        <Button
+          variant="secondary"
+          icon="leaf-outline"
+          label={t('seedlings.new')}
+          onPress={() => navigation.navigate('NewSeedling')}
+        />
       </NothingHere>
       {isNaming && <OwnNameSheet name="" onClose={() => setNaming(false)} />}
     </>

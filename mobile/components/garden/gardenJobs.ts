@@ -74,6 +74,18 @@ export const GARDEN_JOBS: readonly GardenJob[] = [
     route: 'Wishlist',
     months: [12, 1, 2],
   },
+  {
+    label: 'crosses.title',
+    icon: 'git-merge-outline',
+    route: 'Crosses',
+    months: [4, 7, 8, 9, 10],
+  },
+  {
+    label: 'judging.title',
+    icon: 'walk-outline',
+    route: 'JudgingWalk',
+    months: [8, 9, 10],
+  },
 ];
 
 /** The jobs in season come first, then those whose season is nearest. */

@@ -10,6 +10,7 @@ import type { ScreenProps } from '@/app/navigation/params';
 import { MissingRecordScreen } from '@/components/crosses/MissingRecordScreen';
 import { ParentageCard } from '@/components/crosses/ParentageCard';
 import { Screen } from '@/components/layout/Screen';
+import { PhotoStrip } from '@/components/photos/PhotoStrip';
 import { SeedlingEditSheet } from '@/components/seedlings/SeedlingEditSheet';
 import { SeedlingPortrait } from '@/components/seedlings/SeedlingPortrait';
 import { SeedlingVerdictCard } from '@/components/seedlings/SeedlingVerdictCard';
@@ -97,6 +98,7 @@ export default function SeedlingScreen({
         <Notice tone="watch" message={t('seedlings.codeTaken', { code })} />
       )}
       <SeedlingVerdictCard garden={garden} seedling={seedling} />
+      <PhotoStrip seedlingId={id} />
       <DetailsCard
         title={t('seedlings.details')}
         icon="flower-outline"

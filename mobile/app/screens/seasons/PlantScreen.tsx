@@ -1,4 +1,5 @@
 import type { ScreenProps } from '@/app/navigation/params';
+import { ParentageCard } from '@/components/crosses/ParentageCard';
 import { PlantActions } from '@/components/garden/PlantActions';
 import { Screen } from '@/components/layout/Screen';
 import { SuggestVarietyButton } from '@/components/library/SuggestVarietyButton';
@@ -29,6 +30,7 @@ export default function PlantScreen({
       <PlantStockCard plantId={plant.id} year={year} />
       <PlantLifeCard seasons={seasons} year={year} onChange={showYear} />
       <SuggestVarietyButton plant={plant.plant} />
+      <ParentageCard kind="plant" id={plant.id} />
     </Screen>
   );
 }
