@@ -1,5 +1,6 @@
 import { readCount } from '@dahlia/domain/common/counts';
 import type { CountRow } from '@dahlia/domain/storage/countRows';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
@@ -28,18 +29,24 @@ interface Props<Row extends CountRow> {
   controlsOf(row: Row, typed: Typed): RowControls;
 }
 
-/** The current row's name and number, over the keypad. */
-export function CountPanel<Item extends CountRow>({
-  run,
-  row,
-  controlsOf,
-}: Props<Item>) {
+function LastSaved<Item extends CountRow>({ run }: Pick<Props<Item>, 'run'>) {
+  const { t } = useTranslation();
+  const label = useStore(run.store, ({ saved }) => saved.at(-1)?.edit.label);
+  return (
+    <Text variant="caption" tone="faint" numberOfLines={1} aria-live="polite">
+      {label ? t('counting.lastSaved', { label }) : t('counting.how')}
+    </Text>
+  );
+}
+
+function Panel<Item extends CountRow>({ run, row, controlsOf }: Props<Item>) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { digits, stepped, saved, failed } = useStore(run.store);
+  const digits = useStore(run.store, state => state.digits);
+  const stepped = useStore(run.store, state => state.stepped);
+  const failed = useStore(run.store, state => state.failed);
   const controls =
     row && controlsOf(row, { count: readCount(digits), stepped });
-  const label = saved.at(-1)?.edit.label;
   const stepper = controls?.stepper;
   const step = (by: 1 | -1) =>
     run.step(
@@ -63,14 +70,7 @@ export function CountPanel<Item extends CountRow>({
           <Text variant="title" numberOfLines={1} testID="count-current">
             {row?.plant.name ?? t('counting.allDone')}
           </Text>
-          <Text
-            variant="caption"
-            tone="faint"
-            numberOfLines={1}
-            aria-live="polite"
-          >
-            {label ? t('counting.lastSaved', { label }) : t('counting.how')}
-          </Text>
+          <LastSaved run={run} />
         </Stack>
         {controls && (
           <View style={styles.number}>
@@ -111,6 +111,9 @@ export function CountPanel<Item extends CountRow>({
     </Stack>
   );
 }
+
+/** The current row's name and number, over the keypad. */
+export const CountPanel = memo(Panel) as typeof Panel;
 
 const useStyles = themedStyles(palette => ({
   display: { minHeight: size.field },

@@ -18,7 +18,7 @@ import { useToday } from '@/hooks/useToday';
 import { describeAmount, describeCount, dotted } from '@/locales/describeStock';
 import { formatCount, formatShortDay } from '@/locales/format';
 import { newId } from '@/services/ids';
-import type { RowEdit, Typed } from '@/stores/countRun';
+import type { CountRun, RowEdit, Typed } from '@/stores/countRun';
 import type { RowControls } from './CountPanel';
 import type { RowWords } from './CountRowCard';
 import { CountRunLayout } from './CountRunLayout';
@@ -51,52 +51,38 @@ function wordsOf(row: DigRow): RowWords {
   };
 }
 
-/** Autumn's job: every plant, with the tubers that it gave. */
-export function DigRun({ settings, onSettings }: Props) {
-  const navigation = useNavigation();
-  const garden = useGarden();
-  const today = useToday();
-  const { year, dugOn, form, packing, location } = settings;
-  const [isSetting, setIsSetting] = useState(false);
-  const rows = useMemo(
-    () => digRows(garden, activePlants(garden, today), year),
-    [garden, today, year]
-  );
-
-  const entry =
-    (action: DigEntry['action']) =>
-    (
-      { plant, digs }: DigRow,
-      { count, stepped }: Typed
-    ): RowEdit | undefined => {
-      const needsCount = action === 'count' || action === 'again';
-      const correctsPlants = digs.length > 0 ? stepped : null;
-      if (count === null && needsCount && !correctsPlants) return undefined;
-      const typed = { action, count, plants: stepped };
-      return now => {
-        const { plantsLeft } = digProgressOf(now, plant.id, year);
-        const what =
-          action === 'clumps'
-            ? describeCount(count ?? stepped ?? plantsLeft ?? 1, 'clump')
-            : count !== null
-              ? describeCount(count, 'tuber')
-              : needsCount
-                ? describeCount(stepped ?? 0, 'plant')
-                : t('digging.leftInGround');
-        return {
-          label: t('counting.saved', { name: plant.name, what }),
-          changes: digChanges(now, plant.id, typed, settings, newId()),
-        };
+const entryOf =
+  (action: DigEntry['action'], settings: DigSettings) =>
+  ({ plant, digs }: DigRow, { count, stepped }: Typed): RowEdit | undefined => {
+    const needsCount = action === 'count' || action === 'again';
+    const correctsPlants = digs.length > 0 ? stepped : null;
+    if (count === null && needsCount && !correctsPlants) return undefined;
+    const typed = { action, count, plants: stepped };
+    return now => {
+      const { plantsLeft } = digProgressOf(now, plant.id, settings.year);
+      const what =
+        action === 'clumps'
+          ? describeCount(count ?? stepped ?? plantsLeft ?? 1, 'clump')
+          : count !== null
+            ? describeCount(count, 'tuber')
+            : needsCount
+              ? describeCount(stepped ?? 0, 'plant')
+              : t('digging.leftInGround');
+      return {
+        label: t('counting.saved', { name: plant.name, what }),
+        changes: digChanges(now, plant.id, typed, settings, newId()),
       };
     };
-  const run = useCountRun({ rows, next: entry('count') });
+  };
 
-  function controlsOf(row: DigRow, { count, stepped }: Typed): RowControls {
+const controlsFor =
+  (run: CountRun<DigRow>, settings: DigSettings) =>
+  (row: DigRow, { count, stepped }: Typed): RowControls => {
     const last = row.digs.at(-1)?.fields;
     const plants = stepped ?? last?.plantsDug ?? row.plantsLeft;
     const key = (action: DigEntry['action'], label: string) => ({
       label,
-      onPress: () => run.commit(entry(action)),
+      onPress: () => run.commit(entryOf(action, settings)),
     });
     return {
       unit: t('counting.units.tuber'),
@@ -125,7 +111,22 @@ export function DigRun({ settings, onSettings }: Props) {
           : t('digging.plantsUnknown'),
       },
     };
-  }
+  };
+
+/** Autumn's job: every plant, with the tubers that it gave. */
+export function DigRun({ settings, onSettings }: Props) {
+  const navigation = useNavigation();
+  const garden = useGarden();
+  const today = useToday();
+  const { year, dugOn, form, packing, location } = settings;
+  const [isSetting, setIsSetting] = useState(false);
+  const rows = useMemo(
+    () => digRows(garden, activePlants(garden, today), year),
+    [garden, today, year]
+  );
+
+  const run = useCountRun({ rows, next: entryOf('count', settings) });
+  const controlsOf = useMemo(() => controlsFor(run, settings), [run, settings]);
 
   const { done, total } = digTally(rows);
   const label = t('digging.progress', {
