@@ -23,6 +23,7 @@ import { MINUTE_MS } from './platform/clock';
 import type { Api, Feature } from './platform/feature';
 import { platform } from './platform/routes';
 import type { Services } from './platform/services';
+import { sheets } from './sheets/routes';
 import { stock } from './stock/routes';
 import { sync } from './sync/routes';
 import { wishlist } from './wishlist/routes';
@@ -39,6 +40,7 @@ const FEATURES: Feature[] = [
   stock,
   market,
   wishlist,
+  sheets,
   library,
   contributions,
   moderation,

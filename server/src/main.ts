@@ -21,8 +21,9 @@ program
   .description('add or update varieties from a list; safe to repeat')
   .argument(
     '<file>',
-    'CSV with a name column, and any of form, colors, sizeClass, hybridizer and year'
+    'CSV or .xlsx with a name column, and any of classification, form, colors, sizeClass, hybridizer and year'
   )
+  .option('--dry-run', 'say what would change, and save nothing')
   .action(importLibrary);
 
 program

@@ -10,3 +10,4 @@ export * from './garden';
 export * from './wishlist';
 export * from './market';
 export * from './breeding';
+export * from './sheets';

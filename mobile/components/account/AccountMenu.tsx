@@ -40,6 +40,18 @@ export function AccountMenu({ user }: Props) {
           }
           onPress={() => navigate('UnsentWork')}
         />
+        <MenuRow
+          icon="download-outline"
+          label={t('sheets.import')}
+          detail={t('sheets.importDetail')}
+          onPress={() => navigate('Import')}
+        />
+        <MenuRow
+          icon="share-outline"
+          label={t('sheets.export')}
+          detail={t('sheets.exportDetail')}
+          onPress={() => navigate('Export')}
+        />
       </MenuGroup>
       {user.role === 'moderator' && (
         <MenuGroup>

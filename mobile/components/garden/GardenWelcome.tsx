@@ -44,6 +44,12 @@ export function GardenWelcome() {
           label={t('seedlings.new')}
           onPress={() => navigation.navigate('NewSeedling')}
         />
+        <Button
+          variant="quiet"
+          icon="download-outline"
+          label={t('sheets.importAction')}
+          onPress={() => navigation.navigate('Import')}
+        />
       </NothingHere>
       {isNaming && <OwnNameSheet name="" onClose={() => setNaming(false)} />}
     </>

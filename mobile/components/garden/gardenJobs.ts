@@ -86,6 +86,18 @@ export const GARDEN_JOBS: readonly GardenJob[] = [
     route: 'JudgingWalk',
     months: [8, 9, 10],
   },
+  {
+    label: 'sheets.import',
+    icon: 'download-outline',
+    route: 'Import',
+    months: [],
+  },
+  {
+    label: 'sheets.export',
+    icon: 'share-outline',
+    route: 'Export',
+    months: [],
+  },
 ];
 
 /** The jobs in season come first, then those whose season is nearest. */

@@ -16,3 +16,4 @@ export * from './map';
 export * from './wishlist';
 export * from './market';
 export * from './breeding';
+export * from './sheets';

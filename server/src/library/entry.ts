@@ -5,51 +5,45 @@ import {
   shortTextSchema,
 } from '@dahlia/domain/common/text';
 import {
-  type Form,
+  readClassification,
+  readColors,
+  readSize,
+} from '@dahlia/domain/library/classification';
+import {
   FORMS,
   SIZE_CLASSES,
   traitFields,
 } from '@dahlia/domain/library/variety';
+import { saysNothing } from '@dahlia/domain/sheets/table';
 import { z } from 'zod';
 
 /** Dahlias were bred long before any garden that the app records. */
 const FIRST_INTRODUCTION = 1790;
 
-/** The societies' own forms, which are finer than ours. */
-const SOCIETY_FORMS: Record<string, Form> = {
-  'Formal decorative': 'decorative',
-  'Informal decorative': 'decorative',
-  'Straight cactus': 'cactus',
-  'Incurved cactus': 'cactus',
-  'Miniature ball': 'ball',
-  'Mignon single': 'single',
-  Laciniated: 'other',
-  Fimbriated: 'other',
-  Stellar: 'other',
-  Peony: 'other',
-  Orchid: 'other',
-  Orchette: 'other',
-  'Novelty open': 'other',
-  'Novelty fully double': 'other',
-};
-
-const FORM_BY_KEY = new Map<string, { form: Form; formName: string | null }>([
-  ...FORMS.map(form => [matchKey(form), { form, formName: null }] as const),
-  ...Object.entries(SOCIETY_FORMS).map(
-    ([formName, form]) => [matchKey(formName), { form, formName }] as const
-  ),
-  ['collerette', { form: 'collarette', formName: null }],
-  ['pompom', { form: 'pompon', formName: null }],
-]);
-
-/** What lists write where they know nothing, besides a dash. */
-const UNKNOWN = new Set(['', 'na', 'null', 'none', 'unknown']);
-
 const fact = <Schema extends z.ZodType<unknown, string>>(schema: Schema) =>
   z.preprocess(
-    (cell: string) => (UNKNOWN.has(matchKey(cell)) ? null : cell),
+    (cell: string) =>
+      saysNothing(cell) || matchKey(cell) === '' ? null : cell,
     schema.nullable()
   );
+
+const readFact = <Value>(
+  read: (cell: string) => Value | undefined,
+  message: string
+) =>
+  fact(
+    z.string().transform((cell, { issues }) => {
+      const value = read(cell);
+      if (value === undefined)
+        issues.push({ code: 'custom', input: cell, message });
+      return value ?? z.NEVER;
+    })
+  );
+
+const classFact = readFact(
+  readClassification,
+  `Use one of ${FORMS.join(', ')}, or a society's class such as BB-FD-R or 3006.`
+);
 
 const yearMessage = `Use a year from ${FIRST_INTRODUCTION} to ${LAST_YEAR}.`;
 
@@ -60,28 +54,18 @@ export const entrySchema = z
       name => name === '' || matchKey(name) !== '',
       'A name needs a letter or a digit.'
     ),
-    form: fact(
-      z
-        .string()
-        .refine(
-          cell => FORM_BY_KEY.has(matchKey(cell)),
-          `Use one of ${FORMS.join(', ')}.`
-        )
-        .transform(cell => FORM_BY_KEY.get(matchKey(cell)))
-    ),
+    form: classFact,
+    classification: classFact,
+    suffix: classFact,
     colors: fact(
       z
         .string()
-        .transform((cell): string[] | undefined =>
-          [...new Set(cell.toLowerCase().split(/\s*[;,/|]\s*/))].filter(Boolean)
-        )
+        .transform((cell): string[] | undefined => readColors(cell))
         .pipe(traitFields.colors)
     ),
-    sizeClass: fact(
-      z
-        .string()
-        .overwrite(matchKey)
-        .pipe(z.enum(SIZE_CLASSES, `Use one of ${SIZE_CLASSES.join(', ')}.`))
+    sizeClass: readFact(
+      readSize,
+      `Use one of ${SIZE_CLASSES.join(', ')}, a code such as BB, or a width such as 5 in.`
     ),
     hybridizer: fact(shortTextSchema),
     year: fact(
@@ -96,11 +80,27 @@ export const entrySchema = z
         )
     ),
   })
-  .transform(({ form, ...entry }) => ({
-    ...entry,
-    form: form?.form ?? null,
-    formName: form?.formName ?? null,
-  }));
+  .transform(({ form, classification, suffix, ...entry }) => {
+    // A column of its own says more than a class's share of the same fact.
+    const classes = [form, classification, suffix].filter(
+      each => each !== null
+    );
+    const [first] = classes;
+    const agreeing = classes.filter(each => each.form === first?.form);
+    return {
+      ...entry,
+      form: first?.form ?? null,
+      formName: agreeing.find(each => each.formName)?.formName ?? null,
+      sizeClass:
+        entry.sizeClass ??
+        classes.find(each => each.sizeClass)?.sizeClass ??
+        null,
+      colors:
+        entry.colors ??
+        classes.find(each => each.colors.length)?.colors ??
+        null,
+    };
+  });
 export type Entry = z.output<typeof entrySchema>;
 
 export const FACTS = [

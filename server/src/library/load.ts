@@ -7,6 +7,7 @@ import { matchKey } from '@dahlia/domain/common/text';
 import { sql } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import { type Database, onlyRow } from '../db/database';
+import { fileTooLarge } from '../sheets/readTables';
 import type { Entry } from './entry';
 import { type ListedVariety, type ListSource, mergeEntry } from './merge';
 import { libraryState, varieties } from './tables';
@@ -42,7 +43,12 @@ async function upsert(tx: Database, rows: ListedVariety[]): Promise<void> {
     set (${columns}) = (${sql.raw(names.map(name => `excluded.${name}`).join())})`);
 }
 
-async function saveEntries(tx: Database, entries: Entry[], source: ListSource) {
+async function saveEntries(
+  tx: Database,
+  entries: Entry[],
+  source: ListSource,
+  dryRun = false
+) {
   const library = new Map(
     (await tx.select().from(varieties)).map(row => [row.nameKey, row])
   );
@@ -56,7 +62,11 @@ async function saveEntries(tx: Database, entries: Entry[], source: ListSource) {
       changed.push(merged);
   }
 
-  for (let start = 0; start < changed.length; start += ROWS_PER_STATEMENT)
+  for (
+    let start = 0;
+    !dryRun && start < changed.length;
+    start += ROWS_PER_STATEMENT
+  )
     await upsert(tx, changed.slice(start, start + ROWS_PER_STATEMENT));
   return {
     added,
@@ -70,26 +80,26 @@ async function saveEntries(tx: Database, entries: Entry[], source: ListSource) {
 const tidyIndexes = (db: Database) =>
   db.execute(sql`vacuum analyze ${varieties}`);
 
-/** Loads a CSV list whole or not at all. Loading it again changes nothing. */
-export async function importVarieties(db: Database, bytes: Uint8Array) {
-  const { entries, ignoredColumns } = readVarietyList(bytes);
+/** Loads a list whole or not at all. Loading it again changes nothing. */
+export async function importVarieties(
+  db: Database,
+  bytes: Uint8Array,
+  { dryRun = false } = {}
+) {
+  const { entries, ...unread } = await readVarietyList(bytes);
   const counts = await db.transaction(async tx => {
     await lockLibrary(tx);
-    return saveEntries(tx, entries, 'import');
+    return saveEntries(tx, entries, 'import', dryRun);
   });
-  await tidyIndexes(db);
-  return { ...counts, ignoredColumns };
+  if (!dryRun) await tidyIndexes(db);
+  return { ...counts, ...unread };
 }
 
 export async function readListFile(file: string): Promise<Uint8Array> {
   const stats = await stat(file).catch(() => undefined);
   if (!stats || stats.isDirectory())
     throw new Refusal('not_found', `There is no file at ${file}.`);
-  if (stats.size > LIMITS.sheetBytes)
-    throw new Refusal(
-      'too_large',
-      `A list can be at most ${LIMITS.sheetBytes / 1024 ** 2} MB.`
-    );
+  if (stats.size > LIMITS.sheetBytes) throw fileTooLarge();
   return readFile(file);
 }
 
@@ -102,7 +112,8 @@ export async function loadStarterList(
   const starterHash = createHash('sha256').update(bytes).digest('hex');
   const loaded = await db.transaction(async tx => {
     if ((await lockLibrary(tx)).starterHash === starterHash) return false;
-    await saveEntries(tx, readVarietyList(bytes).entries, 'starter');
+    const { entries } = await readVarietyList(bytes);
+    await saveEntries(tx, entries, 'starter');
     await tx.update(libraryState).set({ starterHash });
     return true;
   });

@@ -1,4 +1,6 @@
+import { readFile } from 'node:fs/promises';
 import { expect, test } from 'vitest';
+import { realDataFile } from '../testing/realData';
 import { readVarietyList } from './varietyList';
 
 const read = (text: string, encoding?) =>
@@ -10,8 +12,8 @@ test.each([
   'Club list, 2026\n\nVariety\tColor\tForm\tIntroduced\n\n Café  One \tred/dark pink\tSEMICACTUS\t1928\n\t\t\t',
   'Name\n\nname,form,colors,year\nCafé One,semi-cactus,"red, dark pink",1928',
   'name,form,colors,year,size\nCafé One,semi-cactus,,1928,n/a\ncafe one,-,red;dark pink',
-])('%j is read', text => {
-  expect(read(text).entries).toEqual([
+])('%j is read', async text => {
+  expect((await read(text)).entries).toEqual([
     {
       name: 'Café One',
       form: 'semi-cactus',
@@ -24,8 +26,8 @@ test.each([
   ]);
 });
 
-test("a society's form keeps its name, and unread columns are told", () => {
-  expect(read('name,form,price\nOne,peony,4')).toMatchObject({
+test("a society's form keeps its name, and unread columns are told", async () => {
+  expect(await read('name,form,price\nOne,peony,4')).toMatchObject({
     entries: [{ form: 'other', formName: 'Peony' }],
     ignoredColumns: ['price'],
   });
@@ -43,13 +45,37 @@ test.each([
     'name,form\nOne,ball\nONE,single',
     'Row 3 gives ONE another form than row 2',
   ],
-])('%j is refused with %j', (text, message) => {
-  expect(() => read(text)).toThrow(message);
+])('%j is refused with %j', async (text, message) => {
+  await expect(read(text)).rejects.toThrow(message);
 });
 
-test.each(['latin1', 'utf16le'])(
-  '%s is refused rather than misread',
-  encoding => {
-    expect(() => read('name\nCafé', encoding)).toThrow('CSV UTF-8');
+test('UTF-16 is read, and text that is not Unicode is refused', async () => {
+  const { entries } = await read('\uFEFFname\nCafé', 'utf16le');
+  expect(entries[0].name).toBe('Café');
+  await expect(read('name\nCafé', 'latin1')).rejects.toThrow('CSV UTF-8');
+});
+
+test("the societies' notations give form, size and colors", async () => {
+  const { entries } = await read(
+    "Name,Classification\nOne,BB-IC-LB DPk/Y 3410\nDahlia 'Two' (P),"
+  );
+  expect(entries).toMatchObject([
+    {
+      form: 'cactus',
+      sizeClass: 'small',
+      colors: ['light blend', 'dark pink', 'yellow'],
+    },
+    { name: 'Two', form: 'other', formName: 'Peony', sizeClass: null },
+  ]);
+});
+
+const introductions = realDataFile('library/ads-introductions.csv');
+test.skipIf(!introductions)("the ADS's introductions load whole", async () => {
+  const { entries } = await readVarietyList(await readFile(introductions));
+  expect(entries.length).toBeGreaterThan(180);
+  for (const { form, colors, hybridizer, sizeClass } of entries) {
+    expect([form, colors?.[0], hybridizer].every(Boolean)).toBe(true);
+    if (['decorative', 'cactus', 'semi-cactus', 'ball'].includes(form))
+      expect(sizeClass).not.toBeNull();
   }
-);
+});

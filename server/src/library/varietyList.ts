@@ -1,15 +1,31 @@
-import { LIMITS } from '@dahlia/domain/common/limits';
 import { Refusal } from '@dahlia/domain/common/refusal';
 import { matchKey } from '@dahlia/domain/common/text';
-import { HEADER_ROWS, readCsvRows } from './csvRows';
+import { splitRegisteredName } from '@dahlia/domain/library/classification';
+import {
+  bodyOf,
+  headerIndexOf,
+  saysTotal,
+  type Table,
+  tidy,
+  TOO_MANY_CELLS,
+} from '@dahlia/domain/sheets/table';
+import { readTables } from '../sheets/readTables';
 import { type Entry, entrySchema, type Fact, FACTS } from './entry';
 
-type Column = 'name' | Fact;
+type Column = 'name' | 'classification' | Fact;
 
 /** The headings that each column goes by, as match keys. */
 const HEADINGS: Record<Column, string[]> = {
   name: ['name', 'variety', 'varietyname', 'cultivar'],
-  form: ['form'],
+  form: ['form', 'group'],
+  classification: [
+    'classification',
+    'class',
+    'classnumber',
+    'adsclass',
+    'adsclassification',
+    'ads',
+  ],
   colors: ['colors', 'color', 'colours', 'colour'],
   sizeClass: ['sizeclass', 'size'],
   hybridizer: ['hybridizer', 'hybridiser', 'originator', 'raiser', 'breeder'],
@@ -26,17 +42,20 @@ function countHeadings(cells: string[]): number {
   return columns.includes('name') ? columns.length : 0;
 }
 
-const tidy = (cell = '') => cell.normalize().replace(/\s+/g, ' ').trim();
-
 export interface VarietyList {
   entries: Entry[];
   /** Headings that name nothing the Library keeps. */
   ignoredColumns: string[];
+  unreadTabs: string[];
 }
 
-function findHeader(rows: string[][]) {
-  const scores = rows.slice(0, HEADER_ROWS).map(countHeadings);
-  const index = scores.indexOf(Math.max(1, ...scores));
+/** A workbook's list is on its first tab that has a header. */
+function findHeader(tables: Table[]) {
+  const table = tables.find(
+    each => headerIndexOf(each.rows, countHeadings) >= 0
+  );
+  const rows = table?.rows ?? [];
+  const index = headerIndexOf(rows, countHeadings);
   const headings = rows[index]?.map(tidy);
   if (!headings)
     throw new Refusal(
@@ -52,7 +71,10 @@ function findHeader(rows: string[][]) {
       'invalid',
       `Row ${index + 1} has two columns for ${repeated}. Keep one.`
     );
-  return { index, headings, columns };
+  const unreadTabs = tables
+    .filter(each => each !== table && each.rows.length > 0)
+    .map(each => each.name);
+  return { rows, index, headings, columns, unreadTabs };
 }
 
 /** A name listed twice is one variety, unless its rows disagree. */
@@ -79,32 +101,24 @@ function refusalOf(problems: string[]): Refusal {
 }
 
 /** Reads a whole list, or refuses it and names the rows at fault. */
-export function readVarietyList(bytes: Uint8Array): VarietyList {
-  const rows = readCsvRows(bytes, countHeadings);
-  const { index, headings, columns } = findHeader(rows);
-  if (rows.length - index - 2 > LIMITS.sheetRows)
-    throw new Refusal(
-      'too_large',
-      `A list can have at most ${LIMITS.sheetRows.toLocaleString('en-US')} rows.`
-    );
+export async function readVarietyList(bytes: Uint8Array): Promise<VarietyList> {
+  const tables = await readTables(bytes, countHeadings);
+  const { rows, index, headings, columns, unreadTabs } = findHeader(tables);
 
   const found = new Map<string, { row: number; entry: Entry }>();
   const problems: string[] = [];
-  rows.forEach((untidy, at) => {
+  for (const { row, cells: untidy } of bodyOf(rows, index)) {
     const cells = untidy.map(tidy);
-    const isHeader = cells.join() === headings.join();
-    if (at < index || isHeader || !cells.some(Boolean)) return;
-    const row = at + 1;
+    if (saysTotal(cells.find(Boolean) ?? '')) continue;
     if (cells.slice(columns.length).some(Boolean)) {
-      problems.push(
-        `Row ${row} has more cells than the header. Put quotes around a cell that holds the separator.`
-      );
-      return;
+      problems.push(`Row ${row} ${TOO_MANY_CELLS}`);
+      continue;
     }
 
     const typed = Object.fromEntries(
       COLUMNS.map(column => [column, cells[columns.indexOf(column)] ?? ''])
     );
+    Object.assign(typed, splitRegisteredName(typed.name ?? ''));
     const { data: entry, error } = entrySchema.safeParse(typed);
     if (error) {
       for (const { path, message } of error.issues) {
@@ -113,7 +127,7 @@ export function readVarietyList(bytes: Uint8Array): VarietyList {
           `Row ${row}, ${column} ${JSON.stringify(typed[column]?.slice(0, 60))}: ${message}`
         );
       }
-      return;
+      continue;
     }
 
     const key = matchKey(entry.name);
@@ -124,11 +138,12 @@ export function readVarietyList(bytes: Uint8Array): VarietyList {
         `Row ${row} gives ${entry.name} another ${combined} than row ${earlier?.row}. Keep one, or tell the names apart.`
       );
     else found.set(key, { row: earlier?.row ?? row, entry: combined });
-  });
+  }
   if (problems.length > 0) throw refusalOf(problems);
 
   return {
     entries: [...found.values()].map(({ entry }) => entry),
     ignoredColumns: headings.filter((heading, at) => heading && !columns[at]),
+    unreadTabs,
   };
 }

@@ -1,0 +1,46 @@
+import type { GardenRecord } from '../records/record';
+import type { GardenView } from '../records/view';
+import type { Change } from '../sync/edit';
+import { undoOf } from '../sync/undo';
+import { parentsFirst } from './admit';
+import type { Work } from './table';
+
+/** A judged seedling cannot be deleted, so its verdict goes first. */
+function removalOf(record: GardenRecord): Change {
+  const { type, id } = record;
+  const isJudged = type === 'seedling' && record.fields.verdict !== 'none';
+  return {
+    type,
+    id,
+    deleted: true,
+    ...(isJudged && { fields: { verdict: 'none' } }),
+  };
+}
+
+/**
+ * Takes back the records of an import that were not edited since. Children go
+ * before their parents, so the changes can be saved a batch at a time.
+ */
+export function* undoImported(
+  garden: GardenView,
+  ids: string[]
+): Work<Change[]> {
+  const records = ids.flatMap(id => garden.lookUp(id) ?? []);
+  // An import deletes nothing but a date-only dig that it has the counts for.
+  const revisions = records.map(after => ({
+    before: after.deleted ? { ...after, deleted: false } : undefined,
+    after,
+  }));
+  const changes = undoOf(garden, revisions);
+  const removed = new Set(
+    changes.filter(each => each.deleted).map(({ id }) => id)
+  );
+  const removals: Change[] = [];
+  for (const record of parentsFirst(
+    records.filter(({ id }) => removed.has(id))
+  )) {
+    removals.push(removalOf(record));
+    yield;
+  }
+  return changes.filter(each => !each.deleted).concat(removals.reverse());
+}

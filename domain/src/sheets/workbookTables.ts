@@ -1,0 +1,200 @@
+import { FORMS, SIZE_CLASSES } from '../library/variety';
+import { PARENT_KINDS, VERDICTS } from '../records/breeding';
+import { PLANT_STATUSES, START_TYPES } from '../records/catalogue';
+import type { FieldsOf, RecordType } from '../records/record';
+import {
+  DIG_FORMS,
+  LOSS_REASONS,
+  MOVE_KINDS,
+  STOCK_UNITS,
+} from '../records/storage';
+import {
+  count,
+  day,
+  decimal,
+  id,
+  instant,
+  list,
+  notes,
+  oneOf,
+  place,
+  statusSet,
+  text,
+  year,
+  yesNo,
+  type CellKind,
+} from './workbookCells';
+
+export type WorkbookColumn = [heading: string, kind: CellKind];
+
+interface WorkbookTable<Field extends PropertyKey = string> {
+  tab: string;
+  /**
+   * The link columns come first, by name, for the reader. Their ids, which are
+   * what an import reads, stand at the far right.
+   */
+  links: Partial<Record<Field, string>>;
+  columns: Partial<Record<Field, WorkbookColumn>>;
+}
+
+const traits = {
+  form: ['Form', oneOf(FORMS)],
+  colors: ['Colors', list],
+  sizeClass: ['Size', oneOf(SIZE_CLASSES)],
+} satisfies Record<string, WorkbookColumn>;
+
+const plantLink = { plantId: 'Plant' };
+
+/** One table for each type of record, which serves export and import alike. */
+const TABLES: { [Type in RecordType]?: WorkbookTable<keyof FieldsOf<Type>> } = {
+  plant: {
+    tab: 'Plants',
+    links: { varietyId: 'Library variety', seedlingId: 'Seedling' },
+    columns: {
+      label: ['Own name', text],
+      ...traits,
+      hybridizer: ['Hybridizer', text],
+      notes: ['Notes', notes],
+      position: ['Order', decimal],
+      status: ['Status set by hand', oneOf(PLANT_STATUSES)],
+      statusSet: ['Status set on', statusSet],
+    },
+  },
+  seasonRecord: {
+    tab: 'Plantings',
+    links: plantLink,
+    columns: {
+      year: ['Season', year],
+      source: ['Source', text],
+      plantedOn: ['Planted', day],
+      firstBloomOn: ['First bloom', day],
+      startCount: ['Started with', count],
+      startType: ['Start type', oneOf(START_TYPES)],
+      tubersHeld: ['Tubers on the clumps', count],
+      fromStore: ['From store', yesNo],
+      notes: ['Notes', notes],
+    },
+  },
+  digRecord: {
+    tab: 'Digs',
+    links: plantLink,
+    columns: {
+      year: ['Season', year],
+      dugOn: ['Dug', day],
+      yieldCount: ['Tubers dug', count],
+      plantsDug: ['Plants dug', count],
+      form: ['Stored as', oneOf(DIG_FORMS)],
+      packing: ['Packing', text],
+      location: ['Location', text],
+      someInGround: ['Some left in ground', yesNo],
+    },
+  },
+  stockMove: {
+    tab: 'Stock moves',
+    links: plantLink,
+    columns: {
+      on: ['Date', day],
+      kind: ['What happened', oneOf(MOVE_KINDS)],
+      count: ['Count', count],
+      unit: ['Unit', oneOf(STOCK_UNITS)],
+      location: ['Location', place],
+      toLocation: ['To location', place],
+      tubers: ['Tubers from dividing', count],
+      leftover: ['Left when carried over', count],
+      reason: ['Reason', oneOf(LOSS_REASONS)],
+      note: ['Note', notes],
+    },
+  },
+  stockClaim: {
+    tab: 'Shipped tubers',
+    links: plantLink,
+    columns: { shippedOn: ['Shipped', day], count: ['Count', count] },
+  },
+  cuttingRound: {
+    tab: 'Cuttings',
+    links: plantLink,
+    columns: {
+      year: ['Season', year],
+      round: ['Round', count],
+      taken: ['Taken', count],
+      rooted: ['Rooted', count],
+      planted: ['Planted', count],
+    },
+  },
+  cross: {
+    tab: 'Crosses',
+    links: { seedParentId: 'Seed parent', pollenParentId: 'Pollen parent' },
+    columns: {
+      year: ['Season', year],
+      openPollinated: ['Open pollinated', yesNo],
+      likelyPollen: ['Pollen probably from', text],
+      seedSource: ['Seed source', text],
+      crossedOn: ['Crossed', day],
+      podCount: ['Pods', count],
+      seedCount: ['Seeds', count],
+      notes: ['Notes', notes],
+      seedParentKind: ['Seed parent kind', oneOf(PARENT_KINDS)],
+      pollenParentKind: ['Pollen parent kind', oneOf(PARENT_KINDS)],
+    },
+  },
+  sowing: {
+    tab: 'Sowings',
+    links: { crossId: 'Cross' },
+    columns: {
+      sownOn: ['Sown on', day],
+      sown: ['Seeds sown', count],
+      germinated: ['Came up', count],
+    },
+  },
+  seedling: {
+    tab: 'Seedlings',
+    links: { crossId: 'Cross' },
+    columns: {
+      code: ['Code', text],
+      name: ['Given name', text],
+      year: ['First grown', year],
+      ...traits,
+      notes: ['Notes', notes],
+      verdict: ['Undated verdict', oneOf(VERDICTS)],
+    },
+  },
+  verdict: {
+    tab: 'Verdicts',
+    links: { seedlingId: 'Seedling' },
+    columns: {
+      on: ['Date', day],
+      verdict: ['Verdict', oneOf(VERDICTS)],
+      reasons: ['Reasons', list],
+      note: ['Note', notes],
+    },
+  },
+  wishlistItem: {
+    tab: 'Wishlist',
+    links: { varietyId: 'Variety' },
+    columns: { addedAt: ['Added at', instant] },
+  },
+};
+
+export const ID_HEADING = 'Record ID';
+export const SEASONS_TAB = 'Seasons';
+
+export const WORKBOOK = (
+  Object.entries(TABLES) as [RecordType, WorkbookTable][]
+).map(([type, { tab, links, columns }]) => {
+  const linked = Object.entries(links) as [field: string, heading: string][];
+  const fields = [
+    ...Object.entries(columns),
+    ['createdAt', ['Recorded at', instant]],
+    ...linked.map(([field, heading]) => [field, [`${heading} ID`, id]]),
+  ] as [field: string, WorkbookColumn][];
+  return { type, tab, links: linked, fields };
+});
+export type WorkbookTab = (typeof WORKBOOK)[number];
+
+export const headingOf = (
+  type: RecordType,
+  field?: string
+): string | undefined =>
+  WORKBOOK.find(tab => tab.type === type)?.fields.find(
+    ([name]) => name === field
+  )?.[1][0];

@@ -1,0 +1,21 @@
+import type { RecordCounts } from '@dahlia/domain/sheets/protocol';
+import { t } from 'i18next';
+
+const TYPES = [
+  'plant',
+  'seasonRecord',
+  'digRecord',
+  'stockMove',
+  'cuttingRound',
+  'cross',
+  'sowing',
+  'seedling',
+  'verdict',
+  'wishlistItem',
+] as const;
+
+/** "4 plants, 6 plantings, 4 digs". */
+export const describeRecords = (counts: RecordCounts): string =>
+  TYPES.filter(type => counts[type])
+    .map(type => t(`sheets.records.${type}`, { count: counts[type] }))
+    .join(', ');

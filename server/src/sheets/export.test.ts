@@ -1,0 +1,177 @@
+import { randomUUID } from 'node:crypto';
+import { WORKBOOK } from '@dahlia/domain/sheets/workbookTables';
+import { stockOf } from '@dahlia/domain/stock/stock';
+import { add } from '@dahlia/domain/sync/edit';
+import readXlsxFile from 'read-excel-file/node';
+import { afterAll, beforeAll, expect, test } from 'vitest';
+import { plantSample } from '../sample/plantSample';
+import { GARDEN_SIZES } from '../sample/sampleGarden';
+import { writeChanges } from '../sync/push';
+import { loadGarden } from '../sync/queries';
+import { startTestApi } from '../testing/testApi';
+import { saveChanges } from '../testing/testEdits';
+import { sendSheet } from './testing/sheetCalls';
+
+const TODAY = '2026-02-01';
+let api;
+beforeAll(async () => {
+  api = await startTestApi();
+  api.clock.set(`${TODAY}T12:00:00Z`);
+  await api.addVariety('Café au Lait');
+});
+afterAll(() => api.close());
+
+const member = async () => api.joinGardenPlus(await api.signIn());
+const gardenOf = account => loadGarden(api.db, account.user.id);
+const workbookOf = async account => (await account.get('/export')).rawPayload;
+const storedIn = async (account, id) =>
+  (await account.get(`/plants/${id}/stock`)).json().stored;
+
+async function tabsOf(account) {
+  const sheets = await readXlsxFile(await workbookOf(account));
+  return Object.fromEntries(
+    sheets.map(({ sheet, data: [header, ...rows] }) => [
+      sheet,
+      rows.map(cells =>
+        Object.fromEntries(header.map((heading, at) => [heading, cells[at]]))
+      ),
+    ])
+  );
+}
+
+async function expectSameGarden(one, other) {
+  const [a, b] = [await gardenOf(one), await gardenOf(other)];
+  for (const { type } of WORKBOOK) {
+    expect(b.count(type), type).toBe(a.count(type));
+    for (const record of a.all(type))
+      expect(b.lookUp(record.id)).toEqual(record);
+  }
+  for (const { id } of a.all('plant'))
+    expect(stockOf(b, id, TODAY).stored).toBe(stockOf(a, id, TODAY).stored);
+}
+
+test('export is for members, and has a dated name', async () => {
+  expect((await (await api.signIn()).get('/export')).json().code).toBe(
+    'membership_needed'
+  );
+  const reply = await (await member()).get('/export');
+  expect(reply.headers['content-disposition']).toContain(
+    'dahlia-garden-2026-02-01.xlsx'
+  );
+});
+
+test('text stays text, days stay days, and zero is not blank', async () => {
+  const account = await member();
+  const names = [
+    '3-12',
+    '007',
+    '26-1',
+    '26-2',
+    '26-10',
+    '26-100',
+    '=A1',
+    'Café "Lait", O’Neil <b>',
+  ];
+  const [a, b, c, ...rest] = names.map(() => randomUUID());
+  const dig = (plantId, yieldCount) =>
+    add('digRecord', randomUUID(), {
+      plantId,
+      dugOn: '2025-11-01',
+      yieldCount,
+    });
+  const notes = ' Two\nlines & _x0041_ ';
+  await saveChanges(
+    account,
+    ...[a, b, c, ...rest]
+      .map((id, at) => add('plant', id, { label: names[at], notes }))
+      .reverse(),
+    add('seasonRecord', randomUUID(), {
+      plantId: a,
+      plantedOn: '2025-05-10',
+      firstBloomOn: '2025-08-01',
+    }),
+    ...[dig(a, 0), dig(b, null), dig(c, 8)],
+    add('stockMove', randomUUID(), {
+      plantId: c,
+      on: TODAY,
+      kind: 'moved',
+      count: 2,
+      location: '',
+      toLocation: 'Shed',
+    }),
+    add('cross', randomUUID(), { seedParentId: a, pollenParentId: b }),
+    add('cross', randomUUID(), { seedParentId: c, openPollinated: true })
+  );
+  const { Seasons, Crosses } = await tabsOf(account);
+  expect(Seasons.map(row => row.Name)).toEqual(names);
+  expect(Seasons[0]).toMatchObject({
+    Planted: new Date('2025-05-10'),
+    'Days to bloom': 83,
+  });
+  for (const heading of ['Tubers dug', 'Tubers stored today'])
+    expect(Seasons.slice(0, 3).map(row => row[heading])).toEqual([0, null, 8]);
+  expect(Crosses.map(row => row['Pollen parent'])).toEqual(['007', null]);
+
+  const other = await member();
+  await sendSheet(other, await workbookOf(account));
+  await expectSameGarden(account, other);
+}, 60_000);
+
+test('shipped tubers count once, in a new account and in the same one', async () => {
+  const [seller, other] = [await member(), await member()];
+  const plantId = randomUUID();
+  const owner = {
+    ...seller.user,
+    memberUntil: new Date(seller.user.memberUntil),
+  };
+  const changes = [
+    add('plant', plantId, { label: 'Sold' }),
+    add('digRecord', randomUUID(), {
+      plantId,
+      dugOn: '2025-11-01',
+      yieldCount: 10,
+    }),
+    add('stockClaim', randomUUID(), {
+      plantId,
+      count: 3,
+      shippedOn: '2026-01-05',
+    }),
+  ];
+  await api.db.transaction(tx =>
+    writeChanges(tx, api.services, owner, changes, { writesClaims: true })
+  );
+  const workbook = await workbookOf(seller);
+  await sendSheet(other, workbook);
+  await sendSheet(seller, workbook);
+  await sendSheet(seller, await workbookOf(other));
+  expect([
+    await storedIn(seller, plantId),
+    await storedIn(other, plantId),
+  ]).toEqual([7, 7]);
+}, 60_000);
+
+test('a serious garden goes out, comes in the same, and is undone', async () => {
+  const [grower, other] = [await member(), await member()];
+  await plantSample(api.services, grower.user.id, {
+    size: GARDEN_SIZES.serious,
+    seed: 6,
+    today: TODAY,
+    mediaIds: [],
+  });
+  const workbook = await workbookOf(grower);
+  const report = (await sendSheet(other, workbook)).json();
+  expect(report.problems).toEqual([]);
+  await expectSameGarden(grower, other);
+  expect(
+    (await other.post(`/import/${report.importId}/undo`)).json().kept
+  ).toBe(0);
+
+  const free = (
+    await sendSheet(await api.signIn(), workbook, { dryRun: true })
+  ).json();
+  expect(free).toMatchObject({
+    problemCount: 0,
+    added: { seedling: 20 },
+    withheld: { seedling: 2_980 },
+  });
+}, 240_000);

@@ -1,0 +1,26 @@
+import { setImmediate } from 'node:timers/promises';
+import type { Change } from '@dahlia/domain/sync/edit';
+import type { UserRow } from '../accounts/tables';
+import type { Database } from '../db/database';
+import type { Services } from '../platform/services';
+import { lockGarden, writeChanges } from '../sync/push';
+
+const BATCH = 1_000;
+
+/** Many edits in one transaction. Gives the change numbers that they took. */
+export async function writeInBatches(
+  tx: Database,
+  services: Services,
+  owner: UserRow,
+  changes: Change[],
+  onProgress?: (done: number, total: number) => void
+) {
+  const { seq: fromSeq } = await lockGarden(tx, owner.id);
+  for (let done = 0; done < changes.length; done += BATCH) {
+    onProgress?.(done, changes.length);
+    await writeChanges(tx, services, owner, changes.slice(done, done + BATCH));
+    await setImmediate();
+  }
+  const { seq: toSeq } = await lockGarden(tx, owner.id);
+  return { fromSeq, toSeq };
+}
