@@ -37,7 +37,8 @@ export function GardenGrid({ view, selection: { ids, toggle } }: Props) {
     <List
       ref={list}
       data={view.entries}
-      keyExtractor={entry => entry.id}
+      // By place, so that a screen reader meets tiles in the order shown.
+      keyExtractor={(_, index) => String(index)}
       minItemWidth={156}
       keyboardDismissMode="on-drag"
       header={!ids && !typed && <GardenJobRow />}

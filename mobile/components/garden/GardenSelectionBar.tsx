@@ -1,10 +1,13 @@
 import type { PlantSummary } from '@dahlia/domain/garden/plantSummaries';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { loadOnDemand } from '@/components/layout/loadOnDemand';
 import { Row } from '@/components/layout/Row';
 import { Button } from '@/components/ui/Button';
+import { useIsOnTop } from '@/hooks/useIsOnTop';
+import { onDismissKey } from '@/services/dismissKey';
 import { bringPlantsBack } from '@/stores/catalogue/plantStatus';
+import { useOverlays } from '@/stores/overlays';
 
 const PlantManySheet = loadOnDemand(() => import('./PlantManySheet'));
 const MarkManySheet = loadOnDemand(() => import('./MarkManySheet'));
@@ -18,6 +21,12 @@ interface Props {
 export function GardenSelectionBar({ plants, onDone }: Props) {
   const { t } = useTranslation();
   const [open, setOpen] = useState<'plant' | 'mark' | 'remove'>();
+  const hasSheet = useOverlays(sheets => sheets.length > 0);
+  const takesBack = useIsOnTop() && !hasSheet;
+  useEffect(
+    () => (takesBack ? onDismissKey(onDone) : undefined),
+    [takesBack, onDone]
+  );
   const disabled = plants.length === 0;
   const areGone = !disabled && plants.every(plant => !plant.isActive);
   const sheet = { plants, onClose: () => setOpen(undefined), onSaved: onDone };

@@ -1,5 +1,6 @@
 import { plantsLike, separateLabel } from '@dahlia/domain/garden/addPlant';
 import { bringBack } from '@dahlia/domain/garden/changeStatus';
+import { matchVerdict } from '@dahlia/domain/garden/seedlingPlants';
 import type { Variety } from '@dahlia/domain/library/variety';
 import { add, update } from '@dahlia/domain/sync/edit';
 import { t } from 'i18next';
@@ -48,7 +49,12 @@ export async function askIfThere(
       count: 1,
     }),
     changes: [
-      ...(same.isActive ? [] : [bringBack(garden, same.plant, moment)]),
+      ...(same.isActive
+        ? []
+        : [
+            bringBack(garden, same.plant, moment),
+            ...matchVerdict(garden, same.plant, false, moment),
+          ]),
       ...(link ? [update(same.plant, { varietyId: variety.id })] : []),
     ],
     varieties: variety && [variety],
