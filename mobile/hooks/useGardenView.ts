@@ -49,8 +49,10 @@ export function useGardenView() {
     [raised, plants]
   );
   const sorted = useMemo(() => sortPlants(plants, sort), [plants, sort]);
-  const foundPlants = useFound(sorted, filters, typed);
-  const foundSeedlings = useFound(seedlings, filters, typed);
+  // A letter shows at once, and the next one may interrupt drawing the tiles.
+  const sought = useDeferredValue(typed);
+  const foundPlants = useFound(sorted, filters, sought);
+  const foundSeedlings = useFound(seedlings, filters, sought);
 
   const entries: readonly GardenEntry[] = useMemo(
     () =>

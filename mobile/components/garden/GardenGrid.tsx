@@ -28,7 +28,7 @@ export function GardenGrid({ view, selection: { ids, toggle } }: Props) {
     (entry: GardenEntry) =>
       entry instanceof PlantSummary
         ? navigation.navigate('Plant', { plantId: entry.id })
-        : navigation.navigate('Gallery', { seedlingId: entry.id }),
+        : navigation.navigate('Seedling', { seedlingId: entry.id }),
     [navigation]
   );
   const tick = useCallback(({ id }: GardenEntry) => toggle(id), [toggle]);
@@ -40,6 +40,7 @@ export function GardenGrid({ view, selection: { ids, toggle } }: Props) {
       // By place, so that a screen reader meets tiles in the order shown.
       keyExtractor={(_, index) => String(index)}
       minItemWidth={156}
+      drawDistance={100}
       keyboardDismissMode="on-drag"
       header={!ids && !typed && <GardenJobRow />}
       empty={<GardenNoMatches view={view} />}
