@@ -6,6 +6,9 @@ import { broodOf, type SeedlingSummary } from './seedlingSummaries';
 
 export const GENERATIONS_DRAWN = 4;
 
+/** Midway down a full tree, the root would start off a phone's screen. */
+const LOWEST_ROOT_ROW = 4;
+
 export const crossBehind = (garden: Garden, { seedling }: Parent) =>
   find(garden, 'cross', seedling?.seedling.fields.crossId);
 
@@ -43,7 +46,9 @@ export function ancestorsOf(
     const names = parentNames(garden, cross);
     const first = place(`${path}s`, names.seed, seed);
     const last = seed ? place(`${path}p`, names.pollen, pollen) : first;
-    node.row = first.childRow = last.childRow = (first.row + last.row) / 2;
+    const midway = (first.row + last.row) / 2;
+    node.row = path ? midway : Math.min(midway, LOWEST_ROOT_ROW);
+    first.childRow = last.childRow = node.row;
     return node;
   }
 

@@ -36,6 +36,7 @@ export function CrossCard({ garden, cross, onPress }: Props) {
       title={crossName(garden, cross)}
       picture={<CrossPictures {...parents} />}
       badges={[
+        { label: stageLabel, tone: stage === 'noSeed' ? 'neutral' : 'action' },
         isSelfing(parents) && { label: t('crosses.selfed'), tone: 'gold' },
       ]}
       facts={[
@@ -55,10 +56,6 @@ export function CrossCard({ garden, cross, onPress }: Props) {
       onPress={onPress}
     >
       <Row wrap gap="xs">
-        <Badge
-          label={stageLabel}
-          tone={stage === 'noSeed' ? 'neutral' : 'action'}
-        />
         {tallyBadges(tally).map(badge => (
           <Badge key={badge.label} {...badge} />
         ))}

@@ -49,6 +49,13 @@ export function GardenNoMatches({ view }: { view: GardenView }) {
           onPress={() => navigation.navigate('AddPlants', { q })}
         />
       )}
+      {status === 'seedling' && !isNarrowed && (
+        <Button
+          icon="add"
+          label={t('seedlings.new')}
+          onPress={() => navigation.navigate('NewSeedling')}
+        />
+      )}
     </NothingHere>
   );
 }
