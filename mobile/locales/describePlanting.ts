@@ -1,8 +1,10 @@
+import type { Day } from '@dahlia/domain/common/days';
 import type { PlantingValues } from '@dahlia/domain/seasons/planting';
-import type { Overdraw } from '@dahlia/domain/seasons/supply';
+import type { Overdraw, Supply } from '@dahlia/domain/seasons/supply';
 import { t } from 'i18next';
 import { describeStart } from './describeStart';
-import { describeCount } from './describeStock';
+import { describeAmount, describeCount } from './describeStock';
+import { formatShortDay } from './format';
 
 /** "3 tubers", or "1 clump (7 tubers)" for a clump that was counted. */
 export function describePlanting(values: PlantingValues): string {
@@ -11,6 +13,13 @@ export function describePlanting(values: PlantingValues): string {
   const tubers = describeCount(values.tubersHeld, 'tuber');
   return t('planting.held', { start, tubers });
 }
+
+/** An earlier day is named, since the count may have changed since. */
+export const describeSupply = (supply: Supply, today: Day): string =>
+  t(supply.on < today ? 'planting.inStoreOn' : 'planting.inStore', {
+    amount: describeAmount(supply),
+    day: formatShortDay(supply.on),
+  });
 
 export const describeOverdraw = ({ kind, by, unit }: Overdraw): string =>
   t(`planting.${kind}`, { amount: describeCount(by, unit) });

@@ -5,6 +5,8 @@ import { plantableOf, stockOf } from '../stock/stock';
 
 /** What a plant's store can give to a planting. */
 export interface Supply {
+  /** The planting's day, which is 1 May if it has none. */
+  on: Day;
   tubers: number;
   clumps: number;
   /** The tubers that are neither listed for sale nor planned. */
@@ -29,7 +31,8 @@ export function supplyOf(
 ): Supply {
   const { plantId, year, plantedOn } = at;
   const view = exceptId ? leavingOut(garden, exceptId) : garden;
-  const stock = stockOf(view, plantId, plantedOn ?? `${year}-05-01`);
+  const on = plantedOn ?? `${year}-05-01`;
+  const stock = stockOf(view, plantId, on);
   const tubers = plantableOf(stock, year, 'tuber');
   const clumps = plantableOf(stock, year, 'clump');
   const countedClumps = stock.lots.flatMap(lot => {
@@ -41,6 +44,7 @@ export function supplyOf(
       : [];
   });
   return {
+    on,
     tubers,
     clumps,
     free: Math.max(0, tubers - stock.listed - stock.planned),

@@ -10,12 +10,13 @@ import { InsetGroup } from '@/components/forms/InsetGroup';
 import { SwitchField } from '@/components/forms/SwitchField';
 import { Notice } from '@/components/ui/Notice';
 import type { PlantingForm } from '@/hooks/usePlantingForm';
-import { describeOverdraw } from '@/locales/describePlanting';
-import { describeAmount } from '@/locales/describeStock';
+import { useToday } from '@/hooks/useToday';
+import { describeSupply, describeOverdraw } from '@/locales/describePlanting';
 
 /** What is in store and whether this planting draws on it, where that matters. */
 export function PlantingStoreFields({ form }: { form: PlantingForm }) {
   const { t } = useTranslation();
+  const today = useToday();
   const { values, supply, control, setFromStore } = form;
   const overdraw = overdrawOfPlanting(values, supply);
   if (!canDraw(values, supply) && !overdraw) return null;
@@ -31,7 +32,7 @@ export function PlantingStoreFields({ form }: { form: PlantingForm }) {
     <InsetGroup>
       <SwitchField
         label={t('planting.fromStore')}
-        hint={t('planting.inStore', { amount: describeAmount(supply) })}
+        hint={describeSupply(supply, today)}
         value={values.fromStore}
         onChange={setFromStore}
       />

@@ -12,8 +12,13 @@ import {
   type StartChoice,
   type StartRow,
 } from '@/hooks/useStartSeason';
-import { describeOverdraw, describePlanting } from '@/locales/describePlanting';
-import { describeAmount, dotted } from '@/locales/describeStock';
+import { useToday } from '@/hooks/useToday';
+import {
+  describeSupply,
+  describeOverdraw,
+  describePlanting,
+} from '@/locales/describePlanting';
+import { dotted } from '@/locales/describeStock';
 import { formatShortDay } from '@/locales/format';
 import { size } from '@/theme/tokens';
 
@@ -25,6 +30,7 @@ interface Props {
 
 export function StartSeasonRow({ row, onChoose, onOpenForm }: Props) {
   const { t } = useTranslation();
+  const today = useToday();
   const { plant, supply, plan, seasons } = row.starter;
   const { name } = plant;
   const supplier = firstSupplierOf(seasons);
@@ -42,7 +48,7 @@ export function StartSeasonRow({ row, onChoose, onOpenForm }: Props) {
     }
     if (!supply.isCounted) return null;
     return supply.tubers + supply.clumps > 0
-      ? t('planting.inStore', { amount: describeAmount(supply) })
+      ? describeSupply(supply, today)
       : t('startSeason.noneLeft');
   }
 

@@ -24,6 +24,7 @@ export const planting = {
   planHint: 'This date is ahead, so it is saved as a plan.',
   fromStore: 'Take from my store',
   inStore: '{{amount}} in store',
+  inStoreOn: '{{amount}} in store on {{day}}',
   tubersHeld_one: 'Tubers on this clump',
   tubersHeld_other: 'Tubers on these clumps',
   heldHint: 'Clumps that you counted at digging are stored as tubers.',
@@ -44,9 +45,9 @@ export const startSeason = {
   basis: 'Counts',
   bases: { lastYear: 'As last year', inStore: 'All in store' },
   search: 'Search plants',
-  ticked: '{{ticked, number}} of {{total, number}} ticked',
-  tickAll: 'Tick all',
-  tickNone: 'Tick none',
+  ticked: '{{ticked, number}} of {{total, number}} selected',
+  tickAll: 'Select all',
+  tickNone: 'Select none',
   countOf: '{{name}}, how many',
   detailsOf: '{{name}}, more details',
   from: 'From {{source}}',
@@ -61,7 +62,7 @@ export const startSeason = {
   planned_one: 'Planned {{count, number}} dahlia for {{day}}',
   planned_other: 'Planned {{count, number}} dahlias for {{day}}',
   badCount: '{{name}}: {{problem}}',
-  zero: 'Enter 1 or more, or untick it.',
+  zero: 'Enter 1 or more, or uncheck it.',
   overdrawTitle: 'More than is free in store',
   overdraw_one: '{{names}} needs more than is free. No count goes below 0.',
   overdraw_other:
@@ -75,7 +76,7 @@ export const startSeason = {
 
 export const bloomWalk = {
   title: 'Bloom walk',
-  hint: 'Tap a plant when its first flower opens',
+  hint: 'Tap each new bloom',
   today: 'First bloom today',
   marked: '{{name}} is in bloom',
   cleared: 'Cleared the first bloom of {{name}}',

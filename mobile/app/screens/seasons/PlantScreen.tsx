@@ -29,8 +29,8 @@ export default function PlantScreen({
       <PhotoStrip plantId={plant.id} year={year} />
       <PlantStockCard plantId={plant.id} year={year} />
       <PlantLifeCard seasons={seasons} year={year} onChange={showYear} />
-      <SuggestVarietyButton plant={plant.plant} />
       <ParentageCard kind="plant" id={plant.id} />
+      <SuggestVarietyButton plant={plant.plant} />
     </Screen>
   );
 }
