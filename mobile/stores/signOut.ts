@@ -2,6 +2,7 @@ import { t } from 'i18next';
 import { accountService } from '@/services/account.service';
 import { deviceStore } from '@/services/deviceStore';
 import { tabs } from '@/services/tabs';
+import { hasQueuedEdits } from './garden/editQueue';
 import { useGardenState } from './garden/gardenState';
 import { accountPrefix } from './garden/replica';
 import { forgetPictures } from './photos/seenPictures';
@@ -9,13 +10,24 @@ import { countUnsentPhotos } from './photos/unsentPhotos';
 import { askConfirm } from './questions';
 import { currentUser, keepSession } from './signIn';
 
+/** It waits for a running sync, so only then can it ask what is to be spared. */
+async function wipeAccount(
+  accountId: string,
+  isSpared?: (prefix: string) => Promise<boolean>
+): Promise<void> {
+  const prefix = accountPrefix(accountId);
+  await tabs.exclusively(`garden/${accountId}`, async () => {
+    const keys = await deviceStore.keys(prefix);
+    if (currentUser()?.id === accountId || (await isSpared?.(prefix))) return;
+    await deviceStore.remove(keys);
+    await forgetPictures(accountId);
+  });
+}
+
 /** Signs out here and removes what this device holds of the account. */
 export async function forgetAccount(accountId: string): Promise<void> {
   await keepSession(null);
-  await tabs.exclusively(`garden/${accountId}`, async () =>
-    deviceStore.remove(await deviceStore.keys(accountPrefix(accountId)))
-  );
-  await forgetPictures(accountId);
+  await wipeAccount(accountId);
 }
 
 /** Unsent work stays on the device for that account's next sign-in. */
@@ -40,6 +52,9 @@ export async function signOut(): Promise<void> {
   if (!isSure) return;
   // Offline the token cannot be ended, but this device still forgets it.
   await accountService.signOut().catch(() => undefined);
-  const isAllSent = count === 0 && phase === 'open';
-  await (isAllSent ? forgetAccount(user.id) : keepSession(null));
+  // Work can be saved, here or in another tab, while that call waits.
+  const hasPhotos = (await countUnsentPhotos()) > 0;
+  await keepSession(null);
+  if (count > 0 || phase !== 'open' || hasPhotos) return;
+  await wipeAccount(user.id, prefix => hasQueuedEdits(deviceStore, prefix));
 }

@@ -14,6 +14,12 @@ export interface QueuedEdit {
   varieties: Variety[];
 }
 
+/** Asks the device, so it also knows what another tab has just saved. */
+export const hasQueuedEdits = async (
+  store: KeyValueStore,
+  prefix: string
+): Promise<boolean> => (await store.keys(`${prefix}queue/`)).length > 0;
+
 /**
  * Edits on their way to the server. Each has a key of its own and is never
  * rewritten, so two tabs cannot overwrite each other's work.

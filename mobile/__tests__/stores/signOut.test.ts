@@ -1,0 +1,38 @@
+import { accountService } from '@/services/account.service';
+import { deviceStore } from '@/services/deviceStore';
+import { useGardenState } from '@/stores/garden/gardenState';
+import { accountPrefix } from '@/stores/garden/replica';
+import { currentUser, keepSession } from '@/stores/signIn';
+import { signOut } from '@/stores/signOut';
+
+jest.mock('expo-secure-store', () => ({
+  setItemAsync: jest.fn(),
+  deleteItemAsync: jest.fn(),
+}));
+jest.mock('@/stores/photos/seenPictures', () => ({
+  forgetPictures: jest.fn(),
+}));
+
+const prefix = accountPrefix('grower');
+
+beforeEach(async () => {
+  await keepSession({ token: 'token', user: { id: 'grower' } });
+  useGardenState.setState({ phase: 'open' });
+  await deviceStore.write([[`${prefix}copy/head`, '{}']]);
+});
+
+test('signing out with everything sent leaves nothing on the device', async () => {
+  jest.spyOn(accountService, 'signOut').mockResolvedValue({});
+  await signOut();
+  expect(await deviceStore.keys(prefix)).toEqual([]);
+});
+
+test('an edit saved while signing out waits for the server is kept', async () => {
+  const late = `${prefix}queue/late`;
+  jest
+    .spyOn(accountService, 'signOut')
+    .mockImplementation(() => deviceStore.write([[late, '{}']]));
+  await signOut();
+  expect(currentUser()).toBeUndefined();
+  expect(await deviceStore.keys(prefix)).toContain(late);
+});
