@@ -4,6 +4,11 @@ import { api } from '@/services/api';
 
 const PAGE = 2;
 export const CODE = '246810';
+export const APPLE = {
+  nonce: 'nonce',
+  token: 'identity',
+  refusal: 'Apple did not confirm this sign-in.',
+};
 
 export const VARIETIES = [
   ['Café au Lait', 'decorative'],
@@ -62,11 +67,17 @@ function answer({ url, params = {}, data }) {
     case '/varieties':
       return { data: libraryPage(params) };
     case '/site':
-      return { data: { mode: 'local' } };
+      return { data: { mode: 'local', appleSignIn: true } };
     case '/auth/verify':
       return body.code === CODE
         ? { data: sessionFor(body.email) }
         : refusal(422, 'wrong_code', 'That code is not right.');
+    case '/auth/apple/nonce':
+      return { data: { nonce: APPLE.nonce } };
+    case '/auth/apple':
+      return body.identityToken === APPLE.token
+        ? { data: sessionFor('apple@example.com') }
+        : refusal(422, 'apple_refused', APPLE.refusal);
     case '/media':
       return { data: { mediaId: '00000000-0000-4000-8000-0000000000ff' } };
     case '/auth/code':

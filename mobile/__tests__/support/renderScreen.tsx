@@ -18,6 +18,13 @@ export function renderScreen(element) {
   queryClient.clear();
   // Timers for forgetting queries would keep Jest running.
   queryClient.setQueryDefaults([], { gcTime: Infinity });
+  queryClient.setDefaultOptions({
+    ...queryClient.getDefaultOptions(),
+    mutations: {
+      ...queryClient.getDefaultOptions().mutations,
+      gcTime: Infinity,
+    },
+  });
   useQuestions.setState([], true);
   return render(
     <NavigationContainer
