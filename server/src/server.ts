@@ -2,6 +2,7 @@ import { existsSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import { buildApp, SWEEPS } from './app';
 import { loadStarterList } from './library/load';
+import { voidPracticeOrders } from './market/practiceOrders';
 import type { Services } from './platform/services';
 import { SetupError } from './platform/setupError';
 import { scheduleSweeps } from './platform/sweeps';
@@ -23,6 +24,7 @@ export async function startServer(services: Services): Promise<RunningServer> {
   const { HOST, PORT } = services.settings;
   await loadStarterList(services.db);
   const servesWebApp = existsSync(`${WEB_ROOT}/index.html`);
+  await voidPracticeOrders(services);
   const app = await buildApp(services, servesWebApp ? WEB_ROOT : undefined);
 
   const url = await app

@@ -24,7 +24,12 @@ export async function claimFor(shop: Shop, order: OrderRow): Promise<void> {
   if (plantId) await setClaim(shop, id, { plantId, count, shippedOn });
 }
 
-async function restock(shop: Shop, { listingId, qty }: OrderRow) {
+export async function giveStockBack(
+  shop: Shop,
+  order: OrderRow
+): Promise<void> {
+  const { listingId, qty } = order;
+  await claimFor(shop, order);
   const listing = listingId && (await listingIn(shop, listingId));
   if (!listing) return;
   const quantity = Math.min(listing.quantity + qty, MAX_QUANTITY);
@@ -65,8 +70,8 @@ export async function advance(
     .returning()
     .then(onlyRow);
 
-  if (event === 'ship' || givesStockBack(next)) await claimFor(shop, next);
-  if (givesStockBack(next)) await restock(shop, next);
+  if (event === 'ship') await claimFor(shop, next);
+  if (givesStockBack(next)) await giveStockBack(shop, next);
   await mailParties(shop, next, event);
   return next;
 }

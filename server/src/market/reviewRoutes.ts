@@ -72,7 +72,11 @@ export function reviewRoutes(api: Api, services: Services): void {
         .update(reviews)
         .set({ reply: request.body.text })
         .where(
-          and(eq(reviews.id, request.params.id), eq(reviews.sellerId, user.id))
+          and(
+            eq(reviews.id, request.params.id),
+            eq(reviews.sellerId, user.id),
+            countedReviews(services)
+          )
         )
         .returning();
       if (!review) throw new Refusal('not_found', 'You have no such review.');

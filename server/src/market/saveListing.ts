@@ -8,16 +8,20 @@ import {
 } from '@dahlia/domain/market/listing';
 import { survivorOf } from '@dahlia/domain/records/merged';
 import { find } from '@dahlia/domain/records/view';
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { toUser } from '../accounts/users';
 import { varieties } from '../library/tables';
 import { requireOwnPictures } from '../media/pictures';
 import { StoredGarden } from '../sync/storedGarden';
+import { countedOrders } from './readOrders';
 import { listingIn, noSuchListing, type Shop, storeListing } from './shop';
 import { type ListingRow, listings, orders } from './tables';
 
 const invalid = (field: string, message: string) =>
   new Refusal('invalid', message, field);
+
+const hasOrders = ({ tx, services }: Shop, id: string) =>
+  tx.$count(orders, and(eq(orders.listingId, id), countedOrders(services)));
 
 /** A plant lends its name to a listing that has none. */
 async function withPlant(
@@ -87,7 +91,7 @@ export async function changeListing(
   // A canceled order restocks its listing, which must still be the same thing.
   const isAnother =
     row.type !== before.type || row.varietyId !== before.varietyId;
-  if (isAnother && (await shop.tx.$count(orders, eq(orders.listingId, id))))
+  if (isAnother && (await hasOrders(shop, id)))
     throw new Refusal(
       'conflict',
       'This listing has orders, so its variety and type stay. Make a new listing instead.'
@@ -103,7 +107,7 @@ export async function createListing(
   const sent = await listingIn(shop, id);
   if (sent) {
     // The first reply was lost, and some may have sold since.
-    const hasSold = await shop.tx.$count(orders, eq(orders.listingId, id));
+    const hasSold = await hasOrders(shop, id);
     const quantity = hasSold ? sent.quantity : fields.quantity;
     await changeListing(shop, id, { ...fields, quantity });
     return id;
