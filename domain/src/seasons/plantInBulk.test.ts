@@ -44,3 +44,19 @@ test('a plan keeps its count and gets the date', () => {
     { plantedOn: '2026-05-14', startCount: 3 },
   ]);
 });
+
+test.each([
+  [3, 8],
+  [null, 0],
+])('a clump of %s counted together takes its tubers', (plantsDug, left) => {
+  const garden = new TestGarden();
+  const plantId = garden.add('plant', { label: 'Cornel' }).id;
+  const dig = { year: 2025, dugOn: '2025-11-01', form: 'wholeClump' };
+  garden.add('digRecord', { plantId, ...dig, yieldCount: 12, plantsDug });
+  const planting = { plantId, plantedOn: TODAY, startCount: 1 };
+  garden.edit(
+    ...plantInBulk(garden, { ...planting, startType: 'clump' }, TODAY)
+  );
+  const { stored, history } = stockOf(garden, plantId, TODAY);
+  expect([stored, history.at(-1).short]).toEqual([left, 0]);
+});

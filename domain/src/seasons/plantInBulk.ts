@@ -5,12 +5,13 @@ import { add, update, type Change } from '../sync/edit';
 import {
   BLANK_PLANTING,
   isOwnLine,
+  likelyTubersHeld,
   presetFromStore,
   type PlantingValues,
 } from './planting';
 import { isPlan, seasonOf } from './seasons';
 import { OWN_STOCK } from './sources';
-import { supplyOf } from './supply';
+import { supplyOf, type Supply } from './supply';
 
 export interface BulkPlanting extends Pick<
   PlantingValues,
@@ -52,6 +53,18 @@ export function addSeasonOnce(
 }
 
 /**
+ * Counted clumps lie in the store as tubers, and a bulk job cannot ask how many
+ * each held. It takes their share of the dig, or all of a dig of unknown size.
+ */
+function tubersOnClumps(supply: Supply, clumps: number | null): number | null {
+  const [dig] = supply.countedClumps;
+  if (!dig || !clumps || supply.clumps > 0) return null;
+  return (
+    likelyTubersHeld(supply, clumps) ?? Math.min(dig.tubers, supply.tubers)
+  );
+}
+
+/**
  * Starts one plant's season as part of a bulk job. Doing it twice or on two
  * phones makes one planting. A plan only gets its date, and a plant that is in
  * the ground is left alone.
@@ -70,11 +83,17 @@ export function plantInBulk(
 
   const supply = supplyOf(garden, { plantId, year, plantedOn });
   const isOwn = source === '' && isOwnLine(garden, plantId, year, supply);
+  const fromStore = presetFromStore({ startType, source }, supply);
+  const tubersHeld =
+    fromStore && startType === 'clump'
+      ? tubersOnClumps(supply, planting.startCount)
+      : null;
   return [
     addSeasonOnce(garden, plantId, year, {
       ...planting,
       source: isOwn ? OWN_STOCK : source,
-      fromStore: presetFromStore({ startType, source }, supply),
+      fromStore,
+      ...(tubersHeld && { tubersHeld }),
     }),
   ];
 }

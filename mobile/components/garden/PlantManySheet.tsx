@@ -70,6 +70,7 @@ export default function PlantManySheet({ plants, onClose, onSaved }: Props) {
   const day = daySchema.safeParse(
     useWatch({ control, name: 'plantedOn' })
   ).data;
+  const startType = useWatch({ control, name: 'startType' });
   const year = yearOf(day ?? today);
   const skipped = plants.length - unplanted(year).length;
 
@@ -111,6 +112,9 @@ export default function PlantManySheet({ plants, onClose, onSaved }: Props) {
           label: t(`starts.types.${value}`),
         }))}
       />
+      {startType === 'clump' && (
+        <Notice message={t('garden.select.countedClumps')} />
+      )}
       <BoundCountField
         stepper
         control={control}
