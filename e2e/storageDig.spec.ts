@@ -142,6 +142,13 @@ test('a number stays with its row, then clumps are divided and the store checked
   await page.getByRole('radio', { name: /By place/ }).tap();
   await button(page, /Not checked yet/).tap();
   await button(page, 'Check this place').tap();
+  // A loss that is called off must not become a recount on leaving the row.
+  await enterCount(page, 3, 'Lost 3');
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: 'Close' })
+    .first()
+    .tap();
   await button(page, 'Still 12').tap();
   await enterCount(page, 8, 'Found 8');
   await enterCount(page, 2, 'Lost 2');

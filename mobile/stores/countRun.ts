@@ -93,6 +93,10 @@ export class CountRun<Row extends CountRow> {
     this.store.setState(({ digits }) => ({ digits: digits.slice(0, -1) }));
   }
 
+  clear(): void {
+    this.store.setState(BLANK);
+  }
+
   step(stepped: number): void {
     this.store.setState({ key: this.row?.key ?? null, stepped });
   }

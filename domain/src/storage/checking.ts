@@ -3,7 +3,7 @@ import { compareText, sortKey } from '../common/text';
 import type { PlantSummary } from '../garden/plantSummaries';
 import { STOCK_UNITS } from '../records/storage';
 import type { MoveLine } from '../stock/history';
-import { countOf, type Amount, type StockUnit } from '../stock/lots';
+import { amountOf, countOf, type Amount, type StockUnit } from '../stock/lots';
 import { placeKey } from '../stock/places';
 import type { Stock } from '../stock/stock';
 import { rowMemory, type CountRow } from './countRows';
@@ -66,7 +66,10 @@ export function checkRows(
   );
 }
 
-export interface StocktakeRow extends CountRow, Amount {}
+export interface StocktakeRow extends CountRow, Amount {
+  /** What the books hold at other places, which a count here adds to. */
+  readonly elsewhere: Amount;
+}
 
 const rememberStocktakes = rowMemory<StocktakeRow>();
 
@@ -84,8 +87,10 @@ export function stocktakeRows(
       return {
         key: plant.id,
         plant,
-        tubers: countOf(lots, 'tuber'),
-        clumps: countOf(lots, 'clump'),
+        ...amountOf(lots),
+        elsewhere: amountOf(
+          plant.stock.lots.filter(lot => !lots.includes(lot))
+        ),
         isDone: last?.on === today && last.record.fields.kind === 'recount',
       };
     })

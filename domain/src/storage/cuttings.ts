@@ -100,7 +100,9 @@ export function saveRound(
 
   const { potting, pottingId, planting, plantingId } = linksOfRound(garden, id);
   if (values.potted) {
-    const move = { plantId: key.plantId, on: today, count: values.potted };
+    // A past year's round must not take from the tubers dug since.
+    const on = key.year < cuttingYearOf(today) ? `${key.year}-03-01` : today;
+    const move = { plantId: key.plantId, on, count: values.potted };
     changes.push(
       potting
         ? update(potting, { count: values.potted })

@@ -7,6 +7,7 @@ import {
   addDig,
   digProgressOf,
   leaveInGround,
+  linkPlansToStore,
   type DigFields,
   type DigProgress,
 } from './digging';
@@ -56,6 +57,10 @@ export function digTally(rows: readonly DigRow[]) {
   return { done: toDig.filter(row => row.isDone).length, total: toDig.length };
 }
 
+/** With some still in the ground, a new number is the rest and no correction. */
+export const mainActionOf = ({ digs }: DigProgress): 'count' | 'again' =>
+  digs.at(-1)?.fields.someInGround ? 'again' : 'count';
+
 /** What one press of the keypad records for a plant. */
 export function digChanges(
   garden: GardenView,
@@ -80,6 +85,11 @@ export function digChanges(
         ...(isBare && { form, packing, location }),
         yieldCount: count ?? last.fields.yieldCount,
         plantsDug: plants ?? last.fields.plantsDug ?? plantsLeft,
+      }),
+      ...linkPlansToStore(garden, {
+        plantId,
+        year: settings.year,
+        yieldCount: count,
       }),
     ];
   }

@@ -2,10 +2,11 @@ import { storeSeasonOf, type Day } from '../common/days';
 import { derivedId } from '../common/ids';
 import type { DigRecord, FieldsOf } from '../records/record';
 import { find, linkedTo, type Garden, type GardenView } from '../records/view';
+import { OWN_STOCK } from '../seasons/sources';
 import { byCreation } from '../stock/events';
 import type { Amount } from '../stock/lots';
 import { uncountedClumpsOf } from '../stock/yields';
-import { add, remove, type Change } from '../sync/edit';
+import { add, remove, update, type Change } from '../sync/edit';
 
 export type DigFields = Omit<FieldsOf<'digRecord'>, 'createdAt'>;
 
@@ -104,6 +105,31 @@ export const leaveInGround = (
     fromStore: false,
   });
 
+/**
+ * Next spring's own tubers, if planned before the dig, had no store to come
+ * from. The season's first count makes them draw on it.
+ */
+export function linkPlansToStore(
+  garden: GardenView,
+  {
+    plantId,
+    year,
+    yieldCount,
+  }: Pick<DigFields, 'plantId' | 'year' | 'yieldCount'>
+): Change[] {
+  if (!yieldCount || digProgressOf(garden, plantId, year).amount?.tubers)
+    return [];
+  return linkedTo(garden, plantId, 'seasonRecord')
+    .filter(
+      ({ fields }) =>
+        fields.year === year + 1 &&
+        fields.startType === 'tuber' &&
+        fields.source === OWN_STOCK &&
+        !fields.fromStore
+    )
+    .map(plan => update(plan, { fromStore: true }));
+}
+
 /** Records a dig. Digging it all takes back having left it in the ground. */
 export function addDig(
   garden: GardenView,
@@ -114,5 +140,9 @@ export function addDig(
   const left = find(garden, 'seasonRecord', overwinterId(plantId, year));
   const isOutdated =
     left && !someInGround && !left.fields.firstBloomOn && !left.fields.notes;
-  return [add('digRecord', id, fields), ...(isOutdated ? [remove(left)] : [])];
+  return [
+    add('digRecord', id, fields),
+    ...(isOutdated ? [remove(left)] : []),
+    ...linkPlansToStore(garden, fields),
+  ];
 }

@@ -2,9 +2,9 @@ import { derivedId } from '../common/ids';
 import type { StockMove } from '../records/record';
 import { find, type GardenView } from '../records/view';
 import { carryOverMoves } from '../stock/carryOver';
-import type { DropLine, HistoryLine } from '../stock/history';
-import { countOf, type StockUnit } from '../stock/lots';
-import type { Stock } from '../stock/stock';
+import type { DropLine, HistoryLine, MoveLine } from '../stock/history';
+import { countOf, lotsAt, type StockUnit } from '../stock/lots';
+import { stockOf, type Stock } from '../stock/stock';
 import { add, remove, update, type Change } from '../sync/edit';
 
 export interface Remedy {
@@ -47,16 +47,33 @@ function lower(record: StockMove, short: number): Remedy {
   return { kind: 'lower', count, changes: [change] };
 }
 
+/** Counted clumps are tubers already, so dividing one can add nothing. */
+function countedClumpRemedy(
+  garden: GardenView,
+  { record, on, short }: MoveLine
+): Remedy | undefined {
+  const { plantId, tubers } = record.fields;
+  const lots = lotsAt(stockOf(garden, plantId, on).lots, 'tuber', null);
+  const digs = lots
+    .flatMap(lot => find(garden, 'digRecord', lot.sourceId)?.fields ?? [])
+    .filter(dig => dig.form === 'wholeClump');
+  if (digs.length === 0) return undefined;
+  const clumps = digs.reduce((sum, dig) => sum + (dig.plantsDug ?? 1), 0);
+  // A recount would wipe out whatever else is in store.
+  if (digs.length < lots.length || clumps > short) return lower(record, short);
+  const count = tubers ?? 0;
+  const recount = update(record, { kind: 'recount', unit: 'tuber', count });
+  return { kind: 'recount', count, changes: [recount] };
+}
+
 /** The likeliest way to make an entry that fell short agree with the rest. */
 export function shortfallRemedy(garden: GardenView, line: HistoryLine): Remedy {
   if (line.kind === 'move') {
-    const { record, taken, after, short } = line;
-    const { kind, tubers } = record.fields;
-    if (kind === 'divided' && taken.length === 0 && after.tubers > 0) {
-      // The clump had been counted, so its tubers are in the count already.
-      const count = tubers ?? 0;
-      const recount = update(record, { kind: 'recount', unit: 'tuber', count });
-      return { kind: 'recount', count, changes: [recount] };
+    const { record, taken, short } = line;
+    const { kind } = record.fields;
+    if (kind === 'divided' && taken.length === 0) {
+      const remedy = countedClumpRemedy(garden, line);
+      if (remedy) return remedy;
     }
     if (kind === 'moved') return lower(record, short);
   }

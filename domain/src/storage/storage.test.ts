@@ -9,7 +9,7 @@ import { clearStock } from './clearStock';
 import { nextOpenRow } from './countRows';
 import { removeRound, rootingRate, saveRound } from './cuttings';
 import { digPreset } from './digging';
-import { digChanges, digRows, digTally } from './digLog';
+import { digChanges, digRows, digTally, mainActionOf } from './digLog';
 import { divideChange, divideRows } from './dividing';
 import { correctEntry, entryOf, moveFieldsOf, newEntry } from './entries';
 import { lossesBy, producersOf, yieldsOfAll } from './insights';
@@ -121,6 +121,19 @@ describe('the dig log', () => {
     expect(stock().tubers).toBe(13);
   });
 
+  it('adds to a plant that was partly left in the ground', () => {
+    press(a, 'inGround', 6);
+    press(a, mainActionOf(rows()[0]), 7);
+    expect([stock().tubers, mainActionOf(rows()[0])]).toEqual([13, 'count']);
+  });
+
+  it('sets aside own tubers that were planned before the dig', () => {
+    grow(a, 3, { year: 2027, source: 'Own stock' });
+    grow(a, 2, { year: 2027, source: 'Club sale' });
+    press(a, 'count', 10);
+    expect(stock()).toMatchObject({ planned: 3, stored: 7 });
+  });
+
   it('fills in a dig that only marked the plant as stored', () => {
     garden.add('digRecord', { plantId: a, dugOn: '2026-11-01' });
     press(a, 'count', 5);
@@ -212,6 +225,13 @@ describe('checking a place', () => {
     expect(placeSummaries(stocks())[0].checkedOn).toBeNull();
   });
 
+  it('shows what a count at one place would add to', () => {
+    expect(stocktakeRows(plants(), 'Shed', TODAY)[0]).toMatchObject({
+      tubers: 0,
+      elsewhere: { tubers: 5 },
+    });
+  });
+
   it('counts totals when no place is named', () => {
     move('recount', 4);
     expect(stocktakeRows(plants(), null, TODAY)).toMatchObject([
@@ -271,7 +291,7 @@ describe('a remedy', () => {
   ])(
     'mends what was %s and fell short',
     (kind, count, more, remedy, tubers) => {
-      press(a, 'count', 5);
+      press(a, 'count', 5, { form: 'wholeClump' });
       move(kind, count, more);
       const offered = shortfallRemedy(garden, openShortfalls(stock())[0]);
       garden.edit(...offered.changes);
@@ -279,6 +299,18 @@ describe('a remedy', () => {
       expect(stock().history.filter(line => line.short)).toEqual([]);
     }
   );
+
+  it.each([
+    ['loose tubers', 'divided', 'addMissing', 24],
+    ['the other counted clumps', 'wholeClump', 'lower', 18],
+  ])('for a divided clump spares %s', (_, form, remedy, tubers) => {
+    press(a, 'count', 18, { form }, 3);
+    move('divided', 1, { unit: 'clump', tubers: 6 });
+    const offered = shortfallRemedy(garden, openShortfalls(stock())[0]);
+    garden.edit(...offered.changes);
+    expect([offered.kind, stock().tubers]).toEqual([remedy, tubers]);
+    expect(openShortfalls(stock())).toEqual([]);
+  });
 
   it('is not offered for what a dig or recount has settled', () => {
     grow(a, 2, { fromStore: true });
@@ -353,4 +385,11 @@ it('takes a round of cuttings to the stock and the season once', () => {
   expect(rootingRate(garden.all('cuttingRound'))).toBe(75);
   garden.edit(...removeRound(garden, garden.lookUp(id)));
   expect([stock().stored, garden.count('seasonRecord')]).toEqual([5, 0]);
+});
+
+it("takes a past year's potted tubers from that winter's store", () => {
+  press(a, 'count', 5);
+  const key = { plantId: a, year: 2026 };
+  garden.edit(...saveRound(garden, garden.newId(), key, { potted: 2 }, TODAY));
+  expect(stock().stored).toBe(5);
 });

@@ -34,7 +34,7 @@ export function CheckRun({ place }: { place: string }) {
   const navigation = useNavigation();
   const garden = useGarden();
   const today = useToday();
-  const [lost, setLost] = useState<string>();
+  const [lost, setLost] = useState<Pick<CheckRow, 'count' | 'unit'>>();
   const rows = useMemo(
     () => checkRows(plantSummaries(garden, today), place, today),
     [garden, place, today]
@@ -66,7 +66,11 @@ export function CheckRun({ place }: { place: string }) {
     extras: [
       {
         label: t('counting.lost', { count: count || 1 }),
-        onPress: () => setLost(describeCount(count || 1, row.unit)),
+        onPress() {
+          setLost({ count: count || 1, unit: row.unit });
+          // If no reason is chosen, leaving must not save it as what was found.
+          run.clear();
+        },
       },
       { label: t('counting.skip'), onPress: () => run.commit(() => undefined) },
     ],
@@ -95,12 +99,15 @@ export function CheckRun({ place }: { place: string }) {
       <ActionSheet
         open={lost !== undefined}
         onClose={() => setLost(undefined)}
-        title={t('counting.whyLost', { amount: lost })}
+        title={t('counting.whyLost', {
+          amount: lost && describeCount(lost.count, lost.unit),
+        })}
         actions={LOSS_REASONS.map(reason => ({
           label: t(`stock.reasons.${reason}`),
           onPress: () =>
-            run.commit((row, { count }) =>
-              record(row, { kind: 'lost', count: count || 1, reason })
+            run.commit(
+              row =>
+                lost && record(row, { kind: 'lost', count: lost.count, reason })
             ),
         }))}
       />

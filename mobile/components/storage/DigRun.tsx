@@ -3,6 +3,7 @@ import {
   digChanges,
   digRows,
   digTally,
+  mainActionOf,
   type DigEntry,
   type DigRow,
   type DigSettings,
@@ -37,6 +38,10 @@ function wordsOf(row: DigRow): RowWords {
     return {
       value: row.amount ? describeAmount(row.amount) : t('stock.notCounted'),
       detail: dotted(
+        row.digs.length > 1 &&
+          row.digs
+            .map(dig => dig.fields.yieldCount ?? t('common.blank'))
+            .join(' + '),
         formatShortDay(last.dugOn),
         last.location,
         last.someInGround && t('stock.lines.someInGround')
@@ -55,7 +60,7 @@ const entryOf =
   (action: DigEntry['action'], settings: DigSettings) =>
   ({ plant, digs }: DigRow, { count, stepped }: Typed): RowEdit | undefined => {
     const needsCount = action === 'count' || action === 'again';
-    const correctsPlants = digs.length > 0 ? stepped : null;
+    const correctsPlants = action === 'count' && digs.length > 0 && stepped;
     if (count === null && needsCount && !correctsPlants) return undefined;
     const typed = { action, count, plants: stepped };
     return now => {
@@ -79,7 +84,12 @@ const controlsFor =
   (run: CountRun<DigRow>, settings: DigSettings) =>
   (row: DigRow, { count, stepped }: Typed): RowControls => {
     const last = row.digs.at(-1)?.fields;
-    const plants = stepped ?? last?.plantsDug ?? row.plantsLeft;
+    const isAdding = mainActionOf(row) === 'again';
+    const plants =
+      stepped ?? (isAdding ? null : last?.plantsDug) ?? row.plantsLeft;
+    // The row shows the sum of its digs, of which only the last is replaced.
+    const replace =
+      row.digs.length > 1 ? t('digging.replaceLast') : t('counting.replace');
     const key = (action: DigEntry['action'], label: string) => ({
       label,
       onPress: () => run.commit(entryOf(action, settings)),
@@ -87,18 +97,24 @@ const controlsFor =
     return {
       unit: t('counting.units.tuber'),
       nextLabel:
-        count === null && !(last && stepped)
+        count === null && !(last && stepped && !isAdding)
           ? t('counting.skip')
-          : t(last ? 'counting.replace' : 'common.next'),
+          : isAdding
+            ? t('digging.again')
+            : last
+              ? replace
+              : t('common.next'),
       extras: [
         key(
           'clumps',
-          t('digging.asClumps', {
+          t(row.amount ? 'digging.moreClumps' : 'digging.asClumps', {
             count: count ?? stepped ?? row.plantsLeft ?? 1,
           })
         ),
         last && count !== null
-          ? key('again', t('digging.again'))
+          ? isAdding
+            ? key('count', replace)
+            : key('again', t('digging.again'))
           : key(
               'inGround',
               t(last || count !== null ? 'digging.restLeft' : 'digging.leave')
@@ -125,7 +141,10 @@ export function DigRun({ settings, onSettings }: Props) {
     [garden, today, year]
   );
 
-  const run = useCountRun({ rows, next: entryOf('count', settings) });
+  const run = useCountRun({
+    rows,
+    next: (row, typed) => entryOf(mainActionOf(row), settings)(row, typed),
+  });
   const controlsOf = useMemo(() => controlsFor(run, settings), [run, settings]);
 
   const { done, total } = digTally(rows);

@@ -27,12 +27,17 @@ const wordsOf = ({ place, clumps, onClump, got }: DivideRow): RowWords => ({
 
 function controlsOf(row: DivideRow, { count, stepped }: Typed): RowControls {
   const value = stepped ?? row.clumps;
+  const lastGot = row.last?.fields.tubers ?? 0;
   return {
     unit: t('counting.units.tuber'),
     nextLabel:
       count === null
         ? t('counting.skip')
-        : t(row.isDone ? 'counting.replace' : 'common.next'),
+        : !row.isDone
+          ? t('common.next')
+          : lastGot === row.got
+            ? t('counting.replace')
+            : t('digging.replaceGot', { count: lastGot }),
     extras: [],
     stepper:
       row.clumps > 1

@@ -27,7 +27,10 @@ interface Props {
 
 const wordsOf = (row: StocktakeRow): RowWords => ({
   value: row.isDone || row.tubers + row.clumps > 0 ? describeAmount(row) : '',
-  detail: t(row.isDone ? 'counting.countedToday' : 'counting.toCount'),
+  detail:
+    row.elsewhere.tubers + row.elsewhere.clumps > 0
+      ? t('counting.elsewhere', { amount: describeAmount(row.elsewhere) })
+      : t(row.isDone ? 'counting.countedToday' : 'counting.toCount'),
 });
 
 /** "Count what I have": every plant, for someone who starts in midwinter. */

@@ -23,6 +23,7 @@ import { ActionSheet } from '@/components/ui/ActionSheet';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { NothingHere } from '@/components/ui/NothingHere';
+import { Notice } from '@/components/ui/Notice';
 import { SearchBox } from '@/components/ui/SearchBox';
 import { useGarden } from '@/hooks/useGarden';
 import { usePlants } from '@/hooks/usePlants';
@@ -135,6 +136,18 @@ export default function StorageScreen({ navigation }: ScreenProps<'Storage'>) {
         header={
           <Stack gap="sm">
             {!search && <StockSum figures={store.totals} />}
+            {!search && store.totals.overPromised > 0 && (
+              <Notice
+                tone="bad"
+                message={t('stock.problems.overPromised', {
+                  amount: describeCount(store.totals.overPromised, 'tuber'),
+                })}
+                action={{
+                  label: t('storage.showToMend'),
+                  onPress: () => setShowing('toMend'),
+                }}
+              />
+            )}
             <ChoiceField
               label={t('storage.view')}
               options={views.map(value => ({
