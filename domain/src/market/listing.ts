@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { STATE_CODES, stateCodeSchema } from '../accounts/states';
 import { idSchema } from '../common/ids';
+import { Refusal } from '../common/refusal';
 import { notesSchema, shortTextSchema } from '../common/text';
 import { traitFields } from '../library/variety';
 import { MAX_PRICE_CENTS } from './money';
@@ -60,10 +61,30 @@ export const listingFields = {
 };
 
 /** Only what the seller touched, so that saving never undoes a sale. */
-export const listingChangeSchema = z.object(listingFields).partial();
+export const listingChangeSchema = z
+  .object({
+    ...listingFields,
+    /** The quantity that the seller saw before changing it. */
+    quantitySeen: z.int(),
+  })
+  .partial();
 export type ListingChange = z.output<typeof listingChangeSchema>;
 
+/** Throws if a new quantity would put back on sale what has just sold. */
+export function checkQuantityChange(
+  left: number,
+  { quantity = left, quantitySeen = left }: ListingChange
+): void {
+  if (left < quantitySeen && quantity > left)
+    throw new Refusal(
+      'conflict',
+      `Some sold while you were editing, leaving ${left}. Check the quantity and save again.`,
+      'quantity'
+    );
+}
+
 export const newListingSchema = listingChangeSchema
+  .omit({ quantitySeen: true })
   .required({ type: true, quantity: true, priceCents: true, shipsTo: true })
   .extend({
     /** Sending the same id again makes no second listing. */

@@ -16,6 +16,7 @@ import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useSubmit } from '@/hooks/useSubmit';
 import { newId } from '@/services/ids';
 import { marketService } from '@/services/market.service';
+import { problemOf } from '@/services/problems';
 import { syncNow } from '@/stores/garden/openGarden';
 import { refreshMarket } from '@/stores/market';
 import { showToast } from '@/stores/toasts';
@@ -64,6 +65,22 @@ export function useListingForm(
   const { isDirty, dirtyFields, isSubmitting } = form.formState;
   const leave = useLeaveGuard(isDirty);
 
+  const [quantitySeen, setQuantitySeen] = useState(listing?.quantity);
+
+  async function sendChange(listingId: string, change: ListingChange) {
+    try {
+      await marketService.changeListing(listingId, {
+        ...change,
+        quantitySeen,
+      });
+    } catch (error) {
+      // The seller has now been told what is left, so their next word stands.
+      if (problemOf(error).field === 'quantity')
+        setQuantitySeen((await marketService.listing(listingId)).quantity);
+      throw error;
+    }
+  }
+
   const saveAs =
     (status?: ListingChange['status']) => async (values: ListingValues) => {
       if (!values.name.trim())
@@ -80,10 +97,7 @@ export function useListingForm(
           ([name]) => dirtyFields[name as keyof ListingValues]
         );
         const change = { ...Object.fromEntries(touched), status };
-        await marketService.changeListing(
-          listing.id,
-          checked(listingChangeSchema, change)
-        );
+        await sendChange(listing.id, checked(listingChangeSchema, change));
       } else
         await marketService.addListing(
           checked(newListingSchema, { ...fields, id, status })

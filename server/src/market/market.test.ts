@@ -168,7 +168,11 @@ test('a double tap makes one order, and an edit does not undo it', async () => {
   );
   expect(new Set(taps.map(tap => tap.id + tap.checkoutUrl)).size).toBe(1);
   await seller.patch(`/listings/${listing.id}`, { description: 'Big eyes' });
+  const raise = quantitySeen =>
+    seller.patch(`/listings/${listing.id}`, { quantity: 4, quantitySeen });
+  expect((await raise(5)).json().message).toMatch('leaving 3');
   expect((await reread(listing)).quantity).toBe(3);
+  expect((await raise(3)).json().quantity).toBe(4);
   expect(
     (await buyer.patch(`/listings/${listing.id}`, { priceCents: 1 })).statusCode
   ).toBe(404);

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { Refusal } from '@dahlia/domain/common/refusal';
 import { seedlingName } from '@dahlia/domain/garden/plantFacts';
 import {
+  checkQuantityChange,
   isOffered,
   type ListingChange,
   type NewListing,
@@ -81,12 +82,13 @@ async function save(
 export async function changeListing(
   shop: Shop,
   id: string,
-  change: ListingChange
+  { quantitySeen, ...change }: ListingChange
 ): Promise<void> {
   const before = await listingIn(shop, id);
   if (!before) throw noSuchListing();
   if (before.removed)
     throw new Refusal('conflict', 'A moderator took this listing down.');
+  checkQuantityChange(before.quantity, { ...change, quantitySeen });
   const row = { ...before, ...change };
   // A canceled order restocks its listing, which must still be the same thing.
   const isAnother =
