@@ -116,6 +116,28 @@ test('an import stands upright on the day it was taken, and can be moved, delete
   );
 });
 
+test('a seedling is photographed from its page and from the Garden’s camera', async ({
+  page,
+  account,
+}) => {
+  const cross = { openPollinated: true, seedSource: 'Club seed' };
+  const crossId = await addRecord(account, 'cross', cross);
+  await addRecord(account, 'seedling', { crossId, code: '26-014' });
+  await openSignedIn(page, account, '/garden');
+  await button(page, 'Camera').click();
+  await pressShutter(page);
+  const chooser = page.getByRole('dialog', { name: /Where does/ });
+  await chooser.getByRole('button', { name: /26-014/ }).click();
+  await expect(page.getByRole('status')).toContainText('saved to 26-014');
+  await button(page, 'Done').click();
+
+  await page.getByTestId('garden-tile').click();
+  await button(page, 'Add photo').click();
+  await pressShutter(page);
+  await button(page, 'Done').click();
+  await expect(button(page, /^Photo: 26-014/)).toHaveCount(2);
+});
+
 test('a denied camera says why, and importing still works', async ({
   account,
   newPhone,

@@ -2,7 +2,11 @@ import { expect, test } from 'vitest';
 import { seedlingSummaries } from '../breeding/seedlingSummaries';
 import { TestGarden } from '../testing/testGarden';
 import { plantSummaries } from './plantSummaries';
-import { livingSeedlings, matchVerdict } from './seedlingPlants';
+import {
+  livingSeedlings,
+  matchVerdict,
+  unpromotedSeedlings,
+} from './seedlingPlants';
 
 const today = '2026-12-01';
 
@@ -27,4 +31,18 @@ test('the Seedling filter shows each one not culled once, promoted or not', () =
   expect(shown()).toEqual([plain.id]);
   garden.edit(...matchVerdict(garden, plant, false, moment));
   expect(shown()).toEqual([plant.id, plain.id]);
+});
+
+test('a photo can go to any seedling that has no plant, the culled last', () => {
+  const garden = new TestGarden();
+  const cross = { year: 2025, openPollinated: true, seedSource: 'Swap' };
+  const crossId = garden.add('cross', cross).id;
+  garden.add('seedling', { crossId, code: '26-10' });
+  garden.add('seedling', { crossId, code: '26-1', verdict: 'cull' });
+  garden.add('seedling', { crossId, code: '26-3' });
+  const promoted = garden.add('seedling', { crossId, code: '26-2' });
+  garden.add('plant', { seedlingId: promoted.id });
+
+  const codes = unpromotedSeedlings(garden).map(({ code }) => code);
+  expect(codes).toEqual(['26-3', '26-10', '26-1']);
 });

@@ -1,4 +1,7 @@
-import type { SeedlingSummary } from '../breeding/seedlingSummaries';
+import {
+  seedlingSummaries,
+  type SeedlingSummary,
+} from '../breeding/seedlingSummaries';
 import { verdictOf } from '../breeding/verdicts';
 import type { Plant } from '../records/record';
 import { find, type Garden } from '../records/view';
@@ -25,6 +28,15 @@ export function livingSeedlings(
     else if (plant.isActive) living.push(plant);
   }
   return living;
+}
+
+/** The seedlings with no plant to stand for them, by code, the culled last. */
+export function unpromotedSeedlings(garden: Garden): SeedlingSummary[] {
+  const all = seedlingSummaries(garden).filter(({ plantId }) => !plantId);
+  return [
+    ...all.filter(({ verdict }) => verdict !== 'cull'),
+    ...all.filter(({ verdict }) => verdict === 'cull'),
+  ];
 }
 
 /** A seedling and its plant are one: both are culled, or both come back. */

@@ -1,14 +1,21 @@
+import type { SeedlingSummary } from '@dahlia/domain/breeding/seedlingSummaries';
 import {
+  PlantSummary,
   searchPlants,
-  type PlantSummary,
 } from '@dahlia/domain/garden/plantSummaries';
+import {
+  unpromotedSeedlings,
+  type GardenEntry,
+} from '@dahlia/domain/garden/seedlingPlants';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { List } from '@/components/layout/List';
+import { verdictBadge } from '@/components/seedlings/verdictBadge';
 import { ListCard } from '@/components/ui/ListCard';
 import { NothingHere } from '@/components/ui/NothingHere';
 import { SearchBox } from '@/components/ui/SearchBox';
 import { Sheet } from '@/components/ui/Sheet';
+import { useGarden } from '@/hooks/useGarden';
 import { usePlants } from '@/hooks/usePlants';
 import { describeTraits } from '@/locales/describe';
 import { size } from '@/theme/tokens';
@@ -21,6 +28,8 @@ interface Props {
   title: string;
   /** Called after the sheet has closed itself. */
   onPick: (plant: PlantSummary) => void;
+  /** Given this, the seedlings that are not plants follow the plants. */
+  onPickSeedling?: (seedling: SeedlingSummary) => void;
   /** Narrows the plants on offer. */
   only?: (plant: PlantSummary) => boolean;
   includeGone?: boolean;
@@ -35,6 +44,7 @@ export function PlantPicker({ open, ...rest }: Props) {
 
 function OpenPicker({
   onPick,
+  onPickSeedling,
   only,
   includeGone,
   header,
@@ -43,10 +53,16 @@ function OpenPicker({
   const { t } = useTranslation();
   const [typed, setTyped] = useState('');
   const plants = usePlants(includeGone);
-  const shown = useMemo(
-    () => searchPlants(only ? plants.filter(only) : plants, typed),
-    [plants, only, typed]
+  const garden = useGarden();
+  const hasSeedlings = !!onPickSeedling;
+  const offered = useMemo(
+    (): GardenEntry[] => [
+      ...(only ? plants.filter(only) : plants),
+      ...(hasSeedlings ? unpromotedSeedlings(garden) : []),
+    ],
+    [plants, only, hasSeedlings, garden]
   );
+  const shown = useMemo(() => searchPlants(offered, typed), [offered, typed]);
 
   return (
     <Sheet
@@ -70,10 +86,18 @@ function OpenPicker({
             title={item.name}
             subtitle={describeTraits(item.traits)}
             picture={<PlantPicture plant={item} size={size.field} />}
-            badges={[!item.isActive && statusBadge(item.status)]}
+            badges={
+              item instanceof PlantSummary
+                ? [!item.isActive && statusBadge(item.status)]
+                : [
+                    { label: t('garden.shelves.seedling'), tone: 'gold' },
+                    verdictBadge(item.verdict),
+                  ]
+            }
             onPress={() => {
               sheet.onClose();
-              onPick(item);
+              if (item instanceof PlantSummary) onPick(item);
+              else onPickSeedling?.(item);
             }}
           />
         )}

@@ -12,7 +12,7 @@ interface Props {
   onChoose: (place: PhotoPlace) => unknown;
 }
 
-/** The Garden gallery, or one of the grower's plants. */
+/** The Garden gallery, or one of the grower's plants or seedlings. */
 export function PhotoPlaceChooser({ onChoose, ...sheet }: Props) {
   const { t } = useTranslation();
   return (
@@ -20,6 +20,7 @@ export function PhotoPlaceChooser({ onChoose, ...sheet }: Props) {
       {...sheet}
       includeGone
       onPick={plant => onChoose({ plantId: plant.id })}
+      onPickSeedling={seedling => onChoose({ seedlingId: seedling.id })}
       header={
         <>
           <MenuGroup>
