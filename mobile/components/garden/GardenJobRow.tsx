@@ -6,6 +6,7 @@ import { Card } from '@/components/ui/Card';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { IconCircle } from '@/components/ui/IconCircle';
 import { Text } from '@/components/ui/Text';
+import { useIsWide } from '@/hooks/useIsWide';
 import { useToday } from '@/hooks/useToday';
 import { size, space } from '@/theme/tokens';
 import { jobsFor } from './gardenJobs';
@@ -15,13 +16,15 @@ export const GardenJobRow = memo(function GardenJobRow() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const month = Number(useToday().slice(5, 7));
+  // A mouse cannot swipe to the jobs past the edge.
+  const isWide = useIsWide();
   return (
-    <ChipRow label={t('garden.jobs')}>
+    <ChipRow wrap={isWide} label={t('garden.jobs')}>
       {jobsFor(month).map(({ label, icon, route, months }) => (
         <Card
           key={label}
           flush
-          style={styles.job}
+          style={[styles.job, isWide && styles.wrapped]}
           onPress={() => navigation.dispatch(CommonActions.navigate(route))}
         >
           <IconCircle
@@ -45,4 +48,5 @@ const styles = StyleSheet.create({
     paddingLeft: space.sm,
     paddingRight: space.md,
   },
+  wrapped: { marginBottom: space.sm },
 });
