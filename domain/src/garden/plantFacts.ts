@@ -2,7 +2,13 @@ import type { Day } from '../common/days';
 import { compareText } from '../common/text';
 import type { Traits } from '../library/variety';
 import type { PlantStatus } from '../records/catalogue';
-import type { GardenRecord, Photo, Plant, Seedling } from '../records/record';
+import type {
+  GardenRecord,
+  Photo,
+  Plant,
+  SeasonRecord,
+  Seedling,
+} from '../records/record';
 import { find, linkedTo, type Garden, type GardenView } from '../records/view';
 
 export const seedlingName = ({ fields }: Seedling): string =>
@@ -51,6 +57,26 @@ export const pictureOf = (
   owner: Plant | Seedling
 ): Photo | undefined => photosOf(garden, owner)[0];
 
+const dayOfPlanting = ({ fields }: SeasonRecord): Day =>
+  fields.plantedOn ?? fields.firstBloomOn ?? `${fields.year}-05-01`;
+
+/** A plan that was still ahead when its plant was removed or culled. */
+export function isDroppedPlan(
+  { fields }: Plant,
+  planting: SeasonRecord
+): boolean {
+  const { status, statusSet } = fields;
+  if (!statusSet || (status !== 'gone' && status !== 'culled')) return false;
+  const day = dayOfPlanting(planting);
+  return (
+    !planting.fields.firstBloomOn &&
+    planting.fields.createdAt < statusSet.at &&
+    day > statusSet.on &&
+    // A removal can be backdated past a planting that did happen.
+    day >= statusSet.at.slice(0, 10)
+  );
+}
+
 interface StatusEvent {
   on: Day;
   at: string;
@@ -66,6 +92,8 @@ export function latestEntryOf(
   const { status, statusSet } = plant.fields;
   let latest: StatusEvent = { on: '', at: '', ...statusSet, status };
   for (const record of garden.referrers(plant.id)) {
+    if (record.type === 'seasonRecord' && isDroppedPlan(plant, record))
+      continue;
     const event = statusEventOf(record);
     if (!event || event.on > today) continue;
     const order =
@@ -86,9 +114,7 @@ export const plantStatus = (
 function statusEventOf(record: GardenRecord): StatusEvent | undefined {
   const at = record.fields.createdAt;
   if (record.type === 'seasonRecord') {
-    const { plantedOn, firstBloomOn, year } = record.fields;
-    const on = plantedOn ?? firstBloomOn ?? `${year}-05-01`;
-    return { on, at, status: 'growing' };
+    return { on: dayOfPlanting(record), at, status: 'growing' };
   }
   if (record.type === 'digRecord') {
     const { dugOn, someInGround } = record.fields;

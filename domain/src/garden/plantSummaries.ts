@@ -5,7 +5,13 @@ import type { PlantStatus } from '../records/catalogue';
 import type { Photo, Plant } from '../records/record';
 import { find, linkedTo, type Garden } from '../records/view';
 import { stockOf, type Stock } from '../stock/stock';
-import { pictureOf, plantName, plantStatus, plantTraits } from './plantFacts';
+import {
+  isDroppedPlan,
+  pictureOf,
+  plantName,
+  plantStatus,
+  plantTraits,
+} from './plantFacts';
 
 /** What lists show of a plant. The getters cost nothing until they are read. */
 export class PlantSummary {
@@ -47,7 +53,9 @@ export class PlantSummary {
     this.known.years ??= Array.from(
       new Set(
         [
-          ...linkedTo(this.garden, this.id, 'seasonRecord'),
+          ...linkedTo(this.garden, this.id, 'seasonRecord').filter(
+            planting => !isDroppedPlan(this.plant, planting)
+          ),
           ...linkedTo(this.garden, this.id, 'digRecord'),
         ].map(({ fields }) => fields.year)
       )

@@ -1,4 +1,7 @@
 import { describe, expect, test } from 'vitest';
+import { markStatus } from '../garden/markStatus';
+import { plantStatus } from '../garden/plantFacts';
+import { plantingList } from '../garden/plantingList';
 import { stockOf } from '../stock/stock';
 import { undoOf } from '../sync/undo';
 import { TestGarden } from '../testing/testGarden';
@@ -209,3 +212,27 @@ describe('the bloom walk', () => {
     expect(seasonOf(garden, plantId, 2026)).toBeUndefined();
   });
 });
+
+test.each(['gone', 'culled'] as const)(
+  'a plan does not bring back a plant that was %s after it was made',
+  status => {
+    const garden = new TestGarden();
+    const plant = garden.add('plant', { label: 'Cornel' });
+    const plan = { plantId: plant.id, year: 2027, plantedOn: '2027-05-01' };
+    garden.add('seasonRecord', plan);
+    garden.edit(
+      markStatus(plant, status, '2026-12-01', '2026-12-01T10:00:00Z')
+    );
+    const june = '2027-06-01';
+    const inJune = () => [
+      plantStatus(garden, garden.latest(plant), june),
+      summarizeSeason(garden, 2027, june).planted,
+      plantingList(garden, june, 2027, 'name').length,
+    ];
+    expect(inJune()).toEqual([status, 0, 0]);
+
+    garden.context = { ...garden.context, today: '2027-03-01' };
+    garden.add('seasonRecord', { ...plan, plantedOn: '2027-05-10' });
+    expect(inJune()).toEqual(['growing', 1, 1]);
+  }
+);

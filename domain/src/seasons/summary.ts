@@ -1,5 +1,6 @@
 import type { Day } from '../common/days';
 import { compareText } from '../common/text';
+import { isDroppedPlan } from '../garden/plantFacts';
 import { plantSummaries, type PlantSummary } from '../garden/plantSummaries';
 import type { Garden } from '../records/view';
 import { isPlan, seasonOf, usualDaysToBloom, type Season } from './seasons';
@@ -17,7 +18,9 @@ export function summarizeSeason(garden: Garden, year: number, today: Day) {
   for (const plant of plantSummaries(garden, today)) {
     const season = seasonOf(garden, plant.id, year);
     if (!season?.plantings.length) continue;
-    const done = season.plantings.filter(one => !isPlan(one, today));
+    const done = season.plantings.filter(
+      one => !isPlan(one, today) && !isDroppedPlan(plant.plant, one)
+    );
     if (done.length > 0) planted += 1;
     else if (plant.isActive) planned += 1;
     for (const { fields } of done) started += fields.startCount ?? 0;
