@@ -15,9 +15,11 @@ const yearForms = (year: number) => [String(year), String(year).slice(2)];
 /** The counter is the last number, unless that is the year, as in 14/2026. */
 function patternOf(code: string, year: number): Pattern | undefined {
   const runs = Array.from(code.matchAll(/\d{1,9}/g));
-  const run =
-    runs.filter(([digits]) => !yearForms(year).includes(digits)).at(-1) ??
-    runs.at(-1);
+  // Only one number is the year: the 26th of 2026 is 26/2026 or 26-3-26.
+  const [yearRun] = yearForms(year).flatMap(form =>
+    runs.filter(([digits]) => digits === form)
+  );
+  const run = runs.filter(each => each !== yearRun).at(-1) ?? yearRun;
   if (!run) return undefined;
   const [digits] = run;
   return {
