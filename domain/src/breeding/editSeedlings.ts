@@ -4,10 +4,10 @@ import { Refusal } from '../common/refusal';
 import { editPlant } from '../garden/editPlant';
 import type { Traits } from '../library/variety';
 import type { Cross, Seedling } from '../records/record';
-import { linkedTo, type Garden } from '../records/view';
+import { find, linkedTo, type Garden } from '../records/view';
 import { add, remove, update, type Change } from '../sync/edit';
 import { codesFrom } from './codes';
-import { plantOfSeedling } from './growOn';
+import { plantOfSeedling, seedSeasonIdOf } from './growOn';
 
 export const MOST_AT_ONCE = 2_000;
 
@@ -93,6 +93,14 @@ export interface SeedlingDetails extends Traits {
   notes: string;
 }
 
+/** A corrected year moves the season from seed, unless that has its own dates. */
+function followYear(garden: Garden, seedling: Seedling, year?: number) {
+  const season = find(garden, 'seasonRecord', seedSeasonIdOf(seedling.id));
+  if (!season || !year) return [];
+  const { plantedOn, firstBloomOn } = season.fields;
+  return plantedOn || firstBloomOn ? [] : [update(season, { year })];
+}
+
 /** Saves what was touched, for the seedling and its plant alike. */
 export function editSeedling(
   garden: Garden,
@@ -107,6 +115,7 @@ export function editSeedling(
   return [
     update(seedling, touched),
     ...onPlant.filter(change => change.type === 'plant'),
+    ...followYear(garden, seedling, touched.year),
   ];
 }
 

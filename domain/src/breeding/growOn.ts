@@ -22,6 +22,10 @@ export const plantOfSeedling = (
       compareText(a.id, b.id)
   )[0];
 
+/** The season in which a promoted seedling grew from seed. */
+export const seedSeasonIdOf = (seedlingId: string): string =>
+  derivedId('seedlingSeason', seedlingId);
+
 export const firstYearOf = ({ fields }: Seedling): number =>
   fields.year ?? yearOf(fields.createdAt);
 
@@ -42,7 +46,7 @@ export function growOn(
     plantId,
     changes: [
       add('plant', plantId, { seedlingId: seedling.id }),
-      add('seasonRecord', derivedId('seedlingSeason', seedling.id), {
+      add('seasonRecord', seedSeasonIdOf(seedling.id), {
         plantId,
         year: firstYearOf(seedling),
         startType: 'seed',

@@ -95,6 +95,14 @@ describe('one identity', () => {
     expect(linkedTo(garden, plantId, 'seasonRecord')).toHaveLength(1);
   });
 
+  it('moves its season from seed when its year is corrected', () => {
+    const plant = promote();
+    garden.edit(...editSeedling(garden, seedling, { year: 2025 }));
+    expect(linkedTo(garden, plant.id, 'seasonRecord')).toMatchObject([
+      { fields: { year: 2025, startType: 'seed' } },
+    ]);
+  });
+
   it('keeps seasons, photos and a child when it is named', () => {
     const child = garden.cross(seedling);
     photo({ seedlingId: seedling.id });
