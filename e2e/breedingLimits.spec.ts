@@ -92,8 +92,9 @@ test('after a lapse every seedling stays and can be judged, and none is added', 
   expect(await held(server, lapsed)).toBe(25);
 });
 
-test('an empty garden takes a seedling from bought seed', async ({
+test('an empty garden takes a seedling from bought seed, to photograph and find again', async ({
   page,
+  server,
   account,
 }) => {
   await openSignedIn(page, account, '/garden');
@@ -107,4 +108,15 @@ test('an empty garden takes a seedling from bought seed', async ({
   await tapButton(page, 'Add 1 seedling');
   await shows(page, '26-001');
   await expect(page.getByText('Seed from Club swap').first()).toBeVisible();
+
+  await tapButton(page, 'Add photo');
+  await tapButton(page, 'Take photo');
+  await tapButton(page, 'Done');
+  await expect
+    .poll(async () => (await gardenOnServer(server, account)).all('photo'))
+    .toMatchObject([{ fields: { seedlingId: expect.any(String) } }]);
+  await tapButton(page, 'Back');
+  await page.getByRole('radio', { name: /Seedling/ }).click();
+  await page.getByTestId('garden-tile').click();
+  await expect(page.getByRole('radio', { name: 'Keep' })).toBeVisible();
 });
