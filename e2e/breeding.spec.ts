@@ -234,3 +234,33 @@ test('culling a grown-on seedling culls its plant and asks about its stock', asy
   await expect.poll(async () => (await grown()).status).toBe('culled');
   expect((await grown()).stock.tubers).toBe(0);
 });
+
+test('the walk undoes a cull with its reason, and jumps to an older seedling', async ({
+  page,
+  server,
+  account,
+}) => {
+  const { crossId } = await raiseSeedlings(account, 2);
+  await addRecord(account, 'seedling', { crossId, code: '25-007', year: 2025 });
+  await openSignedIn(page, account, '/judging');
+  await radio(page, 'Cull').click();
+  await tapButton(page, 'Add reason');
+  await page.getByRole('checkbox', { name: 'Weak stems' }).click();
+  await tapButton(page, 'Save');
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await tapButton(page, 'Undo');
+  await expect(heading(page, '26-001')).toBeVisible();
+  await expect(radio(page, 'Cull')).not.toBeChecked();
+
+  await tapButton(page, 'Jump to a code');
+  await page.getByRole('searchbox').fill('25-7');
+  await page.keyboard.press('Enter');
+  await expect(heading(page, '25-007')).toBeVisible();
+  await radio(page, 'Keep').click();
+  await expect
+    .poll(async () => {
+      const garden = await gardenOnServer(server, account);
+      return seedlingSummaries(garden).map(each => each.verdict);
+    })
+    .toEqual(['keep', 'none', 'none']);
+});

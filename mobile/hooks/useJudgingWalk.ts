@@ -3,6 +3,7 @@ import {
   startOfWalk,
   walkOf,
   walkYears,
+  withinReach,
 } from '@dahlia/domain/breeding/judging';
 import { seedlingSummaries } from '@dahlia/domain/breeding/seedlingSummaries';
 import type { Judgment } from '@dahlia/domain/breeding/verdicts';
@@ -13,6 +14,13 @@ import { useGarden } from './useGarden';
 import { useToday } from './useToday';
 
 export type Walk = ReturnType<typeof useJudgingWalk>;
+
+interface Given {
+  id: string;
+  saved: SavedEdit;
+  /** Reasons added to it since, latest first. */
+  amendments: SavedEdit[];
+}
 
 /** One year's seedlings in the order of their codes, and the place in them. */
 export function useJudgingWalk() {
@@ -26,7 +34,7 @@ export function useJudgingWalk() {
     [all, year, today]
   );
   const [currentId, goTo] = useState<string>();
-  const [given, setGiven] = useState<{ id: string; saved: SavedEdit }[]>([]);
+  const [given, setGiven] = useState<Given[]>([]);
   const isSaving = useRef(false);
 
   const current =
@@ -34,6 +42,11 @@ export function useJudgingWalk() {
     startOfWalk(seedlings, today);
   const index = current ? seedlings.indexOf(current) : -1;
   const last = given.at(-1);
+
+  function jumpTo(id: string) {
+    setYear(all.find(each => each.id === id)?.year);
+    goTo(id);
+  }
 
   return {
     years,
@@ -44,6 +57,8 @@ export function useJudgingWalk() {
     judgedToday: seedlings.filter(each => each.judgedOn === today),
     setYear,
     goTo,
+    jumpTo,
+    reachable: () => (year ? withinReach(all, year, today) : []),
     step: (by: 1 | -1) =>
       goTo(seedlings.at((index + by) % seedlings.length)?.id),
 
@@ -53,16 +68,25 @@ export function useJudgingWalk() {
       const saved = await giveVerdict([current], verdict);
       isSaving.current = false;
       if (!saved) return;
-      setGiven(earlier => [...earlier, { id: current.id, saved }]);
+      setGiven(earlier => [
+        ...earlier,
+        { id: current.id, saved, amendments: [] },
+      ]);
       goTo(nextToJudge(seedlings, index, today)?.id);
+    },
+
+    amend(saved: SavedEdit) {
+      if (!last) return;
+      const amended = { ...last, amendments: [saved, ...last.amendments] };
+      setGiven(earlier => [...earlier.slice(0, -1), amended]);
     },
 
     async undo() {
       if (!last) return;
       setGiven(earlier => earlier.slice(0, -1));
-      await last.saved.undo();
-      setYear(all.find(each => each.id === last.id)?.year);
-      goTo(last.id);
+      // An undo spares a verdict that has changed, so its reasons go first.
+      for (const edit of [...last.amendments, last.saved]) await edit.undo();
+      jumpTo(last.id);
     },
   };
 }

@@ -105,6 +105,16 @@ export const walkOf = (
 ): SeedlingSummary[] =>
   seedlings.filter(each => each.year === year && isInWalk(each, today));
 
+/** All that a walk can jump to: its own year's, then other years' survivors. */
+export const withinReach = (
+  seedlings: readonly SeedlingSummary[],
+  year: number,
+  today: Day
+): SeedlingSummary[] =>
+  walkOf(seedlings, year, today).concat(
+    seedlings.filter(each => each.year !== year && isInWalk(each, today))
+  );
+
 /** The next one after an index, going round, that has no verdict of today. */
 export function nextToJudge(
   walk: readonly SeedlingSummary[],

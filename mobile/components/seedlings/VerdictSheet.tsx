@@ -17,7 +17,7 @@ import { useSubmit } from '@/hooks/useSubmit';
 import { useToday } from '@/hooks/useToday';
 import { newId } from '@/services/ids';
 import { withConsequences } from '@/stores/breeding/verdicts';
-import { offerUndo, saveEdit } from '@/stores/garden/saveEdit';
+import { offerUndo, saveEdit, type SavedEdit } from '@/stores/garden/saveEdit';
 import { reasonsFor } from './reasonChoices';
 import { verdictChoices } from './verdictBadge';
 
@@ -25,10 +25,17 @@ interface Props {
   seedling: SeedlingSummary;
   /** The one to change. Without it, one is added. */
   verdict?: Verdict;
+  /** In place of the toast with Undo. */
+  onSaved?: (saved: SavedEdit) => void;
   onClose: () => void;
 }
 
-export function VerdictSheet({ seedling, verdict: opened, onClose }: Props) {
+export function VerdictSheet({
+  seedling,
+  verdict: opened,
+  onSaved = offerUndo,
+  onClose,
+}: Props) {
   const { t } = useTranslation();
   const garden = useGarden();
   const today = useToday();
@@ -51,7 +58,7 @@ export function VerdictSheet({ seedling, verdict: opened, onClose }: Props) {
     const changes = await withConsequences(seedling.seedling, change);
     const saved = changes && (await saveEdit({ label, changes }));
     if (!saved) return;
-    offerUndo(saved);
+    onSaved(saved);
     onClose();
   }
   const submit = useSubmit(form, ({ other, ...values }) => {

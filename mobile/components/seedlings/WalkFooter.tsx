@@ -57,6 +57,7 @@ export function WalkFooter({ garden, walk }: Props) {
         <VerdictSheet
           seedling={judged}
           verdict={verdictsOf(garden, judged.id)[0]}
+          onSaved={walk.amend}
           onClose={() => setExplaining(false)}
         />
       )}

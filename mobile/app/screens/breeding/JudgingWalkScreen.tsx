@@ -154,8 +154,8 @@ export default function JudgingWalkScreen({
       )}
       {isJumping && (
         <WalkJumpSheet
-          seedlings={seedlings}
-          onPick={walk.goTo}
+          seedlings={walk.reachable()}
+          onPick={walk.jumpTo}
           onClose={() => setJumping(false)}
         />
       )}
