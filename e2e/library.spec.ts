@@ -87,7 +87,8 @@ test('pages already seen open with no signal, and others say why not', async ({
 }) => {
   await page.goto('/library');
   await page.getByRole('radio', { name: 'I', exact: true }).tap();
-  await expect(button(page, /^Ivanetti/)).toBeVisible();
+  const row = button(page, /^I[a-z]+/).first();
+  await expect(row).toBeVisible();
   await goOffline(page);
   await page.reload();
 
@@ -95,7 +96,7 @@ test('pages already seen open with no signal, and others say why not', async ({
   await expect(page.getByText('This did not load')).toBeVisible();
   await page.getByRole('radio', { name: 'I', exact: true }).tap();
   await expect(page.getByText('as you last saw it')).toBeVisible();
-  await button(page, /^Ivanetti/).tap();
+  await row.tap();
   await expect(page.getByRole('heading', { name: 'About' })).toBeVisible();
 });
 

@@ -181,3 +181,21 @@ test('the account can be changed, upgraded and deleted from a link', async ({
   await expect(page.getByText('Your account has been deleted')).toBeVisible();
   await expect(account.get('/me')).rejects.toThrow('401');
 });
+
+test('a form keeps its text through a sign-in that ends', async ({
+  page,
+  server,
+  account,
+  email,
+}) => {
+  await openPlant(page, account);
+  await goOffline(page);
+  await button(page, 'Add a planting').tap();
+  await page.getByLabel('Source', { exact: true }).fill('Swap');
+  await account.post('/auth/sign-out', {});
+  await goOnline(page);
+
+  await enterMailedCode(page, server, email);
+  await fillSheet(page, {});
+  await expect.poll(() => sourcesOn(server, account)).toEqual(['Swap']);
+});

@@ -1,6 +1,9 @@
-import { gardenOpened } from './garden/openGarden';
+import { t } from 'i18next';
+import { useGardenState } from './garden/gardenState';
+import { gardenOpened, syncNow } from './garden/openGarden';
 import { openPrompt } from './prompts';
 import { currentUser, isMemberNow, loadSession, useSignIn } from './signIn';
+import { showToast } from './toasts';
 
 /**
  * Resolves true once someone is signed in and their garden is open. A guest is
@@ -10,7 +13,12 @@ export async function requireAccount(reason?: string): Promise<boolean> {
   if (!useSignIn.getState().isKnown) await loadSession();
   if (!currentUser() && !(await openPrompt('signIn', reason))) return false;
   await gardenOpened();
-  return true;
+  // Acting on a garden that only looks empty would make duplicates.
+  if (useGardenState.getState().phase !== 'unfetched' || (await syncNow())) {
+    return true;
+  }
+  showToast(t('sync.unfetched'), { failed: true });
+  return false;
 }
 
 /** Likewise for Garden+, with the upgrade sheet. */

@@ -38,16 +38,23 @@ export const isMemberNow = (user = currentUser()): boolean =>
 function adopt(session: Session | null): void {
   const previous = useSignIn.getState();
   if (previous.isKnown && dequal(session, previous.session)) return;
-  sendToken(session?.token ?? null, () => {
-    void keepSession(null);
-    void openPrompt('signIn', t('signIn.ended'));
-  });
+  sendToken(session?.token ?? null, () => void askToSignInAgain(session));
   useSignIn.setState({ isKnown: true, session });
   // One account's orders and listings must never show to the next.
   if (previous.session && previous.session.user.id !== session?.user.id) {
     void queryClient.resetQueries({
       predicate: ({ queryKey }) => queryKey[0] !== 'library',
     });
+  }
+}
+
+/** The screen stays behind the prompt, so that a half-filled form survives. */
+async function askToSignInAgain(ended: Session | null): Promise<void> {
+  sendToken(null, () => undefined);
+  const outcome = openPrompt('signIn', t('signIn.ended'));
+  await keychain.clear();
+  if (!(await outcome) && useSignIn.getState().session === ended) {
+    await keepSession(null);
   }
 }
 

@@ -1,6 +1,6 @@
 import { watchChancesToSend } from '@/services/connection';
 import { tabs } from '@/services/tabs';
-import { switchGarden } from './garden/openGarden';
+import { switchGarden, syncNow } from './garden/openGarden';
 import { switchPhotoQueue } from './photos/photoQueue';
 import { loadSession, refreshSession, useSignIn } from './signIn';
 
@@ -15,6 +15,11 @@ export function startUp(): () => void {
   const refresh = () => void refreshSession().catch(() => undefined);
   const stops = [
     useSignIn.subscribe(({ session }) => switchAccount(session?.user.id)),
+    // Work that waited on an ended token goes as soon as there is a new one.
+    useSignIn.subscribe(({ session }, earlier) => {
+      if (session && session.user.id === earlier.session?.user.id)
+        void syncNow();
+    }),
     tabs.listen('signIn', () => void loadSession()),
     watchChancesToSend(refresh),
     () => switchAccount(undefined),
