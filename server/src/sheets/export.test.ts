@@ -158,6 +158,8 @@ test('a serious garden goes out, comes in the same, and is undone', async () => 
     today: TODAY,
     mediaIds: [],
   });
+  // Statistics that know nothing of the importing account invite slow plans.
+  await api.db.execute('analyze');
   const workbook = await workbookOf(grower);
   const report = (await sendSheet(other, workbook)).json();
   expect(report.problems).toEqual([]);

@@ -47,10 +47,14 @@ export async function storeMerged(
 
     const cut = some.flatMap(({ before, after }) => linksOnlyIn(before, after));
     if (cut.length > 0) {
+      // One index lookup a link. As a join, it compares every pair of links
+      // when the statistics are older than the garden, as after an import.
       await tx.execute(sql`
-        DELETE FROM record_links
-        USING jsonb_to_recordset(${asJson(cut)}) AS cut(target uuid, record uuid)
-        WHERE (target_id, owner_id, record_id) = (target, ${ownerId}::uuid, record)`);
+        DELETE FROM record_links WHERE ctid = ANY(ARRAY(
+          SELECT (
+            SELECT ctid FROM record_links
+            WHERE (target_id, owner_id, record_id) = (target, ${ownerId}::uuid, record))
+          FROM jsonb_to_recordset(${asJson(cut)}) AS cut(target uuid, record uuid)))`);
     }
     const made = some.flatMap(({ before, after }) =>
       linksOnlyIn(after, before)
