@@ -175,3 +175,30 @@ test('a first visit with no signal lists the map, and later ones draw it', async
   await page.reload();
   await showWholeMap(page, points);
 });
+
+test('a seedling that is not yet a plant can be placed, and opened', async ({
+  page,
+  server,
+  account,
+}) => {
+  await addRecord(account, 'bed', { name: 'Front', points });
+  const crossId = await addRecord(account, 'cross', {
+    seedSource: 'Mix',
+    openPollinated: true,
+  });
+  const seedlingId = await addRecord(account, 'seedling', {
+    crossId,
+    code: '26-014',
+  });
+  const flowers = saved(server, account, 'placement');
+  await openSignedIn(page, account, '/map');
+  await button(page, 'Add flower').click();
+  await page.getByRole('button', { name: 'From my garden' }).click();
+  await page.getByRole('button', { name: '26-014' }).click();
+  await expect.poll(flowers).toMatchObject([{ seedlingId, plantId: null }]);
+
+  await page.getByRole('radio', { name: 'Walk' }).click();
+  const [{ x, y }] = await flowers();
+  await tap(page, (await showWholeMap(page, points))(x, y));
+  await expect(page).toHaveURL(new RegExp(`/seedlings/${seedlingId}`));
+});

@@ -5,8 +5,9 @@ import { useNavigation } from '@react-navigation/native';
 export function useOpenFlower() {
   const { navigate } = useNavigation();
   return ({ placement }: MapFlower) => {
-    const { varietyId, plantId } = placement.fields;
+    const { varietyId, plantId, seedlingId } = placement.fields;
     if (varietyId) navigate('Variety', { varietyId });
     else if (plantId) navigate('Plant', { plantId });
+    else if (seedlingId) navigate('Seedling', { seedlingId });
   };
 }

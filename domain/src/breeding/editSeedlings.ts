@@ -124,5 +124,6 @@ export const deleteSeedling = (garden: Garden, seedling: Seedling) => [
   ...linkedTo(garden, seedling.id, 'photo').map(photo =>
     update(photo, { seedlingId: null })
   ),
+  ...linkedTo(garden, seedling.id, 'placement').map(remove),
   remove(seedling),
 ];

@@ -1,5 +1,11 @@
+import { plantOfSeedling } from '../breeding/growOn';
 import { yearOf, type Day } from '../common/days';
-import { plantName, plantStatus, plantTraits } from '../garden/plantFacts';
+import {
+  plantName,
+  plantStatus,
+  plantTraits,
+  seedlingName,
+} from '../garden/plantFacts';
 import type { Traits } from '../library/variety';
 import type { Placement, Plant } from '../records/record';
 import { find, linkedTo, type Garden } from '../records/view';
@@ -12,9 +18,23 @@ export interface MapFlower {
 
 const UNKNOWN: Traits = { form: null, colors: [], sizeClass: null };
 
+/** The plant that was placed, or the one since grown from the seedling. */
+const placedPlant = (garden: Garden, { fields }: Placement) =>
+  fields.seedlingId
+    ? plantOfSeedling(garden, fields.seedlingId)
+    : find(garden, 'plant', fields.plantId);
+
 export const mapFlowers = (garden: Garden): MapFlower[] =>
   garden.all('placement').map(placement => {
-    const plant = find(garden, 'plant', placement.fields.plantId);
+    const plant = placedPlant(garden, placement);
+    const seedling = find(garden, 'seedling', placement.fields.seedlingId);
+    if (seedling && !plant) {
+      return {
+        placement,
+        name: seedlingName(seedling),
+        traits: seedling.fields,
+      };
+    }
     const variety = garden.variety(placement.fields.varietyId);
     return {
       placement,
@@ -36,12 +56,17 @@ export function bloomShare(garden: Garden, today: Day): number | null {
     ) && plantStatus(garden, plant, today) === 'growing';
 
   const placed = new Map<string, boolean>();
-  for (const { fields } of garden.all('placement')) {
-    const varietyId = fields.varietyId ?? '';
-    const own = find(garden, 'plant', fields.plantId);
-    const plants = own ? [own] : linkedTo(garden, varietyId, 'plant');
-    const key = (plants.length === 1 && plants[0]?.id) || varietyId;
-    if (!placed.has(key)) placed.set(key, plants.some(isInBloom));
+  const varietyIds = new Set<string>();
+  for (const placement of garden.all('placement')) {
+    const plant = placedPlant(garden, placement);
+    const { varietyId } = placement.fields;
+    if (plant) placed.set(plant.id, isInBloom(plant));
+    else if (varietyId) varietyIds.add(varietyId);
+  }
+  for (const varietyId of varietyIds) {
+    const plants = linkedTo(garden, varietyId, 'plant');
+    if (plants.some(({ id }) => placed.has(id))) continue;
+    placed.set(varietyId, plants.some(isInBloom));
   }
   if (placed.size === 0) return null;
   const inBloom = Array.from(placed.values()).filter(Boolean).length;

@@ -154,7 +154,8 @@ it('counts growing plants that bloomed this year in the bloom share', () => {
   };
   place('2026-08-01', { varietyId });
   expect(bloomShare(garden, today)).toBe(100);
-  place('2025-08-01');
+  place('2025-08-01', { varietyId });
+  expect(bloomShare(garden, today)).toBe(50);
   const plantId = place('2026-08-01');
   expect(bloomShare(garden, today)).toBe(67);
   garden.add('digRecord', { plantId, year: 2026, dugOn: '2026-08-30' });

@@ -14,7 +14,8 @@ import {
 const SPACING = 0.6;
 const MOST_STEPS = 40;
 
-export type Placeable = { plantId: string } | { varietyId: string };
+export type Placeable =
+  { plantId: string } | { seedlingId: string } | { varietyId: string };
 
 /** The first free spot in the bed's rows, or in a full bed the roomiest. */
 export function freeSpot(garden: GardenView, bed: Bed): Point {

@@ -79,6 +79,8 @@ export const bedFields = {
 export const placementFields = {
   bedId: idSchema,
   plantId: blankable(idSchema),
+  /** For a seedling that was not yet a plant when it was placed. */
+  seedlingId: blankable(idSchema),
   varietyId: blankable(idSchema),
   x: metres,
   y: metres,

@@ -7,7 +7,7 @@ export const checkBed: Rule<'bed'> = ({ fields, changed }) => {
 };
 
 export const checkPlacement: Rule<'placement'> = ({ fields }) => {
-  if (!fields.plantId && !fields.varietyId) {
+  if (!fields.plantId && !fields.seedlingId && !fields.varietyId) {
     refuse('varietyId', 'Choose a variety or a plant to place.');
   }
 };

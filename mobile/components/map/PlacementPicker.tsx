@@ -40,6 +40,9 @@ export function PlacementPicker({ beds, bed, onChangeBed, onClose }: Props) {
         <PlantPicker
           {...sheet}
           onPick={({ id, name }) => placeOnMap(bed, name, { plantId: id })}
+          onPickSeedling={({ id, name }) =>
+            placeOnMap(bed, name, { seedlingId: id })
+          }
         />
       );
     case 'map.fromLibrary':
