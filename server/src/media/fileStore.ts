@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { mkdir, open, readFile, rename, rm, stat } from 'node:fs/promises';
 import path from 'node:path';
+import type { Settings } from '../platform/settings';
+import { openBucketStore } from './bucketStore';
 
 /** Where pictures are kept. A key is a relative path, made by the server. */
 export interface FileStore {
@@ -24,7 +26,7 @@ async function syncFolder(folder: string): Promise<void> {
   await handle.sync().finally(() => handle.close());
 }
 
-export function folderStore(root: string): FileStore {
+function folderStore(root: string): FileStore {
   const fileOf = (key: string) => path.join(root, key);
   return {
     async write(key, bytes) {
@@ -52,3 +54,8 @@ export function folderStore(root: string): FileStore {
     removeFolder: name => rm(fileOf(name), { recursive: true, force: true }),
   };
 }
+
+export const openFileStore = async (settings: Settings): Promise<FileStore> =>
+  settings.S3_URL
+    ? openBucketStore(settings.S3_URL, settings)
+    : folderStore(path.join(settings.DATA_DIR, 'media'));

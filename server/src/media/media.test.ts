@@ -1,12 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { readdir } from 'node:fs/promises';
-import path from 'node:path';
 import { LIMITS } from '@dahlia/domain/common/limits';
 import { add } from '@dahlia/domain/sync/edit';
 import sharp from 'sharp';
 import { afterAll, beforeAll, expect, it } from 'vitest';
 import { DAY_MS } from '../platform/clock';
 import { startTestApi, type TestApi } from '../testing/testApi';
+import { storedFiles } from '../testing/testBucket';
 import { saveChanges } from '../testing/testEdits';
 import {
   pictureForm,
@@ -23,10 +22,7 @@ beforeAll(async () => {
 });
 afterAll(() => api.close());
 
-const filesOf = ({ user }) =>
-  readdir(path.join(api.services.settings.DATA_DIR, 'media', user.id)).catch(
-    () => []
-  );
+const filesOf = ({ user }) => storedFiles(api.services.settings, user.id);
 
 it('keeps a sideways photo upright, with no place or other metadata', async () => {
   const grower = await api.signIn();

@@ -1,11 +1,10 @@
 import { mkdir } from 'node:fs/promises';
-import path from 'node:path';
 import type { Connection, Database } from '../db/database';
 import { openEmbedded } from '../db/embedded';
 import { openPostgres } from '../db/postgres';
 import { Mailer } from '../mail/mailer';
 import { mailTransport } from '../mail/transport';
-import { type FileStore, folderStore } from '../media/fileStore';
+import { type FileStore, openFileStore } from '../media/fileStore';
 import { Payments } from '../payments/payments';
 import { type Clock, systemClock } from './clock';
 import { type Log, terminalLog } from './log';
@@ -37,6 +36,7 @@ export async function openServices(
 ): Promise<Services> {
   await mkdir(settings.DATA_DIR, { recursive: true, mode: 0o700 });
   const signingKey = await loadSigningKey(settings);
+  const files = await openFileStore(settings);
   const { db, close } =
     connection ??
     (settings.DATABASE_URL
@@ -52,7 +52,7 @@ export async function openServices(
     log,
     mail,
     payments,
-    files: folderStore(path.join(settings.DATA_DIR, 'media')),
+    files,
     signingKey,
     async close() {
       await mail.stop();

@@ -1,6 +1,7 @@
 import { BlockList, isIPv6 } from 'node:net';
 import path from 'node:path';
 import { z } from 'zod';
+import { BUCKET_VARIABLES, bucketProblems } from '../media/bucketSettings';
 import { SetupError } from './setupError';
 import { STORE_VARIABLES } from './storeSettings';
 
@@ -35,6 +36,7 @@ const variablesSchema = z.object({
     .string()
     .regex(/^postgres(ql)?:\/\//, 'must start with postgres://')
     .optional(),
+  ...BUCKET_VARIABLES,
   PUBLIC_URL: z
     .url({
       protocol: /^https?$/,
@@ -128,7 +130,7 @@ export function readSettings(
     HOST: data.HOST ?? (lan ? '0.0.0.0' : '127.0.0.1'),
     DATA_DIR: path.resolve(data.DATA_DIR),
   };
-  const problems = modeProblems(settings);
+  const problems = [...modeProblems(settings), ...bucketProblems(settings)];
   if (problems.length > 0) throw refuse(problems);
   return settings;
 }

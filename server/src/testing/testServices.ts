@@ -5,6 +5,7 @@ import type { Clock } from '../platform/clock';
 import type { Log } from '../platform/log';
 import { openServices, type Services } from '../platform/services';
 import { readSettings } from '../platform/settings';
+import { scratchBucket } from './testBucket';
 import { openTestDatabase } from './testDatabase';
 
 export interface TestOptions {
@@ -32,7 +33,7 @@ export async function openTestServices(
 ): Promise<Services> {
   const folder = await mkdtemp(path.join(tmpdir(), 'dahlia-'));
   const settings = readSettings(
-    { PORT: '0', DATA_DIR: folder, ...env },
+    { PORT: '0', DATA_DIR: folder, ...(await scratchBucket()), ...env },
     { lan }
   );
   if (settings.SMTP_URL === PRODUCTION.SMTP_URL) delete settings.SMTP_URL;
