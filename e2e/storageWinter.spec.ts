@@ -186,7 +186,7 @@ test('entries are corrected and undone, and what does not add up is mended', asy
   await fillSheet(page, {
     Taken: 8,
     Rooted: 6,
-    'Tubers potted up from store': 1,
+    'Tubers potted up for 2027': 1,
   });
   await expect(page.getByText('75% rooted')).toBeVisible();
   await page.goto('/storage');

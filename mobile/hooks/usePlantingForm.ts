@@ -2,6 +2,7 @@ import { daySchema, type Day } from '@dahlia/domain/common/days';
 import type { PlantSummary } from '@dahlia/domain/garden/plantSummaries';
 import type { SeasonRecord } from '@dahlia/domain/records/record';
 import {
+  canDraw,
   checkTubersHeld,
   presetFromStore,
   presetPlanting,
@@ -42,12 +43,17 @@ export function usePlantingForm(
     sources: pastSources(garden),
     lastDay: lastPlantingDay(garden, year),
   }));
-  const [choseStore, setChoseStore] = useState(false);
 
   function supplyFor(values: PlantingValues) {
     const plantedOn = daySchema.safeParse(values.plantedOn).data ?? null;
     return supplyOf(garden, { plantId, year, plantedOn }, planting?.id);
   }
+
+  // A planting that had nothing to draw on was never asked about the store.
+  const [choseStore, setChoseStore] = useState(
+    () =>
+      !!planting && (initial.fromStore || canDraw(initial, supplyFor(initial)))
+  );
 
   const { form, ...editing } = useEditForm<PlantingValues>({
     initial,
@@ -65,11 +71,11 @@ export function usePlantingForm(
   const values = useWatch({ control: form.control }) as PlantingValues;
   const supply = supplyFor(values);
 
-  // A new planting's switch follows the other fields until it is set by hand.
-  const preset = !planting && !choseStore && presetFromStore(values, supply);
+  // The switch follows the other fields until it is set by hand.
+  const preset = !choseStore && presetFromStore(values, supply);
   useEffect(() => {
-    if (!planting && !choseStore) form.setValue('fromStore', preset);
-  }, [form, planting, choseStore, preset]);
+    if (!choseStore) form.setValue('fromStore', preset);
+  }, [form, choseStore, preset]);
 
   function setFromStore(fromStore: boolean) {
     setChoseStore(true);

@@ -1,6 +1,7 @@
 import { countSchema } from '@dahlia/domain/common/counts';
 import { daySchema, type Day } from '@dahlia/domain/common/days';
 import {
+  lacksTubersHeld,
   overdrawOfPick,
   presetStartDay,
   startersOf,
@@ -90,6 +91,10 @@ export function useStartSeason() {
 
   function problem(): string | undefined {
     if (typedDay !== day) return t('startSeason.needsDay');
+    const unasked = picks.find(pick => lacksTubersHeld(garden, pick, day));
+    if (unasked) {
+      return t('startSeason.needsHeld', { name: unasked.starter.plant.name });
+    }
     const bad = picks.find(pick => countProblem(pick.count));
     return (
       bad &&

@@ -1,5 +1,8 @@
 import type { Day } from '@dahlia/domain/common/days';
-import type { PlantingValues } from '@dahlia/domain/seasons/planting';
+import {
+  likelyTubersHeld,
+  type PlantingValues,
+} from '@dahlia/domain/seasons/planting';
 import type { Overdraw, Supply } from '@dahlia/domain/seasons/supply';
 import { t } from 'i18next';
 import { describeStart } from './describeStart';
@@ -20,6 +23,17 @@ export const describeSupply = (supply: Supply, today: Day): string =>
     amount: describeAmount(supply),
     day: formatShortDay(supply.on),
   });
+
+/** Help with the question of how many tubers some counted clumps held. */
+export function describeTubersHeld(supply: Supply, clumps: number): string {
+  const likely = likelyTubersHeld(supply, clumps);
+  return [
+    likely && t('planting.heldLikely', { count: likely }),
+    supply.clumps > 0 && t('planting.heldOrBlank'),
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
 
 export const describeOverdraw = ({ kind, by, unit }: Overdraw): string =>
   t(`planting.${kind}`, { amount: describeCount(by, unit) });

@@ -1,11 +1,11 @@
+import type { Day } from '@dahlia/domain/common/days';
 import { stockOf } from '@dahlia/domain/stock/stock';
 import { totalsOf } from '@dahlia/domain/stock/totals';
 import { clearStock } from '@dahlia/domain/storage/clearStock';
 import type { Change } from '@dahlia/domain/sync/edit';
 import { t } from 'i18next';
 import { describeAmount } from '@/locales/describeStock';
-import { localDayOf } from '@/locales/format';
-import { newId } from '@/services/ids';
+import { momentOf } from './catalogue/moment';
 import { currentGarden } from './garden/gardenState';
 import { askChoice } from './questions';
 import { isMemberNow } from './signIn';
@@ -15,12 +15,13 @@ import { isMemberNow } from './signIn';
  * and gives the changes to save with that edit. Null means canceled.
  */
 export async function askAboutStock(
-  plantIds: readonly string[]
+  plantIds: readonly string[],
+  on?: Day
 ): Promise<Change[] | null> {
   if (!isMemberNow()) return [];
-  const today = localDayOf(Date.now());
+  const moment = momentOf(on);
   const totals = totalsOf(
-    plantIds.map(id => stockOf(currentGarden(), id, today))
+    plantIds.map(id => stockOf(currentGarden(), id, moment.today))
   );
   if (totals.tubers + totals.clumps === 0) return [];
 
@@ -40,5 +41,5 @@ export async function askAboutStock(
   if (fate === null) return null;
   return fate === 'kept'
     ? []
-    : clearStock(currentGarden(), plantIds, fate, today, newId);
+    : clearStock(currentGarden(), plantIds, fate, moment);
 }

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { stockOf } from '../stock/stock';
 import { TestGarden } from '../testing/testGarden';
-import { plantInBulk } from './plantInBulk';
+import { clumpsToAsk, plantInBulk } from './plantInBulk';
 
 const TODAY = '2026-05-16';
 
@@ -46,17 +46,29 @@ test('a plan keeps its count and gets the date', () => {
 });
 
 test.each([
-  [3, 8],
-  [null, 0],
-])('a clump of %s counted together takes its tubers', (plantsDug, left) => {
+  ['a new planting', false],
+  ['a plan', true],
+])('%s of a counted clump asks how many tubers it held', (_, isPlanned) => {
   const garden = new TestGarden();
   const plantId = garden.add('plant', { label: 'Cornel' }).id;
   const dig = { year: 2025, dugOn: '2025-11-01', form: 'wholeClump' };
-  garden.add('digRecord', { plantId, ...dig, yieldCount: 12, plantsDug });
-  const planting = { plantId, plantedOn: TODAY, startCount: 1 };
-  garden.edit(
-    ...plantInBulk(garden, { ...planting, startType: 'clump' }, TODAY)
-  );
+  garden.add('digRecord', { plantId, ...dig, yieldCount: 12, plantsDug: 3 });
+  const start = { plantId, startCount: 1, startType: 'clump' };
+  if (isPlanned)
+    garden.add('seasonRecord', { ...start, plantedOn: '2026-06-01' });
+  const planting = { ...start, plantedOn: TODAY };
+  expect(clumpsToAsk(garden, planting)).toMatchObject({ clumps: 1 });
+  expect(() => plantInBulk(garden, planting, TODAY)).toThrow('how many tubers');
+  garden.edit(...plantInBulk(garden, { ...planting, tubersHeld: 7 }, TODAY));
   const { stored, history } = stockOf(garden, plantId, TODAY);
-  expect([stored, history.at(-1).short]).toEqual([left, 0]);
+  expect([stored, history.at(-1).short]).toEqual([5, 0]);
+});
+
+test('an answer counts only for clumps that come from the store', () => {
+  const { garden, plantId, plantings } = setUp();
+  const planting = { plantId, plantedOn: TODAY, startCount: 1, tubersHeld: 7 };
+  garden.edit(
+    ...plantInBulk(garden, { ...planting, startType: 'tuber' }, TODAY)
+  );
+  expect(plantings()).toMatchObject([{ tubersHeld: null }]);
 });

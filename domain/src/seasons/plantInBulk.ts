@@ -3,9 +3,10 @@ import { derivedId } from '../common/ids';
 import type { GardenView } from '../records/view';
 import { add, update, type Change } from '../sync/edit';
 import {
+  asksTubersHeld,
   BLANK_PLANTING,
+  checkTubersHeld,
   isOwnLine,
-  likelyTubersHeld,
   presetFromStore,
   type PlantingValues,
 } from './planting';
@@ -21,6 +22,8 @@ export interface BulkPlanting extends Pick<
   plantedOn: Day;
   /** Blank for the grower's own stock. */
   source?: string;
+  /** The answer to `clumpsToAsk`. */
+  tubersHeld?: number | null;
 }
 
 /** Whether a planting of that year has happened, and is not only a plan. */
@@ -52,16 +55,45 @@ export function addSeasonOnce(
   return add('seasonRecord', id, { ...wiped, ...values, plantId, year });
 }
 
-/**
- * Counted clumps lie in the store as tubers, and a bulk job cannot ask how many
- * each held. It takes their share of the dig, or all of a dig of unknown size.
- */
-function tubersOnClumps(supply: Supply, clumps: number | null): number | null {
-  const [dig] = supply.countedClumps;
-  if (!dig || !clumps || supply.clumps > 0) return null;
-  return (
-    likelyTubersHeld(supply, clumps) ?? Math.min(dig.tubers, supply.tubers)
-  );
+/** The planting that a bulk job makes of a plant, and the store behind it. */
+function bulkPlantingOf(
+  garden: GardenView,
+  { source = '', plantId, tubersHeld = null, ...planting }: BulkPlanting
+) {
+  const { plantedOn, startType } = planting;
+  const year = yearOf(plantedOn);
+  // Later plans, such as cuttings in June, keep their own dates.
+  const [plan] = seasonOf(garden, plantId, year)?.plantings ?? [];
+  const supply = supplyOf(garden, { plantId, year, plantedOn }, plan?.id);
+  const isOwn = source === '' && isOwnLine(garden, plantId, year, supply);
+  const given = plan
+    ? { plantedOn }
+    : {
+        ...planting,
+        source: isOwn ? OWN_STOCK : source,
+        fromStore: presetFromStore({ startType, source }, supply),
+      };
+  const values = { ...BLANK_PLANTING, ...plan?.fields, ...given };
+  const asks = values.tubersHeld === null && asksTubersHeld(values, supply);
+  const answer = asks && tubersHeld ? { tubersHeld } : {};
+  return {
+    plan,
+    supply,
+    asks,
+    given: { ...given, ...answer },
+    values: { ...values, ...answer },
+  };
+}
+
+/** For counted clumps, whose tubers a bulk job has to ask for. Otherwise null. */
+export function clumpsToAsk(
+  garden: GardenView,
+  planting: BulkPlanting
+): { clumps: number; supply: Supply } | null {
+  const { asks, values, supply } = bulkPlantingOf(garden, planting);
+  return asks && values.startCount
+    ? { clumps: values.startCount, supply }
+    : null;
 }
 
 /**
@@ -71,29 +103,15 @@ function tubersOnClumps(supply: Supply, clumps: number | null): number | null {
  */
 export function plantInBulk(
   garden: GardenView,
-  { source = '', plantId, ...planting }: BulkPlanting,
+  planting: BulkPlanting,
   today: Day
 ): Change[] {
-  const { plantedOn, startType } = planting;
+  const { plantId, plantedOn } = planting;
   const year = yearOf(plantedOn);
   if (isPlanted(garden, plantId, year, today)) return [];
-  // Later plans, such as cuttings in June, keep their own dates.
-  const [plan] = seasonOf(garden, plantId, year)?.plantings ?? [];
-  if (plan) return [update(plan, { plantedOn })];
-
-  const supply = supplyOf(garden, { plantId, year, plantedOn });
-  const isOwn = source === '' && isOwnLine(garden, plantId, year, supply);
-  const fromStore = presetFromStore({ startType, source }, supply);
-  const tubersHeld =
-    fromStore && startType === 'clump'
-      ? tubersOnClumps(supply, planting.startCount)
-      : null;
+  const { plan, given, values, supply } = bulkPlantingOf(garden, planting);
+  checkTubersHeld(values, supply, `tubersHeld.${plantId}`);
   return [
-    addSeasonOnce(garden, plantId, year, {
-      ...planting,
-      source: isOwn ? OWN_STOCK : source,
-      fromStore,
-      ...(tubersHeld && { tubersHeld }),
-    }),
+    plan ? update(plan, given) : addSeasonOnce(garden, plantId, year, given),
   ];
 }

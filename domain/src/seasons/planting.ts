@@ -87,11 +87,15 @@ export function likelyTubersHeld(supply: Supply, clumps: number) {
 }
 
 /** Refuses clumps that could take nothing from a store that holds tubers. */
-export function checkTubersHeld(values: PlantingValues, supply: Supply): void {
+export function checkTubersHeld(
+  values: PlantingValues,
+  supply: Supply,
+  field = 'tubersHeld'
+): void {
   if (!asksTubersHeld(values, supply) || values.tubersHeld) return;
   if (values.startCount && supply.clumps === 0) {
     const message = 'Enter how many tubers, so the stored count stays right.';
-    throw new Refusal('invalid', message, 'tubersHeld');
+    throw new Refusal('invalid', message, field);
   }
 }
 

@@ -4,7 +4,7 @@ import type { SeasonRecord } from '../records/record';
 import type { Garden } from '../records/view';
 import type { StockUnit } from '../stock/lots';
 import type { Change } from '../sync/edit';
-import { isPlanted, plantInBulk } from './plantInBulk';
+import { clumpsToAsk, isPlanted, plantInBulk } from './plantInBulk';
 import { isOwnLine, isPlantingTime } from './planting';
 import { seasonsOf, type Season } from './seasons';
 import { overdrawOf, supplyOf, type Overdraw, type Supply } from './supply';
@@ -79,16 +79,23 @@ export const overdrawOfPick = ({
 }: StartPick): Overdraw | null =>
   !plan && count && supply.isCounted ? overdrawOf(supply, unit, count) : null;
 
+const plantingOf = (
+  { starter: { plant, unit }, count }: StartPick,
+  plantedOn: Day
+) => ({ plantId: plant.id, plantedOn, startCount: count, startType: unit });
+
+/** A planned clump that was counted since, whose tubers are not given yet. */
+export function lacksTubersHeld(garden: Garden, pick: StartPick, on: Day) {
+  const asked = pick.starter.plan && clumpsToAsk(garden, plantingOf(pick, on));
+  return asked?.supply.clumps === 0;
+}
+
 export const startSeason = (
   garden: Garden,
   picks: readonly StartPick[],
   plantedOn: Day,
   today: Day
 ): Change[] =>
-  picks.flatMap(({ starter: { plant, unit }, count }) =>
-    plantInBulk(
-      garden,
-      { plantId: plant.id, plantedOn, startCount: count, startType: unit },
-      today
-    )
+  picks.flatMap(pick =>
+    plantInBulk(garden, plantingOf(pick, plantedOn), today)
   );

@@ -3,6 +3,7 @@ import { Refusal } from '../common/refusal';
 import { isGardenLink, linksOf, type Link } from '../records/links';
 import type { DigRecord, GardenRecord } from '../records/record';
 import { find, linkedTo } from '../records/view';
+import { linkPlans, plantsStocked } from '../seasons/linkPlans';
 import { applyEdit } from '../sync/applyEdit';
 import { Draft } from '../sync/draft';
 import { remove, type Change } from '../sync/edit';
@@ -16,6 +17,8 @@ const NEEDS_MEMBERSHIP = ['membership_needed', 'free_limit'];
 export interface Admitted {
   /** Each passes the garden's checks once those before it are saved. */
   changes: Change[];
+  /** To plantings that were there already, which undoing must not remove. */
+  planLinks: Change[];
   added: RecordCounts;
   withheld: RecordCounts;
   known: number;
@@ -59,6 +62,7 @@ export function* parentsFirst<Item extends Linked>(
 
 class Admission implements Admitted {
   readonly changes: Change[] = [];
+  readonly planLinks: Change[] = [];
   readonly added: RecordCounts = {};
   readonly withheld: RecordCounts = {};
   readonly problems: RowProblem[] = [];
@@ -124,6 +128,10 @@ class Admission implements Admitted {
     }
   }
 
+  linkPlansOf(plantId: string): void {
+    this.planLinks.push(...linkPlans(this.terms.garden, this.garden, plantId));
+  }
+
   private withhold(proposal: Proposal): void {
     const { type, id, fields } = proposal;
     this.withheld[type] = (this.withheld[type] ?? 0) + 1;
@@ -183,6 +191,10 @@ export function* admit(
     yield;
   }
   admission.markStored();
-  const { changes, added, withheld, known, problems } = admission;
-  return { changes, added, withheld, known, problems };
+  const { changes, planLinks, added, withheld, known, problems } = admission;
+  for (const plantId of plantsStocked(terms.garden, changes)) {
+    admission.linkPlansOf(plantId);
+    yield;
+  }
+  return { changes, planLinks, added, withheld, known, problems };
 }

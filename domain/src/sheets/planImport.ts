@@ -10,10 +10,10 @@ import { isOurWorkbook, readWorkbook } from './workbookIn';
 export function* planImport(
   tables: Table[],
   terms: ImportTerms
-): Work<{ report: ImportReport; changes: Change[] }> {
+): Work<{ report: ImportReport; changes: Change[]; planLinks: Change[] }> {
   const read = isOurWorkbook(tables) ? readWorkbook : readGrowerSheet;
   const { proposals, ...reading } = yield* read(tables, terms);
-  const { changes, ...admitted } = yield* admit(proposals, terms);
+  const { changes, planLinks, ...admitted } = yield* admit(proposals, terms);
   const tabs = new Map(tables.map(({ name }, index) => [name, index]));
   const problems = [...reading.problems, ...admitted.problems].sort(
     (a, b) =>
@@ -26,5 +26,5 @@ export function* planImport(
     problems: problems.slice(0, PROBLEMS_LISTED),
     problemCount: problems.length,
   };
-  return { report, changes };
+  return { report, changes, planLinks };
 }

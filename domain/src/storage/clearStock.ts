@@ -1,4 +1,4 @@
-import type { Day } from '../common/days';
+import type { Moment } from '../garden/changeStatus';
 import { STOCK_UNITS } from '../records/storage';
 import type { GardenView } from '../records/view';
 import { countOf } from '../stock/lots';
@@ -7,19 +7,23 @@ import { add, type Change } from '../sync/edit';
 
 export type StockFate = 'given' | 'composted';
 
-/** The moves that empty these plants' stores, as when they leave the garden. */
+/**
+ * The moves that empty these plants' stores, as when they leave the garden. An
+ * entry after that day shows that the stock was still there, so they follow it.
+ */
 export const clearStock = (
   garden: GardenView,
   plantIds: readonly string[],
   fate: StockFate,
-  on: Day,
-  newId: () => string
+  { on, today, newId }: Omit<Moment, 'now'>
 ): Change[] =>
   plantIds.flatMap(plantId =>
     STOCK_UNITS.flatMap(unit => {
-      const count = countOf(stockOf(garden, plantId, on).lots, unit);
+      const { lots, history } = stockOf(garden, plantId, today);
+      const count = countOf(lots, unit);
       if (count === 0) return [];
-      const move = { plantId, on, count, unit };
+      const lastDay = history.at(-1)?.on ?? on;
+      const move = { plantId, on: lastDay > on ? lastDay : on, count, unit };
       return add(
         'stockMove',
         newId(),

@@ -1,24 +1,19 @@
-import { yearOf, type Day } from '../common/days';
+import type { Day } from '../common/days';
 import { derivedId } from '../common/ids';
-import type { CuttingRound, FieldsOf } from '../records/record';
+import type { CuttingRound } from '../records/record';
 import { find, linkedTo, type GardenView } from '../records/view';
 import { refuse } from '../rules/rule';
 import { add, remove, update, type Change } from '../sync/edit';
+import { pottedFor, pottingOf, setPotted, type RoundKey } from './potting';
 
 export interface RoundValues {
   taken: number | null;
   rooted: number | null;
   planted: number | null;
-  /** Tubers taken out of store to sprout. */
+  /** Tubers taken out of store to sprout, for all of the year's rounds. */
   potted: number | null;
   plantedOn: Day | null;
 }
-
-type RoundKey = Pick<FieldsOf<'cuttingRound'>, 'plantId' | 'year'>;
-
-/** Cuttings taken from October on are for next year's garden. */
-export const cuttingYearOf = (today: Day): number =>
-  yearOf(today) + (today.slice(5) >= '10' ? 1 : 0);
 
 /** The share of cuttings that rooted, as a whole percent. */
 export function rootingRate(rounds: readonly CuttingRound[]): number | null {
@@ -27,31 +22,24 @@ export function rootingRate(rounds: readonly CuttingRound[]): number | null {
   return taken > 0 ? Math.round((100 * rooted) / taken) : null;
 }
 
-/** Ids derived from the round's make each reach stock and season only once. */
-function linksOfRound(garden: GardenView, roundId: string) {
-  const pottingId = derivedId('potted', roundId);
-  const plantingId = derivedId('plantedOut', roundId);
-  return {
-    pottingId,
-    plantingId,
-    potting: find(garden, 'stockMove', pottingId),
-    planting: find(garden, 'seasonRecord', plantingId),
-  };
-}
+/** An id derived from the round's makes it reach the season only once. */
+const plantingIdOf = (roundId: string) => derivedId('plantedOut', roundId);
 
-export function valuesOfRound(
+const plantingOf = (garden: GardenView, roundId: string) =>
+  find(garden, 'seasonRecord', plantingIdOf(roundId));
+
+/** What the form shows for a round, or for a new one. */
+export const valuesOfRound = (
   garden: GardenView,
-  { id, fields }: CuttingRound
-): RoundValues {
-  const { potting, planting } = linksOfRound(garden, id);
-  return {
-    taken: fields.taken,
-    rooted: fields.rooted,
-    planted: fields.planted,
-    potted: potting?.fields.count ?? null,
-    plantedOn: planting?.fields.plantedOn ?? null,
-  };
-}
+  key: RoundKey,
+  round?: CuttingRound
+): RoundValues => ({
+  taken: round?.fields.taken ?? null,
+  rooted: round?.fields.rooted ?? null,
+  planted: round?.fields.planted ?? null,
+  potted: pottedFor(garden, key) || null,
+  plantedOn: (round && plantingOf(garden, round.id)?.fields.plantedOn) ?? null,
+});
 
 function nextRound(garden: GardenView, { plantId, year }: RoundKey): number {
   const rounds = linkedTo(garden, plantId, 'cuttingRound')
@@ -62,7 +50,7 @@ function nextRound(garden: GardenView, { plantId, year }: RoundKey): number {
 
 /** Takes a round's planting back, keeping one that has gained its own notes. */
 function unplant(garden: GardenView, roundId: string): Change[] {
-  const { planting } = linksOfRound(garden, roundId);
+  const planting = plantingOf(garden, roundId);
   if (!planting) return [];
   const { firstBloomOn, notes } = planting.fields;
   return firstBloomOn || notes
@@ -79,7 +67,7 @@ export function saveRound(
   today: Day
 ): Change[] {
   const round = find(garden, 'cuttingRound', id);
-  const values = { ...(round && valuesOfRound(garden, round)), ...touched };
+  const values = { ...valuesOfRound(garden, key, round), ...touched };
   const counts = {
     taken: values.taken ?? 0,
     rooted: values.rooted ?? 0,
@@ -98,29 +86,22 @@ export function saveRound(
         }),
   ];
 
-  const { potting, pottingId, planting, plantingId } = linksOfRound(garden, id);
-  if (values.potted) {
-    // A past year's round must not take from the tubers dug since.
-    const on = key.year < cuttingYearOf(today) ? `${key.year}-03-01` : today;
-    const move = { plantId: key.plantId, on, count: values.potted };
-    changes.push(
-      potting
-        ? update(potting, { count: values.potted })
-        : add('stockMove', pottingId, { ...move, kind: 'potted' })
-    );
-  } else if (potting) changes.push(remove(potting));
+  if ('potted' in touched) {
+    changes.push(...setPotted(garden, id, key, values.potted ?? 0, today));
+  }
 
   if (!('planted' in touched || 'plantedOn' in touched)) return changes;
   if (counts.planted === 0) return [...changes, ...unplant(garden, id)];
+  const planting = plantingOf(garden, id);
   const fields = {
     startCount: counts.planted,
-    plantedOn: values.plantedOn ?? null,
+    plantedOn: values.plantedOn,
   };
   return [
     ...changes,
     planting
       ? update(planting, fields)
-      : add('seasonRecord', plantingId, {
+      : add('seasonRecord', plantingIdOf(id), {
           ...key,
           ...fields,
           startType: 'cutting',
@@ -130,7 +111,7 @@ export function saveRound(
 }
 
 export function removeRound(garden: GardenView, round: CuttingRound): Change[] {
-  const { potting } = linksOfRound(garden, round.id);
+  const potting = pottingOf(garden, round.id);
   return [
     remove(round),
     ...(potting ? [remove(potting)] : []),

@@ -1,13 +1,14 @@
 import type { PlantSummary } from '../garden/plantSummaries';
 import type { GardenView } from '../records/view';
 import { refuse } from '../rules/rule';
+import { uncountedClumpsOf } from '../stock/yields';
 import { update, type Change } from '../sync/edit';
 import { rowMemory, type CountRow } from './countRows';
 import {
   addDig,
   digProgressOf,
   leaveInGround,
-  linkPlansToStore,
+  likelyPlantsDug,
   type DigFields,
   type DigProgress,
 } from './digging';
@@ -61,6 +62,27 @@ export function digTally(rows: readonly DigRow[]) {
 export const mainActionOf = ({ digs }: DigProgress): 'count' | 'again' =>
   digs.at(-1)?.fields.someInGround ? 'again' : 'count';
 
+/**
+ * The plants dug and the plants that stay, when the rest are left in the ground.
+ * Without a count, that is said of the last dig. Null is "not known".
+ */
+export function splitOfDig(
+  { digs, planted, plantsLeft }: DigProgress,
+  { count, plants }: Omit<DigEntry, 'action'>
+): { dug: number | null; staying: number | null } {
+  const last = count === null ? digs.at(-1) : undefined;
+  const given = last?.fields.plantsDug ?? null;
+  const standing = planted > 0 ? (plantsLeft ?? 0) + (given ?? 0) : null;
+  // An uncounted dig's plants are its clumps in store, so that number stands.
+  const isAll = !last || (given === standing && !uncountedClumpsOf(last));
+  const dug =
+    plants ?? (isAll ? likelyPlantsDug(standing || null, true) : given);
+  return {
+    dug,
+    staying: dug && standing && standing > dug ? standing - dug : null,
+  };
+}
+
 /** What one press of the keypad records for a plant. */
 export function digChanges(
   garden: GardenView,
@@ -69,12 +91,21 @@ export function digChanges(
   settings: DigSettings,
   id: string
 ): Change[] {
-  const { digs, plantsLeft } = digProgressOf(garden, plantId, settings.year);
+  const progress = digProgressOf(garden, plantId, settings.year);
+  const { digs, plantsLeft } = progress;
   const last = digs.at(-1);
-  if (action === 'inGround' && count === null) {
-    return last
-      ? [update(last, { someInGround: true })]
-      : [leaveInGround(garden, plantId, settings.year)];
+  if (action === 'inGround') {
+    const { dug: plantsDug } = splitOfDig(progress, { count, plants });
+    const partly = { plantsDug, someInGround: true };
+    if (count !== null) {
+      const dig = { ...settings, ...partly, plantId, yieldCount: count };
+      return addDig(garden, id, dig);
+    }
+    return [
+      last
+        ? update(last, partly)
+        : leaveInGround(garden, plantId, settings.year),
+    ];
   }
   if (action === 'count' && last) {
     // "Mark as stored" leaves a dig that says nothing of how.
@@ -86,11 +117,6 @@ export function digChanges(
         yieldCount: count ?? last.fields.yieldCount,
         plantsDug: plants ?? last.fields.plantsDug ?? plantsLeft,
       }),
-      ...linkPlansToStore(garden, {
-        plantId,
-        year: settings.year,
-        yieldCount: count,
-      }),
     ];
   }
   if (action === 'clumps' && count === 0) refuse('count', 'Enter 1 or more.');
@@ -101,6 +127,6 @@ export function digChanges(
     form: isWhole ? 'wholeClump' : settings.form,
     yieldCount: isWhole ? null : count,
     plantsDug: (isWhole ? count : null) ?? plants ?? plantsLeft,
-    someInGround: action === 'inGround',
+    someInGround: false,
   });
 }

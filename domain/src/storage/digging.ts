@@ -2,11 +2,10 @@ import { storeSeasonOf, type Day } from '../common/days';
 import { derivedId } from '../common/ids';
 import type { DigRecord, FieldsOf } from '../records/record';
 import { find, linkedTo, type Garden, type GardenView } from '../records/view';
-import { OWN_STOCK } from '../seasons/sources';
 import { byCreation } from '../stock/events';
 import type { Amount } from '../stock/lots';
 import { uncountedClumpsOf } from '../stock/yields';
-import { add, remove, update, type Change } from '../sync/edit';
+import { add, remove, type Change } from '../sync/edit';
 
 export type DigFields = Omit<FieldsOf<'digRecord'>, 'createdAt'>;
 
@@ -17,6 +16,8 @@ export interface DigProgress {
   readonly digs: readonly DigRecord[];
   /** What they gave. Null is "not counted", which 0 tubers is not. */
   readonly amount: Amount | null;
+  /** How many the season planted, or 0 if it does not say. */
+  readonly planted: number;
   /** Planted and not dug yet, if the season says how many. */
   readonly plantsLeft: number | null;
   /** All of it stays in the ground over winter. */
@@ -38,9 +39,8 @@ export function digProgressOf(
     .sort(byCreation);
   const yields = digs.map(dig => dig.fields.yieldCount);
   const clumps = sum(digs.map(uncountedClumpsOf));
-  const plantsLeft =
-    sum(grown.map(planting => planting.fields.startCount)) -
-    sum(digs.map(dig => dig.fields.plantsDug));
+  const planted = sum(grown.map(planting => planting.fields.startCount));
+  const plantsLeft = planted - sum(digs.map(dig => dig.fields.plantsDug));
   return {
     isGrown: grown.length > 0,
     digs,
@@ -48,6 +48,7 @@ export function digProgressOf(
       clumps > 0 || yields.some(count => count !== null)
         ? { tubers: sum(yields), clumps }
         : null,
+    planted,
     plantsLeft: plantsLeft > 0 ? plantsLeft : null,
     isLeftInGround:
       digs.length === 0 &&
@@ -57,6 +58,13 @@ export function digProgressOf(
       ),
   };
 }
+
+/** The plants dug to offer. With some staying in the ground, it is not all. */
+export const likelyPlantsDug = (
+  plantsLeft: number | null,
+  someInGround: boolean
+): number | null =>
+  someInGround && plantsLeft ? plantsLeft - 1 || null : plantsLeft;
 
 /** The day to offer for a season's dig: today, or its November 1 if past. */
 export const digDayFor = (year: number, today: Day): Day =>
@@ -105,31 +113,6 @@ export const leaveInGround = (
     fromStore: false,
   });
 
-/**
- * Next spring's own tubers, if planned before the dig, had no store to come
- * from. The season's first count makes them draw on it.
- */
-export function linkPlansToStore(
-  garden: GardenView,
-  {
-    plantId,
-    year,
-    yieldCount,
-  }: Pick<DigFields, 'plantId' | 'year' | 'yieldCount'>
-): Change[] {
-  if (!yieldCount || digProgressOf(garden, plantId, year).amount?.tubers)
-    return [];
-  return linkedTo(garden, plantId, 'seasonRecord')
-    .filter(
-      ({ fields }) =>
-        fields.year === year + 1 &&
-        fields.startType === 'tuber' &&
-        fields.source === OWN_STOCK &&
-        !fields.fromStore
-    )
-    .map(plan => update(plan, { fromStore: true }));
-}
-
 /** Records a dig. Digging it all takes back having left it in the ground. */
 export function addDig(
   garden: GardenView,
@@ -140,9 +123,5 @@ export function addDig(
   const left = find(garden, 'seasonRecord', overwinterId(plantId, year));
   const isOutdated =
     left && !someInGround && !left.fields.firstBloomOn && !left.fields.notes;
-  return [
-    add('digRecord', id, fields),
-    ...(isOutdated ? [remove(left)] : []),
-    ...linkPlansToStore(garden, fields),
-  ];
+  return [add('digRecord', id, fields), ...(isOutdated ? [remove(left)] : [])];
 }

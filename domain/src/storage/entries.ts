@@ -1,10 +1,12 @@
 import type { Day } from '../common/days';
 import type { FieldsOf } from '../records/record';
+import type { GardenView } from '../records/view';
 import { refuse } from '../rules/rule';
 import type { MoveLine } from '../stock/history';
 import { countIn } from '../stock/lots';
 import type { Stock } from '../stock/stock';
-import { update, type Change } from '../sync/edit';
+import { add, update, type Change } from '../sync/edit';
+import { mergePotting, pottedInRounds } from './potting';
 
 type MoveFields = Omit<FieldsOf<'stockMove'>, 'createdAt' | 'leftover'>;
 
@@ -12,6 +14,8 @@ type MoveFields = Omit<FieldsOf<'stockMove'>, 'createdAt' | 'leftover'>;
 export type EntryValues = Omit<MoveFields, 'on' | 'count'> & {
   on: Day | null;
   count: number | null;
+  /** Whether a new potting is the one that a cutting round holds. */
+  isRepeat?: boolean | null;
 };
 
 export function newEntry(plantId: string, stock: Stock, on: Day): EntryValues {
@@ -26,6 +30,7 @@ export function newEntry(plantId: string, stock: Stock, on: Day): EntryValues {
     tubers: null,
     reason: 'rot',
     note: '',
+    isRepeat: null,
   };
 }
 
@@ -37,7 +42,10 @@ export function entryOf({ record, change }: MoveLine): EntryValues {
 }
 
 /** The fields to save: only those that the chosen kind of entry has. */
-export function moveFieldsOf(values: EntryValues): MoveFields {
+export function moveFieldsOf({
+  isRepeat: _,
+  ...values
+}: EntryValues): MoveFields {
   const { on, kind, count, location, toLocation } = values;
   if (count === null) refuse('count', 'Enter how many.');
   if (count === 0 && kind !== 'recount') refuse('count', 'Enter 1 or more.');
@@ -53,6 +61,28 @@ export function moveFieldsOf(values: EntryValues): MoveFields {
     tubers: kind === 'divided' ? values.tubers : null,
     reason: kind === 'lost' ? values.reason : null,
   };
+}
+
+/** How many tubers of cutting rounds a new entry may be for a second time. */
+export const mayRepeat = (
+  garden: GardenView,
+  { plantId, kind, unit, on }: EntryValues
+): number =>
+  kind === 'potted' && unit === 'tuber' && on
+    ? pottedInRounds(garden, plantId, on)
+    : 0;
+
+export function addEntry(
+  garden: GardenView,
+  id: string,
+  values: EntryValues
+): Change[] {
+  const fields = moveFieldsOf(values);
+  if (mayRepeat(garden, values) === 0 || values.isRepeat === false) {
+    return [add('stockMove', id, fields)];
+  }
+  if (!values.isRepeat) refuse('isRepeat', 'Choose one, so none counts twice.');
+  return mergePotting(garden, fields);
 }
 
 /** Changes only what was touched. A count typed on a carry-over stands. */

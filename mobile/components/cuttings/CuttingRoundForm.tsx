@@ -5,7 +5,6 @@ import {
   removeRound,
   saveRound,
   valuesOfRound,
-  type RoundValues,
 } from '@dahlia/domain/storage/cuttings';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -28,21 +27,13 @@ interface Props {
   onClose: () => void;
 }
 
-const BLANK: RoundValues = {
-  taken: null,
-  rooted: null,
-  planted: null,
-  potted: null,
-  plantedOn: null,
-};
-
 export function CuttingRoundForm({ plant, year, round, onClose }: Props) {
   const { t } = useTranslation();
   const garden = useGarden();
   const today = useToday();
   const key = { plantId: plant.id, year };
   const { form, control, isDirty, submit } = useEditForm({
-    initial: round ? valuesOfRound(garden, round) : BLANK,
+    initial: valuesOfRound(garden, key, round),
     toEdit: (_, touched, now) => ({
       label: t('cuttings.saved'),
       changes: saveRound(now, round?.id ?? newId(), key, touched, today),
@@ -100,7 +91,7 @@ export function CuttingRoundForm({ plant, year, round, onClose }: Props) {
       <BoundCountField
         control={control}
         name="potted"
-        label={t('cuttings.potted')}
+        label={t('cuttings.potted', { year })}
         hint={t('cuttings.pottedHint', {
           amount: describeCount(plant.stock.tubers, 'tuber'),
         })}

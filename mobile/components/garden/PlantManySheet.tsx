@@ -8,6 +8,7 @@ import { Refusal } from '@dahlia/domain/common/refusal';
 import type { PlantSummary } from '@dahlia/domain/garden/plantSummaries';
 import { START_TYPES } from '@dahlia/domain/records/catalogue';
 import {
+  clumpsToAsk,
   isPlanted,
   plantInBulk,
   type BulkPlanting,
@@ -17,18 +18,23 @@ import { useTranslation } from 'react-i18next';
 import { BoundChoiceField } from '@/components/forms/ChoiceField';
 import { BoundCountField } from '@/components/forms/CountField';
 import { BoundDayField } from '@/components/forms/DayField';
+import { InsetGroup } from '@/components/forms/InsetGroup';
 import { BoundTextField } from '@/components/forms/TextField';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
 import { useEditForm } from '@/hooks/useEditForm';
 import { useGarden } from '@/hooks/useGarden';
 import { useToday } from '@/hooks/useToday';
+import { describeTubersHeld } from '@/locales/describePlanting';
 import { naming } from '@/stores/catalogue/plantStatus';
 
 type Values = Pick<BulkPlanting, 'startCount' | 'startType'> & {
   plantedOn: Day | null;
   source: string;
+  /** By plant id. */
+  tubersHeld: Record<string, number | null>;
 };
 
 interface Props {
@@ -50,8 +56,9 @@ export default function PlantManySheet({ plants, onClose, onSaved }: Props) {
       startCount: 1,
       startType: 'tuber',
       source: '',
+      tubersHeld: Object.fromEntries(plants.map(({ id }) => [id, null])),
     },
-    toEdit({ plantedOn, source, ...start }, _, latest) {
+    toEdit({ plantedOn, source, tubersHeld, ...start }, _, latest) {
       if (!plantedOn) {
         throw new Refusal('invalid', t('garden.select.needsDay'), 'plantedOn');
       }
@@ -61,18 +68,29 @@ export default function PlantManySheet({ plants, onClose, onSaved }: Props) {
       return {
         label: t(`garden.select.${done}`, naming(waiting)),
         changes: waiting.flatMap(({ id }) =>
-          plantInBulk(latest, { ...planting, plantId: id }, today)
+          plantInBulk(
+            latest,
+            { ...planting, plantId: id, tubersHeld: tubersHeld[id] },
+            today
+          )
         ),
       };
     },
     onSaved,
   });
-  const day = daySchema.safeParse(
-    useWatch({ control, name: 'plantedOn' })
-  ).data;
-  const startType = useWatch({ control, name: 'startType' });
-  const year = yearOf(day ?? today);
-  const skipped = plants.length - unplanted(year).length;
+  const [typedDay, startType, startCount, source] = useWatch({
+    control,
+    name: ['plantedOn', 'startType', 'startCount', 'source'],
+  });
+  const plantedOn = daySchema.safeParse(typedDay).data ?? today;
+  const year = yearOf(plantedOn);
+  const waiting = unplanted(year);
+  const skipped = plants.length - waiting.length;
+  const questions = waiting.flatMap(({ id, name }) => {
+    const start = { plantedOn, startType, startCount, source };
+    const asked = clumpsToAsk(garden, { ...start, plantId: id });
+    return asked ? { id, name, ...asked } : [];
+  });
 
   return (
     <Sheet
@@ -112,9 +130,6 @@ export default function PlantManySheet({ plants, onClose, onSaved }: Props) {
           label: t(`starts.types.${value}`),
         }))}
       />
-      {startType === 'clump' && (
-        <Notice message={t('garden.select.countedClumps')} />
-      )}
       <BoundCountField
         stepper
         control={control}
@@ -127,6 +142,22 @@ export default function PlantManySheet({ plants, onClose, onSaved }: Props) {
         label={t('garden.pdf.columns.source')}
         hint={t('garden.select.sourceHint')}
       />
+      {questions.length > 0 && (
+        <InsetGroup>
+          <Text variant="small" tone="second">
+            {t('planting.heldHint')}
+          </Text>
+          {questions.map(({ id, name, clumps, supply }) => (
+            <BoundCountField
+              key={id}
+              control={control}
+              name={`tubersHeld.${id}`}
+              label={t('planting.tubersHeldOf', { name, count: clumps })}
+              hint={describeTubersHeld(supply, clumps)}
+            />
+          ))}
+        </InsetGroup>
+      )}
     </Sheet>
   );
 }

@@ -1,7 +1,6 @@
 import {
   asksTubersHeld,
   canDraw,
-  likelyTubersHeld,
   overdrawOfPlanting,
 } from '@dahlia/domain/seasons/planting';
 import { useTranslation } from 'react-i18next';
@@ -11,7 +10,11 @@ import { SwitchField } from '@/components/forms/SwitchField';
 import { Notice } from '@/components/ui/Notice';
 import type { PlantingForm } from '@/hooks/usePlantingForm';
 import { useToday } from '@/hooks/useToday';
-import { describeSupply, describeOverdraw } from '@/locales/describePlanting';
+import {
+  describeOverdraw,
+  describeSupply,
+  describeTubersHeld,
+} from '@/locales/describePlanting';
 
 /** What is in store and whether this planting draws on it, where that matters. */
 export function PlantingStoreFields({ form }: { form: PlantingForm }) {
@@ -21,12 +24,6 @@ export function PlantingStoreFields({ form }: { form: PlantingForm }) {
   const overdraw = overdrawOfPlanting(values, supply);
   if (!canDraw(values, supply) && !overdraw) return null;
   const clumps = values.startCount || 1;
-  const likely = likelyTubersHeld(supply, clumps);
-  const heldHint = [
-    t('planting.heldHint'),
-    likely && t('planting.heldLikely', { count: likely }),
-    supply.clumps > 0 && t('planting.heldOrBlank'),
-  ];
 
   return (
     <InsetGroup>
@@ -41,7 +38,7 @@ export function PlantingStoreFields({ form }: { form: PlantingForm }) {
           control={control}
           name="tubersHeld"
           label={t('planting.tubersHeld', { count: clumps })}
-          hint={heldHint.filter(Boolean).join(' ')}
+          hint={`${t('planting.heldHint')} ${describeTubersHeld(supply, clumps)}`}
         />
       )}
       {overdraw && <Notice tone="watch" message={describeOverdraw(overdraw)} />}

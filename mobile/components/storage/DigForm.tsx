@@ -6,6 +6,7 @@ import {
   digDayFor,
   digPreset,
   digProgressOf,
+  likelyPlantsDug,
   type DigFields,
 } from '@dahlia/domain/storage/digging';
 import { remove, update } from '@dahlia/domain/sync/edit';
@@ -64,7 +65,8 @@ export function DigForm({ plantId, year, dig, onClose }: Props) {
 
   function presetPlants(chosen: number) {
     const { plantsLeft } = digProgressOf(currentGarden(), plantId, chosen);
-    if (isPreset('plantsDug')) form.setValue('plantsDug', plantsLeft);
+    const likely = likelyPlantsDug(plantsLeft, form.getValues('someInGround'));
+    if (isPreset('plantsDug')) form.setValue('plantsDug', likely);
   }
   function followDay(day: string | null) {
     if (!day || !daySchema.safeParse(day).success || !isPreset('year')) return;
@@ -154,6 +156,7 @@ export function DigForm({ plantId, year, dig, onClose }: Props) {
         control={control}
         name="someInGround"
         label={t('digging.someInGround')}
+        onChange={() => presetPlants(season)}
       />
     </Sheet>
   );

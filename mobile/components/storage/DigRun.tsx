@@ -4,6 +4,7 @@ import {
   digRows,
   digTally,
   mainActionOf,
+  splitOfDig,
   type DigEntry,
   type DigRow,
   type DigSettings,
@@ -90,6 +91,10 @@ const controlsFor =
     // The row shows the sum of its digs, of which only the last is replaced.
     const replace =
       row.digs.length > 1 ? t('digging.replaceLast') : t('counting.replace');
+    const { staying } = splitOfDig(row, { count, plants: stepped });
+    const restLeft = staying
+      ? t('digging.someLeft', { count: staying })
+      : t('digging.restLeft');
     const key = (action: DigEntry['action'], label: string) => ({
       label,
       onPress: () => run.commit(entryOf(action, settings)),
@@ -117,7 +122,7 @@ const controlsFor =
             : key('again', t('digging.again'))
           : key(
               'inGround',
-              t(last || count !== null ? 'digging.restLeft' : 'digging.leave')
+              last || count !== null ? restLeft : t('digging.leave')
             ),
       ],
       stepper: {

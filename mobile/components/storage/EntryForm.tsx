@@ -2,12 +2,12 @@ import { LOSS_REASONS, STOCK_UNITS } from '@dahlia/domain/records/storage';
 import type { MoveLine } from '@dahlia/domain/stock/history';
 import type { Stock } from '@dahlia/domain/stock/stock';
 import {
+  addEntry,
   correctEntry,
   entryOf,
-  moveFieldsOf,
   newEntry,
 } from '@dahlia/domain/storage/entries';
-import { add, remove } from '@dahlia/domain/sync/edit';
+import { remove } from '@dahlia/domain/sync/edit';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -24,6 +24,7 @@ import { describeAmount } from '@/locales/describeStock';
 import { newId } from '@/services/ids';
 import { EntryFooter } from './EntryFooter';
 import { EntryPlaceFields } from './EntryPlaceFields';
+import { EntryPottingField } from './EntryPottingField';
 
 interface Props {
   plantId: string;
@@ -52,13 +53,11 @@ export function EntryForm({ plantId, stock, line, onClose }: Props) {
   );
   const { form, control, isDirty, submit } = useEditForm({
     initial,
-    toEdit: values => ({
+    toEdit: (values, _, garden) => ({
       label: t('stock.form.saved'),
-      changes: [
-        line
-          ? correctEntry(line, values)
-          : add('stockMove', newId(), moveFieldsOf(values)),
-      ],
+      changes: line
+        ? [correctEntry(line, values)]
+        : addEntry(garden, newId(), values),
     }),
     onSaved: onClose,
   });
@@ -149,6 +148,7 @@ export function EntryForm({ plantId, stock, line, onClose }: Props) {
           )
         )}
       </Row>
+      {!line && <EntryPottingField control={control} />}
       {kind === 'lost' && (
         <BoundChoiceField
           control={control}

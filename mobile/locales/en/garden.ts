@@ -196,8 +196,6 @@ export const garden = {
     since: 'Date',
     plantedOn: 'Planted on',
     each: 'How many of each',
-    countedClumps:
-      'A clump that you counted takes its share of the dig’s tubers out of store. You can change that in its season.',
     sourceHint: 'Leave it blank to plant from your own store.',
     skipped_one:
       '1 was already planted in {{year}} and is left as it is. Open it to add a second planting.',

@@ -119,6 +119,10 @@ export const stock = {
     tubersGot: 'Tubers you got',
     countedClump:
       'No uncounted clump is in store. A counted clump is tubers already, so dividing it is a recount.',
+    inRounds_one: 'Cuttings already has {{count}} tuber potted up. This is',
+    inRounds_other: 'Cuttings already has {{count}} tubers potted up. This is',
+    samePotting: 'The same potting',
+    morePotting: 'Another potting',
     reason: 'Reason',
     place: 'Place',
     from: 'From',

@@ -37,7 +37,8 @@ export async function statusEdit(
   on?: Day
 ): Promise<EditToSave | null> {
   const staysOn = to === 'growing' || to === 'stored';
-  const stock = staysOn ? [] : await askAboutStock(plants.map(({ id }) => id));
+  const ids = plants.map(({ id }) => id);
+  const stock = staysOn ? [] : await askAboutStock(ids, on);
   if (!stock) return null;
   return garden => {
     const moment = momentOf(on);

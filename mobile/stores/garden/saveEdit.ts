@@ -1,5 +1,6 @@
 import { Refusal } from '@dahlia/domain/common/refusal';
 import type { Garden } from '@dahlia/domain/records/view';
+import { withPlansLinked } from '@dahlia/domain/seasons/linkPlans';
 import type { Revision } from '@dahlia/domain/sync/draft';
 import { changesSomething } from '@dahlia/domain/sync/edit';
 import { undoOf } from '@dahlia/domain/sync/undo';
@@ -39,7 +40,9 @@ export async function saveEdit(edit: EditToSave): Promise<SavedEdit | null> {
   const build = (garden: Garden): NewEdit => {
     const built = typeof edit === 'function' ? edit(garden) : edit;
     label = built.label;
-    return { ...built, changes: built.changes.filter(changesSomething) };
+    const changes = built.changes.filter(changesSomething);
+    const now = new Date().toISOString();
+    return { ...built, changes: withPlansLinked(garden, changes, now) };
   };
 
   try {

@@ -218,6 +218,28 @@ test('the preview asks what it cannot tell, and takes the answers', async () => 
   expect(stockIn(garden, 'Cornell Bronze').stored).toBe(3);
 });
 
+test('an imported dig supplies an earlier plan, which outlasts its undoing', async () => {
+  const account = await member();
+  const plantId = randomUUID();
+  const plan = { plantId, year: 2026, startCount: 3, fromStore: false };
+  await saveChanges(
+    account,
+    add('plant', plantId, { label: 'Ember' }),
+    add('seasonRecord', randomUUID(), plan)
+  );
+  const { importId } = await imported(
+    account,
+    'Name,Year,Yield\nEmber,2025,10'
+  );
+  expect(stockIn(await gardenOf(account), 'Ember').stored).toBe(7);
+  await account.post(`/import/${importId}/undo`);
+  const garden = await gardenOf(account);
+  expect(garden.count('digRecord')).toBe(0);
+  expect(garden.all('seasonRecord')).toMatchObject([
+    { fields: { year: 2026 } },
+  ]);
+});
+
 function zipStating(unpackedSize) {
   const zip = Buffer.from(zipSync({ 'a.xml': randomBytes(500_000) }));
   zip.writeUInt32LE(unpackedSize, zip.lastIndexOf('PK\x01\x02') + 24);

@@ -111,7 +111,7 @@ export async function applyImport(
   const tables = await readTables(bytes, countGrowerHeadings);
   return services.db.transaction(async tx => {
     await lockGarden(tx, owner.id);
-    const { report, changes } = await plan(
+    const { report, changes, planLinks } = await plan(
       tx,
       services,
       request,
@@ -128,6 +128,7 @@ export async function applyImport(
       changes,
       onProgress
     );
+    await writeInBatches(tx, services, owner, planLinks);
     const { id } = await tx
       .insert(sheetImports)
       .values({

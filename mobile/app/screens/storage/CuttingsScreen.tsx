@@ -5,7 +5,8 @@ import {
 } from '@dahlia/domain/garden/plantSummaries';
 import type { CuttingRound } from '@dahlia/domain/records/record';
 import { find } from '@dahlia/domain/records/view';
-import { cuttingYearOf, rootingRate } from '@dahlia/domain/storage/cuttings';
+import { rootingRate } from '@dahlia/domain/storage/cuttings';
+import { cuttingYearOf } from '@dahlia/domain/storage/potting';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CuttingRoundCard } from '@/components/cuttings/CuttingRoundCard';

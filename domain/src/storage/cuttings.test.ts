@@ -1,0 +1,77 @@
+import { beforeEach, expect, test } from 'vitest';
+import { linkedTo } from '../records/view';
+import { stockOf } from '../stock/stock';
+import { TestGarden } from '../testing/testGarden';
+import { removeRound, rootingRate, saveRound, valuesOfRound } from './cuttings';
+import { addEntry, newEntry } from './entries';
+
+const TODAY = '2026-12-01';
+let garden, plantId, key;
+
+beforeEach(() => {
+  garden = new TestGarden();
+  plantId = garden.add('plant', { label: 'Cornel' }).id;
+  key = { plantId, year: 2027 };
+  garden.add('digRecord', { plantId, dugOn: '2026-11-01', yieldCount: 5 });
+});
+
+const stock = () => stockOf(garden, plantId, TODAY);
+const save = (id, touched, year = 2027) =>
+  garden.edit(...saveRound(garden, id, { plantId, year }, touched, TODAY));
+const potUp = (count, on = TODAY) =>
+  garden.add('stockMove', { plantId, on, kind: 'potted', count });
+
+test('a round reaches the stock and the season once', () => {
+  const id = garden.newId();
+  save(id, { taken: 8, potted: 1 });
+  expect(() => save(id, { planted: 2 })).toThrow('than have rooted');
+  save(id, { rooted: 6, planted: 4, plantedOn: '2027-05-10' });
+  save(id, { planted: 5 });
+  expect(stock()).toMatchObject({ stored: 4, planned: 0 });
+  expect(linkedTo(garden, plantId, 'seasonRecord')).toMatchObject([
+    {
+      fields: { startCount: 5, startType: 'cutting', plantedOn: '2027-05-10' },
+    },
+  ]);
+  expect(rootingRate(garden.all('cuttingRound'))).toBe(75);
+  garden.edit(...removeRound(garden, garden.lookUp(id)));
+  expect([stock().stored, garden.count('seasonRecord')]).toEqual([5, 0]);
+});
+
+test("a past year's potted tubers come from that winter's store", () => {
+  save(garden.newId(), { potted: 2 }, 2026);
+  expect(stock().stored).toBe(5);
+});
+
+test('tubers potted up in the stock history are not taken again by a round', () => {
+  potUp(3, '2026-03-01');
+  potUp(2);
+  expect(valuesOfRound(garden, key).potted).toBe(2);
+  const [first, second] = [garden.newId(), garden.newId()];
+  save(first, { taken: 4, potted: 2 });
+  expect(stock().stored).toBe(3);
+  save(first, { potted: 3 });
+  save(second, { taken: 6, potted: 3 });
+  expect(stock().stored).toBe(2);
+  expect(() => save(second, { potted: null })).toThrow('potted up 3');
+  save(first, { potted: 2 });
+  expect(stock().stored).toBe(3);
+});
+
+test.each([
+  [1, true, 3],
+  [2, true, 3],
+  [3, true, 2],
+  [2, false, 1],
+])(
+  "potting up %i beside a round's 2, as a repeat: %s, leaves %i",
+  (count, isRepeat, stored) => {
+    save(garden.newId(), { potted: 2 });
+    const blank = newEntry(plantId, stock(), TODAY);
+    const entry = { ...blank, kind: 'potted', count, note: 'On heat' };
+    expect(() => addEntry(garden, garden.newId(), entry)).toThrow('Choose');
+    garden.edit(...addEntry(garden, garden.newId(), { ...entry, isRepeat }));
+    expect(stock().stored).toBe(stored);
+    expect(stock().history.at(-1).record.fields.note).toBe('On heat');
+  }
+);
