@@ -1,43 +1,49 @@
+import type { Edit } from '@dahlia/domain/sync/edit';
 import type { Chance } from '@dahlia/server/sample/chance';
-import type { TestAccount, TestApi } from '@dahlia/server/testing/testApi';
+import type { TestApi, TestClient } from '@dahlia/server/testing/testApi';
+import type { QueuedEdit } from '../../mobile/stores/garden/editQueue';
 import type {
   KeyValueStore,
   ReplicaPorts,
 } from '../../mobile/stores/garden/ports';
 import { Replica } from '../../mobile/stores/garden/replica';
 import { syncRound } from '../../mobile/stores/garden/syncRound';
+import type { SimulatedGrower } from './simulatedServer';
 
 /** A failure that the simulation caused, as opposed to one that it found. */
 export class Fault extends Error {}
 
+type Call = () => ReturnType<TestClient['get']>;
+
 /** The app's real sync code, on a bad network and a bad disk. */
 export class SimulatedPhone {
   replica: Replica;
-  /** How often, in percent, each kind of fault strikes. */
+  /** How often, in percent, each kind of passing fault strikes. */
   faultRate = 0;
   clockError = 0;
+  isFull = false;
+  isTokenExpired = false;
+  /** Requests that the network still holds a copy of. */
+  private readonly echoes: Call[] = [];
   private readonly disk = new Map<string, string>();
   private readonly ports: ReplicaPorts;
 
   constructor(
-    private readonly api: TestApi,
-    private readonly account: TestAccount,
+    api: TestApi,
+    private readonly grower: SimulatedGrower,
     private readonly chance: Chance
   ) {
     this.ports = {
-      accountId: account.user.id,
+      accountId: grower.id,
       store: this.storeOnDisk(),
       server: {
-        push: async (edits, cursor) => {
-          const reply = await this.call(client =>
-            client.post('/sync/edits', { edits, cursor })
-          );
-          return reply.editId ? reply : undefined;
-        },
-        pull: cursor =>
-          this.call(client =>
+        push: (edits, cursor) => this.push(edits, cursor),
+        pull: cursor => {
+          const { client } = this;
+          return this.call(() =>
             client.get('/sync/records', { cursor: cursor ?? '' })
-          ),
+          );
+        },
       },
       now: () => api.clock.now().getTime() + this.clockError,
       newId: () => chance.id(),
@@ -47,6 +53,11 @@ export class SimulatedPhone {
       onStored: () => undefined,
     };
     this.replica = new Replica(this.ports);
+  }
+
+  /** What waits under Needs attention. */
+  get heldEntries(): QueuedEdit[] {
+    return this.replica.held.flatMap(held => [held.entry, ...held.dependents]);
   }
 
   sync(): Promise<void> {
@@ -59,40 +70,66 @@ export class SimulatedPhone {
     return this.replica.load();
   }
 
+  /** A copy of an earlier request reaches the server, and nobody hears the reply. */
+  async echo(): Promise<void> {
+    await this.echoes.shift()?.();
+  }
+
+  /** A good signal, free storage and a fresh sign-in. */
+  recover(): void {
+    this.faultRate = 0;
+    this.isFull = false;
+    this.isTokenExpired = false;
+  }
+
+  private get client(): TestClient {
+    return this.isTokenExpired ? this.grower.expired : this.grower.client;
+  }
+
   private strikes(): boolean {
     return this.chance.percent(this.faultRate);
   }
 
-  private async call(
-    send: (client: TestApi['guest']) => ReturnType<TestAccount['get']>
-  ) {
+  private async push(edits: Edit[], cursor: string) {
+    const { client } = this;
+    const send = () => client.post('/sync/edits', { edits, cursor });
+    if (this.strikes()) this.echoes.push(send);
+    const reply = await this.call(send);
+    return reply.editId ? reply : undefined;
+  }
+
+  private async call(send: Call) {
     if (this.strikes()) throw new Fault('The request was lost.');
-    if (this.strikes()) await send(this.account);
-    const reply = await send(
-      this.strikes() ? this.api.withToken('expired') : this.account
-    );
-    if (this.strikes() || reply.statusCode === 401)
-      throw new Fault('No answer.');
-    const body = reply.json();
-    if (reply.statusCode === 200 || body.editId) return body;
-    throw Object.assign(new Error(reply.body), { problem: body });
+    if (this.strikes()) await send();
+    const { statusCode: status, json } = await send();
+    if (this.strikes()) throw new Fault('The reply was lost.');
+    const body = json();
+    if (status === 200 || body.editId) return body;
+    const Failure = status === 401 || status === 500 ? Fault : Error;
+    throw Object.assign(new Failure(body.message), { status, problem: body });
   }
 
   private storeOnDisk(): KeyValueStore {
     const { disk } = this;
+    // iOS may finish only some of a batch, and so may an app that is killed.
+    const inPart = <Item>(items: Item[], each: (item: Item) => unknown) => {
+      const done = this.strikes()
+        ? this.chance.between(0, items.length)
+        : items.length;
+      items.slice(0, done).forEach(each);
+      if (done < items.length) throw new Fault('The device failed.');
+    };
     return {
       keys: async prefix =>
         [...disk.keys()].filter(key => key.startsWith(prefix)),
       read: async keys => keys.map(key => disk.get(key)),
-      write: async entries => {
-        // iOS may store only some of a batch.
-        const room = this.strikes()
-          ? this.chance.between(0, entries.length)
-          : Infinity;
-        for (const [key, value] of entries.slice(0, room)) disk.set(key, value);
-        if (room < entries.length) throw new Fault('The device is full.');
-      },
-      remove: async keys => keys.forEach(key => disk.delete(key)),
+      write: async entries =>
+        inPart(entries, ([key, value]) => {
+          if (this.isFull && value.length > (disk.get(key)?.length ?? 0))
+            throw new Fault('The device is full.');
+          disk.set(key, value);
+        }),
+      remove: async keys => inPart(keys, key => disk.delete(key)),
     };
   }
 }

@@ -10,7 +10,7 @@ export interface KeyValueStore {
   remove(keys: string[]): Promise<void>;
 }
 
-/** A failed call rejects with an error, which holds any `problem` sent. */
+/** A failed call rejects with an error, which holds any `status` and `problem` sent. */
 export interface SyncServer {
   /** Resolves with the refusal that stopped the batch, if one did. */
   push(edits: Edit[], cursor: string): Promise<Problem | undefined>;
