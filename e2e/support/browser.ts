@@ -55,7 +55,7 @@ export const PHONE = {
 /** A blank page on a phone of its own, which keeps the server's time. */
 export async function openPhone(
   browser: Browser,
-  server: TestServer,
+  server: Pick<TestServer, 'url' | 'clock'>,
   options?: BrowserContextOptions
 ): Promise<Page> {
   const context = await browser.newContext({

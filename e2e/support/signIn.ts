@@ -1,10 +1,12 @@
 import { expect, type Page } from '@playwright/test';
 import type { Account, TestServer } from './server';
 
+export type Mailbox = Pick<TestServer, 'mailedCode'>;
+
 /** Goes through the open sign-in prompt, as a grower does. */
 export async function enterMailedCode(
   page: Page,
-  server: TestServer,
+  server: Mailbox,
   email: string
 ) {
   const prompt = page.getByRole('dialog', { name: 'Sign in' });

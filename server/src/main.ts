@@ -1,3 +1,4 @@
+#!/usr/bin/env node
 import { Refusal } from '@dahlia/domain/common/refusal';
 import { Command } from 'commander';
 import { addModerator } from './cli/addModerator';

@@ -1,13 +1,12 @@
 import { existsSync } from 'node:fs';
-import { fileURLToPath } from 'node:url';
 import { buildApp, SWEEPS } from './app';
 import { loadStarterList } from './library/load';
 import { voidPracticeOrders } from './market/practiceOrders';
 import type { Services } from './platform/services';
 import { SetupError } from './platform/setupError';
 import { scheduleSweeps } from './platform/sweeps';
+import { SHIPPED } from './shipped';
 
-const WEB_ROOT = fileURLToPath(new URL('../../mobile/dist', import.meta.url));
 /** How long requests in flight get to finish when the server stops. */
 const GRACE_MS = 5_000;
 
@@ -23,9 +22,12 @@ export interface RunningServer {
 export async function startServer(services: Services): Promise<RunningServer> {
   const { HOST, PORT } = services.settings;
   await loadStarterList(services.db);
-  const servesWebApp = existsSync(`${WEB_ROOT}/index.html`);
+  const servesWebApp = existsSync(`${SHIPPED.webApp}/index.html`);
   await voidPracticeOrders(services);
-  const app = await buildApp(services, servesWebApp ? WEB_ROOT : undefined);
+  const app = await buildApp(
+    services,
+    servesWebApp ? SHIPPED.webApp : undefined
+  );
 
   const url = await app
     .listen({ host: HOST, port: PORT })

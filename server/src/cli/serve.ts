@@ -18,6 +18,7 @@ function greeting(settings: Settings, server: RunningServer): string {
   else
     lines.push(
       'Local mode: sign-in codes are printed here, and no money moves.',
+      `Data is kept in ${settings.DATA_DIR}`,
       ...(settings.SMTP_URL ? [] : [`Mail is written to ${outboxOf(settings)}`])
     );
   if (settings.lan)
@@ -32,12 +33,16 @@ function greeting(settings: Settings, server: RunningServer): string {
 }
 
 const PARENT = process.ppid;
+const { npm_lifecycle_event, npm_lifecycle_script = '' } = process.env;
+const isRunByNpm =
+  npm_lifecycle_script.includes('main.ts') ||
+  (npm_lifecycle_event === 'npx' && npm_lifecycle_script.includes('dahlia'));
 
 const stopSignal = () =>
   new Promise<void>(stop => {
     process.on('SIGINT', stop).on('SIGTERM', stop);
     // npm passes a signal only to its shell, which dies without passing it on.
-    if (process.env.npm_lifecycle_script?.includes('main.ts'))
+    if (isRunByNpm)
       setInterval(() => process.ppid !== PARENT && stop(), 200).unref();
   });
 

@@ -8,15 +8,12 @@ import { sql } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import { type Database, onlyRow } from '../db/database';
 import { fileTooLarge } from '../sheets/readTables';
+import { SHIPPED } from '../shipped';
 import type { Entry } from './entry';
 import { type ListedVariety, type ListSource, mergeEntry } from './merge';
 import { libraryState, varieties } from './tables';
 import { readVarietyList } from './varietyList';
 
-const STARTER_LIST = new URL(
-  '../../assets/starter-varieties.csv',
-  import.meta.url
-);
 const ROWS_PER_STATEMENT = 5_000;
 
 /** Lists take turns, since each reads the Library before it writes. */
@@ -108,7 +105,7 @@ export async function loadStarterList(
   db: Database,
   list?: Uint8Array
 ): Promise<void> {
-  const bytes = list ?? (await readFile(STARTER_LIST));
+  const bytes = list ?? (await readFile(SHIPPED.starterList));
   const starterHash = createHash('sha256').update(bytes).digest('hex');
   const loaded = await db.transaction(async tx => {
     if ((await lockLibrary(tx)).starterHash === starterHash) return false;

@@ -1,4 +1,3 @@
-import { mkdir } from 'node:fs/promises';
 import type { Connection, Database } from '../db/database';
 import { openEmbedded } from '../db/embedded';
 import { openPostgres } from '../db/postgres';
@@ -7,6 +6,7 @@ import { mailTransport } from '../mail/transport';
 import { type FileStore, openFileStore } from '../media/fileStore';
 import { Payments } from '../payments/payments';
 import { type Clock, systemClock } from './clock';
+import { openDataFolder } from './dataFolder';
 import { type Log, terminalLog } from './log';
 import type { Settings } from './settings';
 import { loadSigningKey } from './signingKey';
@@ -34,7 +34,7 @@ export async function openServices(
   settings: Settings,
   { clock = systemClock, log = terminalLog, connection }: ServiceOverrides = {}
 ): Promise<Services> {
-  await mkdir(settings.DATA_DIR, { recursive: true, mode: 0o700 });
+  await openDataFolder(settings.DATA_DIR);
   const signingKey = await loadSigningKey(settings);
   const files = await openFileStore(settings);
   const { db, close } =

@@ -6,19 +6,21 @@ import type { OutputTab } from '@dahlia/domain/sheets/workbookCells';
 import type { XlsxJob } from './xlsxWorker';
 
 const HEAP_MB = 512;
-const TSX = import.meta.resolve('tsx/esm/api');
 
-/** A thread does not inherit the loader that runs the server's TypeScript. */
-const START = `import(${JSON.stringify(TSX)}).then(tsx => {
-  tsx.register();
-  return import(${JSON.stringify(new URL('xlsxWorker.ts', import.meta.url))});
-})`;
+/** From source, a thread needs a loader of its own for TypeScript. */
+function workerUrl(): URL {
+  if (import.meta.url.endsWith('.js'))
+    return new URL('xlsxWorker.js', import.meta.url);
+  const script = `import { register } from ${JSON.stringify(import.meta.resolve('tsx/esm/api'))};
+    register();
+    await import(${JSON.stringify(new URL('xlsxWorker.ts', import.meta.url))});`;
+  return new URL(`data:text/javascript,${encodeURIComponent(script)}`);
+}
 
 let lastJob: Promise<unknown> = Promise.resolve();
 
 async function run<Result>(job: XlsxJob): Promise<Result> {
-  const worker = new Worker(START, {
-    eval: true,
+  const worker = new Worker(workerUrl(), {
     execArgv: [],
     workerData: job,
     resourceLimits: { maxOldGenerationSizeMb: HEAP_MB },
