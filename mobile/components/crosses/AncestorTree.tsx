@@ -1,12 +1,13 @@
 import type { Parent } from '@dahlia/domain/breeding/parents';
 import type { PedigreeNode } from '@dahlia/domain/breeding/pedigree';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { Stack } from '@/components/layout/Stack';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useFontScale } from '@/hooks/useFontScale';
 import { useOpenParent } from '@/hooks/useOpenParent';
 import { capitalized } from '@/locales/describe';
 import { themedStyles, usePalette } from '@/theme/styles';
@@ -27,7 +28,7 @@ export function AncestorTree({ nodes, onFurther }: Props) {
   const styles = useStyles();
   const palette = usePalette();
   const open = useOpenParent();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const box = { width: 108 * fontScale, height: 56 + 48 * fontScale };
   const leftOf = ({ path }: PedigreeNode) => path.length * (box.width + GAP);
   const topOf = (row: number) => row * (box.height + space.sm);

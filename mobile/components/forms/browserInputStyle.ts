@@ -1,5 +1,6 @@
 import type { CSSProperties } from 'react';
 import type { Palette } from '@/theme/palette';
+import { textSize } from '@/theme/textSize';
 import { radius, size, space, typography } from '@/theme/tokens';
 
 /** Makes one of the browser's own inputs fill an InputOutline. */
@@ -21,5 +22,5 @@ export const browserInputStyle = (
   // What react-native-web means by the system font.
   fontFamily:
     '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif',
-  fontSize: typography.body.fontSize,
+  fontSize: textSize(typography.body).fontSize,
 });

@@ -1,8 +1,9 @@
 import type { PlantSummary } from '@dahlia/domain/garden/plantSummaries';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef, type ReactNode } from 'react';
-import { Animated, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Animated, StyleSheet, View } from 'react-native';
 import { List } from '@/components/layout/List';
+import { useFontScale } from '@/hooks/useFontScale';
 import { useRowDrag } from '@/hooks/useRowDrag';
 import { radius, shadow, space, typography } from '@/theme/tokens';
 import { PlantOrderRow, type RowGrip } from './PlantOrderRow';
@@ -34,7 +35,7 @@ export function PlantOrderList({
 }: Props) {
   const list = useRef<FlashListRef<PlantSummary>>(null);
   const { drag, move } = useRowDrag(list);
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const height = Math.round(TEXT_HEIGHT * Math.max(1, fontScale)) + space.xl;
   const pitch = height + space.sm;
   const isWhole = shown === ordered;

@@ -5,6 +5,7 @@ import {
 } from '@shopify/flash-list';
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useFontScale } from '@/hooks/useFontScale';
 import { size, space, type Space } from '@/theme/tokens';
 
 type Passed<Item> = Omit<
@@ -44,17 +45,15 @@ export function List<Item>({
   ...rest
 }: Props<Item>) {
   const window = useWindowDimensions();
+  const fontScale = useFontScale();
   const [measured, setMeasured] = useState<number>();
   const half = space[gap] / 2;
   const gutter = space.lg - half;
   const room = (measured ?? Math.min(window.width, size.page)) - 2 * gutter;
   // Even the narrowest phone shows two columns, unless its text is enlarged.
-  const fewest = window.fontScale > 1.3 ? 1 : 2;
+  const fewest = fontScale > 1.3 ? 1 : 2;
   const columns = minItemWidth
-    ? Math.max(
-        fewest,
-        Math.floor(room / (minItemWidth * window.fontScale + 2 * half))
-      )
+    ? Math.max(fewest, Math.floor(room / (minItemWidth * fontScale + 2 * half)))
     : 1;
   const width = Math.floor(room / columns - 2 * half);
   const cell = { padding: half, flexGrow: 1 };

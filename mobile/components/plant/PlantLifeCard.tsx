@@ -1,6 +1,6 @@
 import { usualDaysToBloom, type Season } from '@dahlia/domain/seasons/seasons';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import {
   MILESTONES,
   SeasonTimeline,
@@ -12,6 +12,7 @@ import { Row } from '@/components/layout/Row';
 import { DetailsCard } from '@/components/ui/DetailsCard';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useFontScale } from '@/hooks/useFontScale';
 import { describeDays } from '@/locales/describePlanting';
 import { dotted } from '@/locales/describeStock';
 import { formatShortDay } from '@/locales/format';
@@ -28,7 +29,7 @@ interface Props {
 export function PlantLifeCard({ seasons, year, onChange }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   if (!seasons.some(season => MILESTONES.some(key => season[key]))) return null;
   const span = spanOf(seasons);
   const usual = usualDaysToBloom(seasons);

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Row } from '@/components/layout/Row';
+import { useFontScale } from '@/hooks/useFontScale';
 import { space } from '@/theme/tokens';
 import { Card } from './Card';
 import type { IconName } from './Icon';
@@ -25,7 +26,7 @@ export function DetailPairs({
   details: readonly (Detail | false | null | undefined)[];
 }) {
   const { t } = useTranslation();
-  const minWidth = PAIR_WIDTH * Math.min(useWindowDimensions().fontScale, 2);
+  const minWidth = PAIR_WIDTH * Math.min(useFontScale(), 2);
   return (
     <Row wrap gap="md" align="flex-start">
       {details

@@ -7,6 +7,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { themedStyles, usePalette } from '@/theme/styles';
+import { textSize } from '@/theme/textSize';
 import { radius, size, space, typography } from '@/theme/tokens';
 
 interface OutlineProps {
@@ -110,7 +111,7 @@ const useStyles = themedStyles(palette => ({
     minWidth: 0,
     minHeight: size.target,
     paddingHorizontal: space.md,
-    fontSize: typography.body.fontSize,
+    fontSize: textSize(typography.body).fontSize,
     color: palette.text,
     // The box shows the focus.
     outlineStyle: 'solid',

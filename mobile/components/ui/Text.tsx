@@ -1,6 +1,7 @@
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 import { inkColor, type Ink } from '@/theme/palette';
 import { usePalette } from '@/theme/styles';
+import { textSize } from '@/theme/textSize';
 import { typography, type TextVariant } from '@/theme/tokens';
 
 interface Props extends TextProps {
@@ -22,12 +23,14 @@ export function Text({
   ...rest
 }: Props) {
   const color = inkColor(usePalette(), tone);
+  const mostGrowth = rest.maxFontSizeMultiplier;
   return (
     <NativeText
       {...(heading && { role: 'heading', 'aria-level': heading })}
       style={[
         styles.text,
-        styles[variant],
+        variants[variant],
+        !!mostGrowth && textSize(typography[variant], mostGrowth),
         { color },
         bold && styles.bold,
         center && styles.center,
@@ -38,8 +41,16 @@ export function Text({
   );
 }
 
+const variants = StyleSheet.create(
+  Object.fromEntries(
+    Object.entries(typography).map(([name, style]) => [
+      name,
+      { ...style, ...textSize(style) },
+    ])
+  )
+);
+
 const styles = StyleSheet.create({
-  ...typography,
   text: { flexShrink: 1, minWidth: 0 },
   bold: { fontWeight: '700' },
   center: { textAlign: 'center' },
