@@ -49,10 +49,17 @@ test.each([
   await expect(read(text)).rejects.toThrow(message);
 });
 
-test('UTF-16 is read, and text that is not Unicode is refused', async () => {
-  const { entries } = await read('\uFEFFname\nCafé', 'utf16le');
-  expect(entries[0].name).toBe('Café');
-  await expect(read('name\nCafé', 'latin1')).rejects.toThrow('CSV UTF-8');
+test.each([
+  ['UTF-8', 'name\nCafé O’Neil', 'utf8'],
+  [
+    'UTF-8 after a long stretch of ASCII',
+    `name${'\n'.repeat(99_999)}Café O’Neil`,
+    'utf8',
+  ],
+  ['UTF-16', '\uFEFFname\nCafé O’Neil', 'utf16le'],
+  ['Windows-1252', 'name\nCaf\xE9 O\x92Neil', 'latin1'],
+])('%s keeps its accents and curly quotes', async (_, text, encoding) => {
+  expect((await read(text, encoding)).entries[0].name).toBe('Café O’Neil');
 });
 
 test("the societies' notations give form, size and colors", async () => {

@@ -46,6 +46,7 @@ test.each([
     'as UTF-16 with tabs',
     Buffer.from(`\uFEFF${BY_SEASON.replaceAll(',', '\t')}`, 'utf16le'),
   ],
+  ['as Windows-1252', Buffer.from(BY_SEASON, 'latin1')],
   [
     'with the day first',
     BY_SEASON.replace(/(\d{4})-(\d\d)-(\d\d)/g, '$3/$2/$1'),
@@ -260,7 +261,6 @@ test.each([
     415,
     'not an Excel workbook',
   ],
-  ['Windows-1252', () => Buffer.from(BY_SEASON, 'latin1'), 415, 'CSV UTF-8'],
   ['a large file', () => Buffer.alloc(26 * 1024 ** 2, 'a'), 413, '25 MB'],
   [
     'a zip that unpacks large',

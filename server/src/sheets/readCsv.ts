@@ -1,7 +1,7 @@
 import { Refusal } from '@dahlia/domain/common/refusal';
 import { HEADER_ROWS, type HeadingCount } from '@dahlia/domain/sheets/table';
-import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import Papa from 'papaparse';
+import { textOf } from './textOf';
 
 const SEPARATORS = [',', ';', '\t', '|'];
 
@@ -26,16 +26,11 @@ export function readCsv(
   headings: HeadingCount,
   mostRows: number
 ): string[][] {
-  const text = legacyHookDecode(bytes);
+  const text = textOf(bytes);
   if (text.includes('\0'))
     throw new Refusal(
       'unsupported_type',
-      'This file is not a spreadsheet that can be read. Save it as .xlsx or "CSV UTF-8", with no password.'
-    );
-  if (text.includes('\uFFFD'))
-    throw new Refusal(
-      'unsupported_type',
-      'This file is not Unicode text, so its accented letters would be misread. Save it as .xlsx or "CSV UTF-8", and try again.'
+      'This file is not a spreadsheet that can be read. Save it as .xlsx or CSV, with no password.'
     );
 
   const lines = text.replace(/\r\n?/g, '\n');

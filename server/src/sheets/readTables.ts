@@ -25,7 +25,7 @@ export const fileTooLarge = () =>
 const notAWorkbook = () =>
   new Refusal(
     'unsupported_type',
-    'This file is damaged, or is not an Excel workbook. Save it as .xlsx or "CSV UTF-8", and try again.'
+    'This file is damaged, or is not an Excel workbook. Save it as .xlsx or CSV, and try again.'
   );
 
 const isZip = (bytes: Uint8Array) =>
