@@ -1,3 +1,5 @@
+import { Refusal } from '@dahlia/domain/common/refusal';
+import { statusAfter } from '@dahlia/domain/market/orderMachine';
 import { eq } from 'drizzle-orm';
 import type { UserRow } from '../accounts/tables';
 import type { Services } from '../platform/services';
@@ -5,6 +7,19 @@ import { advance, withOrder } from './advanceOrder';
 import { orderFor } from './readOrders';
 import { settleDue } from './settle';
 import { orders } from './tables';
+
+/** Or the seller would be told to ship what the bank has taken the money for. */
+async function refuseIfChargedBack(services: Services, chargeId: string) {
+  const processor = await services.payments.processor();
+  const chargeback = await processor.chargebackOn(chargeId);
+  if (!chargeback) return;
+  throw new Refusal(
+    'conflict',
+    chargeback.status === 'open'
+      ? "The buyer's bank has not decided yet. Wait for it, or refund the buyer."
+      : "The buyer's bank gave the money back, so this order can only be refunded."
+  );
+}
 
 /** A moderator who bought or sold the order is refused. */
 export async function decideDispute(
@@ -14,6 +29,8 @@ export async function decideDispute(
   decision: 'refund' | 'release'
 ): Promise<void> {
   const { order, party } = await orderFor(services, moderator, id);
+  if (statusAfter(order, decision, party) === 'paid' && order.chargeId)
+    await refuseIfChargedBack(services, order.chargeId);
   await withOrder(services, order, (shop, current) =>
     advance(shop, current, decision, party)
   );

@@ -5,6 +5,7 @@ import { type UserRow, users } from '../accounts/tables';
 import type { Database } from '../db/database';
 import type { Services } from '../platform/services';
 import { countedOrders } from './readOrders';
+import { dropReportsOn } from './reports';
 import { lockShop, removeListings } from './shop';
 import { orders, reviews } from './tables';
 
@@ -30,6 +31,7 @@ export async function leaveMarket(
     );
 
   await removeListings(shop);
+  await dropReportsOn(tx, userId);
   await tx
     .update(orders)
     .set({ address: null, tracking: '', disputeReason: '' })

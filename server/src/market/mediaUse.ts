@@ -4,6 +4,7 @@ import type { MediaUse } from '../media/mediaUse';
 import { media } from '../media/tables';
 import { recordLinks } from '../sync/tables';
 import { isPublicListing } from './readListings';
+import { reviewShownPicture } from './shownGardens';
 import {
   listings,
   removedPictures,
@@ -24,6 +25,7 @@ const isNotRemoved = sql`NOT EXISTS (SELECT FROM ${removedPictures} WHERE ${remo
 
 export const marketPhotos: MediaUse = {
   keeps: sql`EXISTS (${inListing})`,
+  review: reviewShownPicture,
   showsTo: viewer =>
     sql`((EXISTS (${inListing} AND ${isPublicListing}) OR ${inShownGarden}) AND ${isNotRemoved}
       OR ${viewer?.role === 'moderator' ? inReport : sql`false`})`,

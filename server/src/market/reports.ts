@@ -1,14 +1,14 @@
 import { Refusal } from '@dahlia/domain/common/refusal';
 import { publicNameOf } from '@dahlia/domain/market/listing';
 import type { NewReport } from '@dahlia/domain/market/report';
-import { and, arrayContains, eq, or, sql } from 'drizzle-orm';
+import { and, arrayContains, eq, inArray, or, sql } from 'drizzle-orm';
 import { type UserRow, users } from '../accounts/tables';
 import { movePhoto } from '../contributions/photos';
 import { varietyPhotos } from '../contributions/tables';
 import type { Database } from '../db/database';
 import { varieties } from '../library/tables';
 import { media } from '../media/tables';
-import { MEDIA_USES } from '../media/uses';
+import { isShownTo } from '../media/uses';
 import { alreadyDecided } from '../moderation/queueKind';
 import type { Services } from '../platform/services';
 import { isPublicListing } from './readListings';
@@ -24,14 +24,11 @@ import {
 type Target = Pick<NewReport, 'kind' | 'targetId'>;
 type Evidence = Pick<ReportRow, 'excerpt' | 'mediaIds'>;
 
-/** Reporting shows a picture to moderators, so it must be public already. */
-const isShownToGuests = () =>
-  or(...MEDIA_USES.map(use => use.showsTo?.(undefined)));
-
 async function evidenceOf(
-  db: Database,
+  services: Services,
   { kind, targetId }: Target
 ): Promise<Evidence | undefined> {
+  const { db } = services;
   switch (kind) {
     case 'listing': {
       const [found] = await db
@@ -55,22 +52,23 @@ async function evidenceOf(
       const [row] = await db.select().from(users).where(eq(users.id, targetId));
       return row && { excerpt: publicNameOf(row), mediaIds: [] };
     }
-    case 'photo':
-      return (await db.$count(
-        media,
-        and(eq(media.id, targetId), isShownToGuests())
-      ))
+    case 'photo': {
+      // Reporting shows a picture to moderators, so it must be public already.
+      const isPublic = await isShownTo(services, targetId, undefined);
+      return (await db.$count(media, and(eq(media.id, targetId), isPublic)))
         ? { excerpt: '', mediaIds: [targetId] }
         : undefined;
+    }
   }
 }
 
 export async function fileReport(
-  { db, clock }: Services,
+  services: Services,
   reporter: UserRow,
   report: NewReport
 ): Promise<void> {
-  const evidence = await evidenceOf(db, report);
+  const { db, clock } = services;
+  const evidence = await evidenceOf(services, report);
   if (!evidence) throw new Refusal('not_found', 'That is no longer there.');
   await db
     .insert(reports)
@@ -142,6 +140,29 @@ async function takeDown(
         .onConflictDoNothing();
     }
   }
+}
+
+/** A deleted account's words go with it, and leave nothing to take down. */
+export async function dropReportsOn(tx: Database, userId: string) {
+  const targets = [
+    tx
+      .select({ id: listings.id })
+      .from(listings)
+      .where(eq(listings.sellerId, userId)),
+    tx
+      .select({ id: reviews.id })
+      .from(reviews)
+      .where(or(eq(reviews.buyerId, userId), eq(reviews.sellerId, userId))),
+    tx.select({ id: media.id }).from(media).where(eq(media.ownerId, userId)),
+  ];
+  await tx
+    .delete(reports)
+    .where(
+      or(
+        eq(reports.targetId, userId),
+        ...targets.map(ids => inArray(reports.targetId, ids))
+      )
+    );
 }
 
 /** One decision closes every report of the same thing. */

@@ -83,6 +83,44 @@ test.each([
   }
 );
 
+test('an unshipped order stands only once its chargeback is won', async () => {
+  const sale = await buy(api.services, buyer, await list(seller));
+  const dispute = { kind: 'dispute', id: sale.id };
+  async function letStand(status) {
+    await standInOf(api.services).chargeBack(sale.paymentRef, status);
+    return (await decide(moderator, dispute, 'release')).json().message;
+  }
+  expect(await letStand('needs_response')).toMatch('has not decided');
+  expect(await letStand('lost')).toMatch('can only be refunded');
+  expect(await codeOf(seller.post(`/orders/${sale.id}/ship`))).toBe(409);
+  await letStand('won');
+  expect(await step(seller, sale, 'ship')).toMatchObject({ status: 'shipped' });
+});
+
+test('deleting an account drops the reports on it, and no others', async () => {
+  await setUpPayouts(api.services, seller);
+  const mediaId = await uploadPicture(seller);
+  const listing = await list(seller, { photoIds: [mediaId], quantity: 2 });
+  const sale = await step(buyer, await shipped(listing), 'receive');
+  const { review } = await step(buyer, sale, 'review', {
+    stars: 1,
+    text: 'Rude',
+  });
+  const targets = {
+    listing: listing.id,
+    photo: mediaId,
+    storefront: seller.user.id,
+    review: review.id,
+  };
+  for (const [kind, targetId] of Object.entries(targets))
+    await moderator.post('/reports', { kind, targetId, reason: 'Spam' });
+  expect(await waiting()).toHaveLength(4);
+  await buyer.delete('/me');
+  expect(await waiting()).toHaveLength(3);
+  await seller.delete('/me');
+  expect(await waiting()).toEqual([]);
+});
+
 test('a listing that was taken down stays down, even when an order restocks it', async () => {
   const varietyId = await api.addVariety('Taken Down');
   const listing = await list(seller, { varietyId, quantity: 2 });

@@ -2,7 +2,8 @@ import { type Day, utcDayOf } from '@dahlia/domain/common/days';
 import { inOwnOrder } from '@dahlia/domain/garden/ownOrder';
 import { activePlants } from '@dahlia/domain/garden/plantSummaries';
 import type { ShownPlant } from '@dahlia/domain/market/listing';
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
+import { users } from '../accounts/tables';
 import type { Database } from '../db/database';
 import type { Services } from '../platform/services';
 import { lockGarden } from '../sync/push';
@@ -46,28 +47,52 @@ async function showGarden(
   return plants;
 }
 
-/** Remembers what each storefront shows, until its garden or the day changes. */
-export function shownGardens({ db, clock }: Services) {
-  const kept = new Map<string, { version: string; plants: ShownPlant[] }>();
+type Shown = Map<string, { version: string; plants: Promise<ShownPlant[]> }>;
+const shownBy = new WeakMap<Services, Shown>();
 
-  return async (ownerId: string): Promise<ShownPlant[]> => {
-    const today = utcDayOf(clock.now());
-    const [garden] = await db
-      .select()
-      .from(gardens)
-      .where(eq(gardens.ownerId, ownerId));
-    const version = `${today} ${garden?.seq}`;
-    const known = kept.get(ownerId);
-    const plants =
-      known?.version === version
-        ? known.plants
-        : await db.transaction(tx => showGarden(tx, ownerId, today));
+/** What a storefront shows, remembered until its garden or the day changes. */
+export async function shownPlantsOf(
+  services: Services,
+  ownerId: string
+): Promise<ShownPlant[]> {
+  const { db, clock } = services;
+  const today = utcDayOf(clock.now());
+  const [garden] = await db
+    .select()
+    .from(gardens)
+    .where(eq(gardens.ownerId, ownerId));
+  const version = `${today} ${garden?.seq}`;
+  const kept: Shown = shownBy.get(services) ?? new Map();
+  shownBy.set(services, kept);
+  const known = kept.get(ownerId);
+  const plants =
+    known?.version === version
+      ? known.plants
+      : db.transaction(tx => showGarden(tx, ownerId, today));
 
-    // A map keeps its order, so the first key is the one longest unused.
+  // A map keeps its order, so the first key is the one longest unused.
+  kept.delete(ownerId);
+  kept.set(ownerId, { version, plants });
+  const [oldest] = kept.keys();
+  if (oldest && kept.size > GARDENS_KEPT) kept.delete(oldest);
+  return plants.catch(error => {
     kept.delete(ownerId);
-    kept.set(ownerId, { version, plants });
-    const [oldest] = kept.keys();
-    if (oldest && kept.size > GARDENS_KEPT) kept.delete(oldest);
-    return plants;
-  };
+    throw error;
+  });
+}
+
+/** A storefront's picture may have been replaced since it was last opened. */
+export async function reviewShownPicture(
+  services: Services,
+  mediaId: string,
+  viewerId: string | undefined
+): Promise<void> {
+  const [owner] = await services.db
+    .select({ id: users.id })
+    .from(storefrontPictures)
+    .innerJoin(users, eq(users.id, storefrontPictures.ownerId))
+    .where(
+      and(eq(storefrontPictures.mediaId, mediaId), eq(users.showsGarden, true))
+    );
+  if (owner && owner.id !== viewerId) await shownPlantsOf(services, owner.id);
 }

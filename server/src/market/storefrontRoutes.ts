@@ -9,14 +9,12 @@ import type { Services } from '../platform/services';
 import { notBlocked } from './blocks';
 import { byIdSchema } from './paging';
 import { sellersOf } from './readListings';
-import { shownGardens } from './shownGardens';
+import { shownPlantsOf } from './shownGardens';
 
 const noStorefront = () =>
   new Refusal('not_found', 'This storefront is not available.');
 
 export function storefrontRoutes(api: Api, services: Services): void {
-  const plantsOf = shownGardens(services);
-
   async function ownerFor(request: FastifyRequest<{ Params: { id: string } }>) {
     const [owner] = await services.db
       .select()
@@ -64,7 +62,7 @@ export function storefrontRoutes(api: Api, services: Services): void {
     },
     async request => {
       const { id, showsGarden } = await ownerFor(request);
-      return { items: showsGarden ? await plantsOf(id) : [] };
+      return { items: showsGarden ? await shownPlantsOf(services, id) : [] };
     }
   );
 }

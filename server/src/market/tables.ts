@@ -173,7 +173,7 @@ export const reports = pgTable(
 );
 export type ReportRow = typeof reports.$inferSelect;
 
-/** The plant pictures that a storefront showed when it was last opened. */
+/** The plant pictures that a storefront showed when that was last worked out. */
 export const storefrontPictures = pgTable(
   'storefront_pictures',
   { mediaId: uuid().primaryKey(), ownerId: owner() },

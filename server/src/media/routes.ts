@@ -11,7 +11,7 @@ import type { Feature } from '../platform/feature';
 import { fileKeyOf, keepPicture } from './pictures';
 import { sweepPictures } from './sweep';
 import { media } from './tables';
-import { MEDIA_USES } from './uses';
+import { isShownTo } from './uses';
 
 /** Room for the form's boundaries and headers around the file. */
 const FORM_BYTES = 64 * 1024;
@@ -87,7 +87,7 @@ export const pictures: Feature = {
         const viewer = request.caller?.user;
         const maySee = or(
           viewer ? eq(media.ownerId, viewer.id) : sql`false`,
-          ...MEDIA_USES.map(use => use.showsTo?.(viewer))
+          await isShownTo(services, request.params.id, viewer)
         );
         const [picture] = await services.db
           .select()
