@@ -28,6 +28,28 @@ async function bedWithFlowers(server, account, count = 1) {
   return { varietyId, name };
 }
 
+test('a narrow bed can be drawn, and gets a name of its own', async ({
+  page,
+  server,
+  account,
+}) => {
+  const garden = rectangle(8, 8);
+  await addRecord(account, 'bed', { name: 'Bed 2', points: garden });
+  await openSignedIn(page, account, '/map');
+  await button(page, 'Draw a bed').click();
+  const at = await showWholeMap(page, garden);
+  const corners = rectangle(4, 0.4);
+  // The last tap closes the outline, and is no corner.
+  for (const { x, y } of [...corners, corners[0]]) await tap(page, at(x, y));
+  await button(page, 'Done').click();
+  await button(page, 'Save').click();
+  await expect
+    .poll(saved(server, account, 'bed'))
+    .toContainEqual(
+      expect.objectContaining({ name: 'Bed 3', points: corners })
+    );
+});
+
 test('a grower draws a bed, plants it, drags and reshapes', async ({
   page,
   server,

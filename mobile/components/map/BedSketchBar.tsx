@@ -1,4 +1,6 @@
+import { nextBedName } from '@dahlia/domain/map/bedNames';
 import { boundsOf } from '@dahlia/domain/map/geometry';
+import type { Bed } from '@dahlia/domain/records/record';
 import { add, update } from '@dahlia/domain/sync/edit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,11 +17,11 @@ import { BedNameSheet } from './BedNameSheet';
 
 interface Props {
   sketch: BedSketch;
-  bedCount: number;
+  beds: readonly Bed[];
 }
 
 /** What to do while an outline is drawn, and its Save. */
-export function BedSketchBar({ sketch, bedCount }: Props) {
+export function BedSketchBar({ sketch, beds }: Props) {
   const { t } = useTranslation();
   const [isNaming, setIsNaming] = useState(false);
   const { bed, points, fault } = sketch;
@@ -71,7 +73,7 @@ export function BedSketchBar({ sketch, bedCount }: Props) {
       </Row>
       {isNaming && (
         <BedNameSheet
-          name={t('map.defaultName', { number: bedCount + 1 })}
+          name={nextBedName(beds, number => t('map.defaultName', { number }))}
           toChange={name => add('bed', newId(), { name, points })}
           onSaved={sketch.close}
           onClose={() => setIsNaming(false)}

@@ -49,6 +49,8 @@ const MapCanvas = loadOnDemand(
 );
 
 const REACH = sizes.target / 2;
+/** A new bed's corners may be close, so only a tap on one's dot adds none. */
+const DOT_REACH = 9;
 
 /** The map under the grower's fingers. */
 export function MapBoard(props: Props) {
@@ -90,16 +92,17 @@ function SizedBoard(props: Props & { size: Size }) {
   function within<Item>(
     items: readonly Item[],
     spotOf: (item: Item) => Point,
-    at: Point
+    at: Point,
+    reach = REACH
   ): Item | undefined {
     const gap = (item: Item) => distance(toScreen(view, spotOf(item)), at);
     const nearest = least(items, gap);
-    return nearest && gap(nearest) <= REACH ? nearest : undefined;
+    return nearest && gap(nearest) <= reach ? nearest : undefined;
   }
   const flowerAt = (at: Point) =>
     within(flowers, flower => flower.placement.fields, at);
-  const cornerAt = (at: Point) =>
-    within(sketch?.points ?? [], corner => corner, at);
+  const cornerAt = (at: Point, reach?: number) =>
+    within(sketch?.points ?? [], corner => corner, at, reach);
 
   function gripOf(onDrop: (to: Point) => unknown, flower?: MapFlower): Grip {
     let isLifted = false;
@@ -129,7 +132,7 @@ function SizedBoard(props: Props & { size: Size }) {
     onTap(at) {
       const spot = toGarden(view, at);
       if (sketch) {
-        const corner = cornerAt(at);
+        const corner = cornerAt(at, sketch.bed ? REACH : DOT_REACH);
         if (!corner) sketch.addCorner(spot);
         else if (sketch.bed) sketch.removeCorner(corner);
         return;

@@ -111,13 +111,7 @@ export default function MapScreen() {
           />
         )
       }
-      footer={
-        sketch ? (
-          <BedSketchBar sketch={sketch} bedCount={beds.length} />
-        ) : (
-          editBar
-        )
-      }
+      footer={sketch ? <BedSketchBar sketch={sketch} beds={beds} /> : editBar}
     >
       {!hasBeds && !sketch ? (
         <NothingHere
