@@ -23,6 +23,13 @@ async function tokenWith(claims, key?) {
 const signIn = (identityToken, more = {}) =>
   api.guest.post('/auth/apple', { identityToken, ...more });
 
+test("while Apple's keys cannot be read, the sign-in is not blamed", async () => {
+  apple.isDown = true;
+  const reply = await signIn(await tokenWith({}));
+  apple.isDown = false;
+  expect(reply.json().code).toBe('provider_down');
+});
+
 test('a verified address opens its account, and a token works once', async () => {
   const { user } = await api.signIn('bed.one@example.com');
   const token = await tokenWith({ sub: 'one', email: 'Bed.One@example.com' });

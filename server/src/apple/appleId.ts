@@ -7,6 +7,13 @@ import type { Settings } from '../platform/settings';
 
 const ISSUER = 'https://appleid.apple.com';
 
+/** How jose says that the key set came late, with an error status, or garbled. */
+const KEYS_UNREAD = [
+  'ERR_JWKS_TIMEOUT',
+  'ERR_JOSE_GENERIC',
+  'ERR_JWKS_INVALID',
+];
+
 const identitySchema = z.object({
   sub: z.string(),
   nonce: z.string(),
@@ -41,7 +48,11 @@ export function identityReader({ settings, clock }: Services) {
       requiredClaims: ['exp'],
       currentDate: clock.now(),
     }).catch(error => {
-      if (error instanceof errors.JOSEError) throw notConfirmed();
+      if (
+        error instanceof errors.JOSEError &&
+        !KEYS_UNREAD.includes(error.code)
+      )
+        throw notConfirmed();
       throw new Refusal(
         'provider_down',
         'Apple is not answering. Use an e-mail code for now.'

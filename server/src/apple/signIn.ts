@@ -39,8 +39,9 @@ export async function appleAccount(
     .returning();
   if (spent.length === 0) throw notConfirmed();
 
-  const refreshToken =
-    authorizationCode && (await refreshTokenFor(services, authorizationCode));
+  const refreshToken = authorizationCode
+    ? await refreshTokenFor(services, authorizationCode)
+    : undefined;
   const user = await userOf(services, identity);
   const link = { userId: user.id, refreshToken };
   await db

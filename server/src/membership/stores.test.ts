@@ -71,6 +71,18 @@ describe('the App Store', () => {
     expect((await me()).isMember).toBe(false);
   });
 
+  test('one that is taken up again for another account goes to that account', async () => {
+    await sell(1, { expiresDate: +inDays(1) });
+    await redeem('apple');
+    await wait(2);
+    const second = await api.signIn();
+    await sell(1, { appAccountToken: second.user.id });
+    await wait(1);
+    expect((await redeem('apple', second)).json().isMember).toBe(true);
+    await wait(1);
+    expect((await me()).isMember).toBe(false);
+  });
+
   test('a renewal extends it, an outage ends nothing, and a refund ends it', async () => {
     await sell(1);
     await redeem('apple');
@@ -127,6 +139,27 @@ describe('Google Play', () => {
     expect((await redeem('google')).json().memberUntil).toBe(
       inDays(30).toISOString()
     );
+  });
+
+  test("a replacement retires another account's purchase, once it is paid", async () => {
+    sell('ACTIVE', 365);
+    await redeem('google');
+    const [first, linkedPurchaseToken] = [buyer, receipt];
+    const isFirstMember = async () => (await first.get('/me')).json().isMember;
+    receipt = 'bought-again';
+    sell('PENDING', 30, { linkedPurchaseToken });
+    await redeem('google');
+    api.clock.advance(1);
+    expect(await isFirstMember()).toBe(true);
+
+    buyer = await api.signIn();
+    sell('ACTIVE', 30, { linkedPurchaseToken });
+    await redeem('google');
+    await wait(2);
+    expect([await isFirstMember(), (await me()).isMember]).toEqual([
+      false,
+      true,
+    ]);
   });
 
   test('an unknown token is refused in words', async () => {

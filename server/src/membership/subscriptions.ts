@@ -1,5 +1,5 @@
 import { Refusal } from '@dahlia/domain/common/refusal';
-import { and, desc, eq, inArray, lte, sql } from 'drizzle-orm';
+import { and, desc, eq, lte, sql } from 'drizzle-orm';
 import { type UserRow, users } from '../accounts/tables';
 import { type Database, onlyRow } from '../db/database';
 import { DAY_MS, later, MINUTE_MS } from '../platform/clock';
@@ -13,13 +13,13 @@ type Store = Subscription['store'];
 const STORES = { apple: askAppStore, google: askGooglePlay };
 
 const SOON_MS = 10 * MINUTE_MS;
-/** The stores keep trying a failed card for up to this long. */
-const BILLING_RETRY_MS = 60 * DAY_MS;
+/** A failed card is tried for 60 days, and a pause lasts up to three months. */
+const MAY_RESUME_MS = 95 * DAY_MS;
 
 /** Daily, to see a refund, and often around the time of renewal. */
 function nextCheck(expiresAt: Date, now: Date): Date | null {
   const left = expiresAt.getTime() - now.getTime();
-  if (left < -BILLING_RETRY_MS) return null;
+  if (left < -MAY_RESUME_MS) return null;
   return later(
     now,
     Math.min(DAY_MS, Math.max(SOON_MS, Math.abs(left) - SOON_MS))
@@ -52,54 +52,76 @@ export async function redeemReceipt(
   return member;
 }
 
-async function record(
-  { db, clock }: Services,
+const isPurchase = (store: Store, purchaseId: string) =>
+  and(eq(subscriptions.store, store), eq(subscriptions.purchaseId, purchaseId));
+
+const endedBy = (now: Date) =>
+  sql`least(${subscriptions.expiresAt}, ${now.toISOString()}::timestamptz)`;
+
+/** Changes a user's subscriptions under their lock, and their Garden+ with them. */
+const changeFor = (
+  db: Database,
   userId: string,
-  store: Store,
-  purchase: Purchase
-) {
-  const now = clock.now();
-  const ownOnes = and(
-    eq(subscriptions.store, store),
-    eq(subscriptions.userId, userId)
-  );
-  const member = await db.transaction(async tx => {
+  change: (tx: Database) => Promise<unknown>
+) =>
+  db.transaction(async tx => {
     await tx
       .select()
       .from(users)
       .where(eq(users.id, userId))
       .for('no key update');
-    const ended = [purchase.replaces, !purchase.until && purchase.id].filter(
-      id => typeof id === 'string'
-    );
-    await tx
-      .update(subscriptions)
-      .set({
-        expiresAt: sql`least(${subscriptions.expiresAt}, ${now.toISOString()}::timestamptz)`,
-      })
-      .where(and(ownOnes, inArray(subscriptions.purchaseId, ended)));
-    if (purchase.until) {
-      // It is checked again soon unless the acknowledgement below goes through.
-      const term = { expiresAt: purchase.until, checkAt: later(now, SOON_MS) };
-      await tx
-        .insert(subscriptions)
-        .values({ store, purchaseId: purchase.id, userId, ...term })
-        .onConflictDoUpdate({
-          target: [subscriptions.store, subscriptions.purchaseId],
-          set: term,
-        });
-    }
+    await change(tx);
     return followSubscriptions(tx, userId);
   });
 
-  if (purchase.until) {
-    await purchase.acknowledge?.();
-    await db
-      .update(subscriptions)
-      .set({ checkAt: nextCheck(purchase.until, now) })
-      .where(and(ownOnes, eq(subscriptions.purchaseId, purchase.id)));
+/** Ends a replaced purchase for good, whichever account holds it. */
+async function retire({ db, clock }: Services, store: Store, id: string) {
+  const isIt = isPurchase(store, id);
+  const [held] = await db.select().from(subscriptions).where(isIt);
+  if (!held?.checkAt) return;
+  const end = { expiresAt: endedBy(clock.now()), checkAt: null };
+  await changeFor(db, held.userId, tx =>
+    tx.update(subscriptions).set(end).where(isIt)
+  );
+}
+
+async function record(
+  services: Services,
+  userId: string,
+  store: Store,
+  purchase: Purchase
+): Promise<UserRow> {
+  const { db, clock } = services;
+  const { id: purchaseId, until, replaces } = purchase;
+  const now = clock.now();
+  const isIt = isPurchase(store, purchaseId);
+  if (!until) {
+    const isOwn = and(isIt, eq(subscriptions.userId, userId));
+    return changeFor(db, userId, tx =>
+      tx
+        .update(subscriptions)
+        .set({ expiresAt: endedBy(now) })
+        .where(isOwn)
+    );
   }
-  return member;
+
+  // It is checked again soon unless all of the steps below go through.
+  const term = { userId, expiresAt: until, checkAt: later(now, SOON_MS) };
+  await changeFor(db, userId, tx =>
+    tx
+      .insert(subscriptions)
+      .values({ store, purchaseId, ...term })
+      .onConflictDoUpdate({
+        target: [subscriptions.store, subscriptions.purchaseId],
+        set: term,
+      })
+  );
+  if (replaces) await retire(services, store, replaces);
+  await purchase.acknowledge?.();
+  const checkAt = nextCheck(until, now);
+  return changeFor(db, userId, tx =>
+    tx.update(subscriptions).set({ checkAt }).where(isIt)
+  );
 }
 
 async function followSubscriptions(
@@ -131,17 +153,16 @@ export async function recheckSubscriptions(services: Services): Promise<void> {
     const claimed = await db
       .update(subscriptions)
       .set({ checkAt: nextCheck(expiresAt, clock.now()) })
-      .where(
-        and(
-          eq(subscriptions.store, store),
-          eq(subscriptions.purchaseId, purchaseId),
-          isDue
-        )
-      )
+      .where(and(isPurchase(store, purchaseId), isDue))
       .returning();
     if (claimed.length === 0) continue;
     await STORES[store](services, purchaseId)
-      .then(purchase => record(services, userId, store, purchase))
+      .then(purchase => {
+        // Apple keeps the id when its customer subscribes again, for any account.
+        const isTheirs = (purchase.userId ?? userId) === userId;
+        const until = isTheirs ? purchase.until : null;
+        return record(services, userId, store, { ...purchase, until });
+      })
       .catch(error => log.error('A subscription could not be checked.', error));
   }
 }
