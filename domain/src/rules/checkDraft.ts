@@ -82,7 +82,11 @@ function checkRevision(
     }
   }
   checkLinks(garden, revision, exists);
-  if (after.deleted) return checkRemoval(garden, after);
+  if (after.deleted) {
+    checkRemoval(garden, after);
+    // What is written to a deleted record stands unchecked if it comes back.
+    if (!changed(...Object.keys(after.fields))) return;
+  }
 
   const rule = RULES[after.type] as Rule<RecordType> | undefined;
   const { fields } = after;

@@ -100,6 +100,18 @@ describe('a free account', () => {
     expect(garden.count('seedling')).toBe(21);
   });
 
+  it('cannot write a count to a deleted dig and then bring it back', () => {
+    garden.context.isMember = false;
+    const dig = garden.add('digRecord', {
+      plantId: plant.id,
+      dugOn: '2026-11-01',
+    });
+    garden.edit(remove(dig));
+    expect(() => garden.edit(update(dig, { yieldCount: 5 }))).toThrow(
+      withCode('membership_needed')
+    );
+  });
+
   it('can merge plants that have counts from its time as a member', () => {
     const dig = garden.add('digRecord', {
       plantId: plant.id,
