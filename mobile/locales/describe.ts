@@ -7,7 +7,7 @@ export const capitalized = (text: string): string =>
 /** "Ball · Small · Dark red", with whatever is unknown left out. */
 export const describeTraits = ({ form, sizeClass, colors }: Traits): string =>
   [
-    form && t(`traits.forms.${form}`),
+    form && form !== 'other' && t(`traits.forms.${form}`),
     sizeClass && t(`traits.sizes.${sizeClass}`),
     capitalized(colors.join(', ')),
   ]

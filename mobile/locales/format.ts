@@ -34,3 +34,7 @@ export function localDayOf(time: Date | string | number): Day {
   const date = new Date(time);
   return `${date.getFullYear()}-${twoDigits(date.getMonth() + 1)}-${twoDigits(date.getDate())}`;
 }
+
+/** With places to wrap, so that a long address never breaks inside a word. */
+export const formatEmail = (email: string): string =>
+  email.replace(/(?=[@.])/g, '\u200b');

@@ -31,6 +31,8 @@ export const size = {
   page: 720,
   widePage: 1120,
   sidebarFrom: 768,
+  /** Text in a fixed bar grows no further, to leave room for what scrolls. */
+  barTextGrowth: 1.4,
 } as const;
 
 export const shadow = {

@@ -9,6 +9,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { IconCircle } from '@/components/ui/IconCircle';
 import { Text } from '@/components/ui/Text';
 import { useIsMember } from '@/hooks/useUser';
+import { formatEmail } from '@/locales/format';
 import { size } from '@/theme/tokens';
 import { AccountProfileSheet } from './AccountProfileSheet';
 
@@ -26,9 +27,6 @@ export function AccountProfileCard({ user }: Props) {
         <IconCircle name="person-outline" tone="action" size={size.field} />
         <Stack grow gap="xs">
           <Text variant="title">{user.displayName || t('account.noName')}</Text>
-          <Text variant="small" tone="faint">
-            {user.email}
-          </Text>
           <Row wrap gap="xs">
             <Badge
               tone={isMember ? 'gold' : 'neutral'}
@@ -46,6 +44,9 @@ export function AccountProfileCard({ user }: Props) {
           onPress={() => setEditing(true)}
         />
       </Row>
+      <Text variant="small" tone="faint">
+        {formatEmail(user.email)}
+      </Text>
       {isEditing && (
         <AccountProfileSheet user={user} onClose={() => setEditing(false)} />
       )}

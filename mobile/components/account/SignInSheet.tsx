@@ -8,6 +8,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useSignInForm } from '@/hooks/useSignInForm';
 import { useSite } from '@/hooks/useSite';
+import { formatEmail } from '@/locales/format';
 import { closePrompt } from '@/stores/prompts';
 import { AppleSignInButton } from './AppleSignInButton';
 import { SiteLinks } from './SiteLinks';
@@ -38,7 +39,10 @@ export default function SignInSheet({ reason }: Props) {
       {sentTo ? (
         <>
           <Text tone="second">
-            {t('signIn.sent', { email: sentTo, minutes: SIGN_IN.codeMinutes })}
+            {t('signIn.sent', {
+              email: formatEmail(sentTo),
+              minutes: SIGN_IN.codeMinutes,
+            })}
           </Text>
           {site?.mode === 'local' && <Notice message={t('signIn.localCode')} />}
           <BoundTextField

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Row } from '@/components/layout/Row';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { useFontScale } from '@/hooks/useFontScale';
 import type { FieldProps } from './field';
 
 interface Props extends Pick<
@@ -14,6 +15,9 @@ interface Props extends Pick<
   below?: ReactNode;
 }
 
+/** The least that a field needs, to share a line with another. */
+const SHARED_WIDTH = 150;
+
 /** A label above any input, and its error or hint beneath. */
 export function FieldFrame({
   label,
@@ -24,8 +28,9 @@ export function FieldFrame({
   children,
   below,
 }: Props) {
+  const flexBasis = SHARED_WIDTH * useFontScale();
   return (
-    <View style={[styles.field, grow && styles.grow]}>
+    <View style={[styles.field, grow && [styles.grow, { flexBasis }]]}>
       {!hideLabel && (
         <Text variant="label" tone="second">
           {label}
@@ -61,6 +66,6 @@ export function FieldFrame({
 
 const styles = StyleSheet.create({
   field: { gap: 6 },
-  grow: { flexGrow: 1, flexShrink: 1, flexBasis: 150, alignSelf: 'flex-start' },
+  grow: { flexGrow: 1, flexShrink: 1, alignSelf: 'flex-start' },
   icon: { paddingTop: 2 },
 });

@@ -28,6 +28,7 @@ export function AddToGardenButton({ variety }: { variety: Variety }) {
       {grown && (
         <Button
           grow
+          small
           variant="secondary"
           label={t('library.inYourGarden')}
           onPress={() => navigation.navigate('Plant', { plantId: grown.id })}
@@ -35,6 +36,7 @@ export function AddToGardenButton({ variety }: { variety: Variety }) {
       )}
       <Button
         grow
+        small={!!grown}
         icon="add"
         label={t('library.addToGarden')}
         busy={isAdding}

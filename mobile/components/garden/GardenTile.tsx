@@ -63,7 +63,7 @@ export const GardenTile = memo(function GardenTile({
           {entry.name}
         </Text>
         {!!detail && (
-          <Text variant="caption" tone="faint" numberOfLines={1}>
+          <Text variant="caption" tone="faint" numberOfLines={2}>
             {detail}
           </Text>
         )}

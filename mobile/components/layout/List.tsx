@@ -6,6 +6,7 @@ import {
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useFontScale } from '@/hooks/useFontScale';
+import { useLargeText } from '@/hooks/useLargeText';
 import { size, space, type Space } from '@/theme/tokens';
 
 type Passed<Item> = Omit<
@@ -51,7 +52,7 @@ export function List<Item>({
   const gutter = space.lg - half;
   const room = (measured ?? Math.min(window.width, size.page)) - 2 * gutter;
   // Even the narrowest phone shows two columns, unless its text is enlarged.
-  const fewest = fontScale > 1.3 ? 1 : 2;
+  const fewest = useLargeText() ? 1 : 2;
   const columns = minItemWidth
     ? Math.max(fewest, Math.floor(room / (minItemWidth * fontScale + 2 * half)))
     : 1;

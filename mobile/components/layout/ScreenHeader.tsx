@@ -46,12 +46,17 @@ export function ScreenHeader({
           variant={goBack ? 'title' : 'pageTitle'}
           heading={1}
           numberOfLines={2}
-          maxFontSizeMultiplier={1.4}
+          maxFontSizeMultiplier={size.barTextGrowth}
         >
           {title}
         </Text>
         {!!subtitle && (
-          <Text variant="small" tone="faint" numberOfLines={1}>
+          <Text
+            variant="small"
+            tone="faint"
+            numberOfLines={2}
+            maxFontSizeMultiplier={size.barTextGrowth}
+          >
             {subtitle}
           </Text>
         )}

@@ -25,7 +25,10 @@ const LINE = 13;
 const NARROWEST = 54;
 const WIDEST = 112;
 
-/** Names are plain text over the canvas, so they have the system's font. */
+/**
+ * Names are plain text over the canvas, so they have the system's font.
+ * They keep their size, like the beds they label: the list has them in large text.
+ */
 export function MapLabels({ view, size, beds, flowers }: Props) {
   const inSight = (view.scale < NAMES_FROM ? [] : flowers)
     .map(flower => ({ flower, ...toScreen(view, flower.placement.fields) }))
@@ -42,13 +45,14 @@ export function MapLabels({ view, size, beds, flowers }: Props) {
       {beds.map(({ id, fields }) => {
         const { min, max } = boundsOf(fields.points);
         const { x, y } = toScreen(view, min);
-        const maxWidth = Math.max(48, (max.x - min.x) * view.scale);
+        const maxWidth = Math.max(NARROWEST, (max.x - min.x) * view.scale);
         return (
           <Text
             key={id}
             variant="label"
             tone="good"
-            numberOfLines={1}
+            numberOfLines={2}
+            maxFontSizeMultiplier={1}
             style={[
               styles.label,
               { left: x, bottom: size.height - y + 2, maxWidth },
@@ -67,6 +71,7 @@ export function MapLabels({ view, size, beds, flowers }: Props) {
             key={flower.placement.id}
             variant="caption"
             center
+            maxFontSizeMultiplier={1}
             numberOfLines={view.scale * 0.6 > dotWidth(view) + 2 * LINE ? 2 : 1}
             style={[
               styles.label,

@@ -1,3 +1,4 @@
+import { daySchema } from '@dahlia/domain/common/days';
 import type { QueueItem } from '@dahlia/domain/moderation/queue';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
@@ -52,9 +53,10 @@ export function ModerationCard({ item }: Props) {
           label: t('moderation.sent'),
           value: formatDay(localDayOf(item.createdAt)),
         },
-        ...item.details.map(detail => ({
-          ...detail,
-          wide: detail.value.length > 24,
+        ...item.details.map(({ label, value }) => ({
+          label,
+          value: daySchema.safeParse(value).success ? formatDay(value) : value,
+          wide: value.length > 24,
         })),
       ]}
     >

@@ -12,6 +12,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useGarden } from '@/hooks/useGarden';
+import { useLargeText } from '@/hooks/useLargeText';
 import { describeTraits } from '@/locales/describe';
 import { radius, size, space } from '@/theme/tokens';
 
@@ -24,6 +25,7 @@ export function PlantHeader({ plant, seasons }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { width } = useWindowDimensions();
+  const isLargeText = useLargeText();
   const { varietyId, notes } = plant.plant.fields;
   const variety = useGarden().variety(varietyId);
   const supplier = firstSupplierOf(seasons);
@@ -36,14 +38,19 @@ export function PlantHeader({ plant, seasons }: Props) {
 
   return (
     <Stack>
-      <Row gap="lg">
+      <Row gap="lg" wrap={isLargeText}>
         <View style={styles.picture}>
           <PlantPicture
             plant={plant}
             size={Math.min(220, Math.round(width * 0.4))}
           />
         </View>
-        <Stack gap="xs" align="flex-start" grow>
+        <Stack
+          gap="xs"
+          align="flex-start"
+          grow={!isLargeText}
+          style={isLargeText && styles.below}
+        >
           <Row>
             <PlantStatusBadge status={plant.status} />
           </Row>
@@ -80,6 +87,7 @@ export function PlantHeader({ plant, seasons }: Props) {
 
 const styles = StyleSheet.create({
   picture: { borderRadius: radius.panel, overflow: 'hidden' },
+  below: { width: '100%' },
   link: {
     flexDirection: 'row',
     alignItems: 'center',

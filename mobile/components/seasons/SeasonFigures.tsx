@@ -11,7 +11,6 @@ import { formatMonth, formatShortDay } from '@/locales/format';
 
 interface Props {
   summary: SeasonSummary;
-  isPast: boolean;
 }
 
 const dated = (bloomer?: Bloomer) => ({
@@ -19,7 +18,7 @@ const dated = (bloomer?: Bloomer) => ({
   detail: bloomer?.plant.name,
 });
 
-export function SeasonFigures({ summary, isPast }: Props) {
+export function SeasonFigures({ summary }: Props) {
   const { t } = useTranslation();
   const { planted, planned, started, bloomers, byMonth, usual } = summary;
   return (
@@ -36,7 +35,7 @@ export function SeasonFigures({ summary, isPast }: Props) {
           )}
         />
         <FigureTile
-          label={t(isPast ? 'seasonSummary.bloomed' : 'seasonSummary.inBloom')}
+          label={t('seasonSummary.bloomed')}
           icon="flower-outline"
           tone="gold"
           value={bloomers.length}

@@ -137,6 +137,9 @@ const useStyles = themedStyles(palette => ({
     borderWidth: 1,
     borderColor: palette.border,
   },
-  extra: { backgroundColor: palette.tones.action.tint },
+  extra: {
+    paddingHorizontal: space.xs,
+    backgroundColor: palette.tones.action.tint,
+  },
   next: { backgroundColor: palette.action },
 }));

@@ -33,7 +33,13 @@ function LastSaved<Item extends CountRow>({ run }: Pick<Props<Item>, 'run'>) {
   const { t } = useTranslation();
   const label = useStore(run.store, ({ saved }) => saved.at(-1)?.edit.label);
   return (
-    <Text variant="caption" tone="faint" numberOfLines={1} aria-live="polite">
+    <Text
+      variant="caption"
+      tone="faint"
+      numberOfLines={1}
+      maxFontSizeMultiplier={size.barTextGrowth}
+      aria-live="polite"
+    >
       {label ? t('counting.lastSaved', { label }) : t('counting.how')}
     </Text>
   );
@@ -67,17 +73,30 @@ function Panel<Item extends CountRow>({ run, row, controlsOf }: Props<Item>) {
       )}
       <Row style={styles.display}>
         <Stack gap="none" grow>
-          <Text variant="title" numberOfLines={1} testID="count-current">
+          <Text
+            variant="title"
+            numberOfLines={1}
+            maxFontSizeMultiplier={size.barTextGrowth}
+            testID="count-current"
+          >
             {row?.plant.name ?? t('counting.allDone')}
           </Text>
           <LastSaved run={run} />
         </Stack>
         {controls && (
           <View style={styles.number}>
-            <Text variant="figure" tone={digits ? 'main' : 'faint'}>
+            <Text
+              variant="figure"
+              maxFontSizeMultiplier={size.barTextGrowth}
+              tone={digits ? 'main' : 'faint'}
+            >
               {digits || t('common.blank')}
             </Text>
-            <Text variant="caption" tone="faint">
+            <Text
+              variant="caption"
+              tone="faint"
+              maxFontSizeMultiplier={size.barTextGrowth}
+            >
               {controls.unit}
             </Text>
           </View>
@@ -90,7 +109,13 @@ function Panel<Item extends CountRow>({ run, row, controlsOf }: Props<Item>) {
             label={t('fields.decrease')}
             onPress={() => step(-1)}
           />
-          <Text variant="label" tone="second" style={styles.stepped} center>
+          <Text
+            variant="label"
+            tone="second"
+            style={styles.stepped}
+            maxFontSizeMultiplier={size.barTextGrowth}
+            center
+          >
             {stepper.label}
           </Text>
           <IconButton

@@ -7,7 +7,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { themedStyles } from '@/theme/styles';
-import { radius, space } from '@/theme/tokens';
+import { radius, size, space } from '@/theme/tokens';
 
 export interface RowWords {
   detail: string;
@@ -44,16 +44,17 @@ function RowCard<Row extends CountRow>({
         <PlantPicture plant={row.plant} size={40} />
       </View>
       <Stack gap="none" grow>
-        <Text variant="cardTitle" numberOfLines={1}>
+        <Text variant="cardTitle" numberOfLines={2}>
           {row.plant.name}
         </Text>
-        <Text variant="caption" tone="second" numberOfLines={1}>
+        <Text variant="caption" tone="second" numberOfLines={2}>
           {detail}
         </Text>
       </Stack>
       <Text
         variant="label"
         tone={row.isDone ? 'good' : 'second'}
+        maxFontSizeMultiplier={size.barTextGrowth}
         style={styles.value}
       >
         {value}

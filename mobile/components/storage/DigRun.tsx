@@ -41,7 +41,7 @@ function wordsOf(row: DigRow): RowWords {
       detail: dotted(
         row.digs.length > 1 &&
           row.digs
-            .map(dig => dig.fields.yieldCount ?? t('common.blank'))
+            .map(dig => dig.fields.yieldCount ?? t('digging.uncounted'))
             .join(' + '),
         formatShortDay(last.dugOn),
         last.location,

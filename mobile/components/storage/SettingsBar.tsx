@@ -17,10 +17,19 @@ export function SettingsBar({ text, onPress }: Props) {
   return (
     <Touchable onPress={onPress} style={styles.bar}>
       <Icon name="options-outline" tone="gold" />
-      <Text variant="small" numberOfLines={2} style={styles.text}>
+      <Text
+        variant="small"
+        numberOfLines={2}
+        maxFontSizeMultiplier={size.barTextGrowth}
+        style={styles.text}
+      >
         {text}
       </Text>
-      <Text variant="label" tone="action">
+      <Text
+        variant="label"
+        tone="action"
+        maxFontSizeMultiplier={size.barTextGrowth}
+      >
         {t('counting.change')}
       </Text>
     </Touchable>

@@ -65,11 +65,13 @@ export function DetailsCard({ title, icon, action, details, children }: Props) {
   return (
     <Card>
       {!!title && (
-        <Row>
-          {icon && <IconCircle name={icon} tone="gold" size={32} />}
-          <Text variant="section" heading={2} style={styles.title}>
-            {title}
-          </Text>
+        <Row wrap>
+          <Row style={styles.title}>
+            {icon && <IconCircle name={icon} tone="gold" size={32} />}
+            <Text variant="section" heading={2}>
+              {title}
+            </Text>
+          </Row>
           {!!action && (
             <Row gap="none" style={styles.action}>
               {action}
@@ -84,7 +86,7 @@ export function DetailsCard({ title, icon, action, details, children }: Props) {
 }
 
 const styles = StyleSheet.create({
-  title: { flex: 1 },
+  title: { flexGrow: 1, flexShrink: 1 },
   action: { marginVertical: -space.sm, marginRight: -space.xs },
   pair: { flexBasis: '40%', flexGrow: 1, gap: 2 },
   wide: { flexBasis: '100%' },

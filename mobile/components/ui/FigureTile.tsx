@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Row } from '@/components/layout/Row';
+import { useFontScale } from '@/hooks/useFontScale';
 import { formatCount } from '@/locales/format';
 import type { Tone } from '@/theme/palette';
 import { space } from '@/theme/tokens';
@@ -20,6 +21,8 @@ interface Props {
   testID?: string;
 }
 
+const LEAST_WIDTH = 136;
+
 /** One large number. Put tiles in `<Row wrap align="stretch" gap="md">`. */
 export function FigureTile({
   label,
@@ -30,8 +33,9 @@ export function FigureTile({
   ...rest
 }: Props) {
   const { t } = useTranslation();
+  const flexBasis = LEAST_WIDTH * useFontScale();
   return (
-    <Card style={styles.tile} {...rest}>
+    <Card style={[styles.tile, { flexBasis }]} {...rest}>
       <Row justify="space-between">
         <Text variant="overline" tone="faint">
           {label}
@@ -53,5 +57,5 @@ export function FigureTile({
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, flexBasis: 136, gap: 0, padding: space.md },
+  tile: { flexGrow: 1, flexShrink: 1, gap: 0, padding: space.md },
 });

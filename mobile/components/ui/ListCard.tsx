@@ -59,7 +59,7 @@ export function ListCard({
       {!!picture && <View style={styles.picture}>{picture}</View>}
       <Stack gap="xs" grow>
         <Row wrap gap="xs">
-          <Text variant="cardTitle" numberOfLines={2} style={styles.title}>
+          <Text variant="cardTitle" numberOfLines={3} style={styles.title}>
             {title}
           </Text>
           {shownBadges.map(badge => (
@@ -67,7 +67,7 @@ export function ListCard({
           ))}
         </Row>
         {!!subtitle && (
-          <Text variant="small" tone="faint" numberOfLines={2}>
+          <Text variant="small" tone="faint" numberOfLines={4}>
             {subtitle}
           </Text>
         )}

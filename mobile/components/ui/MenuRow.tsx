@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Stack } from '@/components/layout/Stack';
+import { useLargeText } from '@/hooks/useLargeText';
 import type { Tone } from '@/theme/palette';
 import { radius, size, space } from '@/theme/tokens';
 import { Icon, type IconName } from './Icon';
@@ -32,6 +33,8 @@ export function MenuRow({
   disabled,
   onPress,
 }: MenuRowProps) {
+  const isWords = typeof value === 'string' || typeof value === 'number';
+  const isStacked = useLargeText() && isWords;
   const content = (
     <>
       {icon && <IconCircle name={icon} tone={tone} />}
@@ -42,13 +45,13 @@ export function MenuRow({
             {detail}
           </Text>
         )}
+        {isStacked && <Text variant="label">{value}</Text>}
       </Stack>
-      {typeof value === 'string' || typeof value === 'number' ? (
+      {!isWords && value}
+      {isWords && !isStacked && (
         <Text variant="small" tone="faint" style={styles.value}>
           {value}
         </Text>
-      ) : (
-        value
       )}
       {onPress && chevron && (
         <Icon name="chevron-forward" size={18} tone="faint" />

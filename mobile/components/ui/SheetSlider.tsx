@@ -2,7 +2,7 @@ import BottomSheet, {
   BottomSheetView,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import { useRef, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { Platform, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useKeyboardOpen } from '@/hooks/useKeyboardOpen';
@@ -30,6 +30,17 @@ export default function SheetSlider({ tall, onPulledDown, children }: Props) {
   const [room, setRoom] = useState(useWindowDimensions().height);
   const limit =
     room - HANDLE_HEIGHT - (useKeyboardOpen() ? space.sm : TOAST_ROOM);
+  const [height, setHeight] = useState(0);
+
+  // When its room and its content change together, as on turning the phone, the
+  // library can slide on to a place meant for the old sizes, with Save off screen.
+  useEffect(() => {
+    const timer = setTimeout(
+      () => requestAnimationFrame(() => sheet.current?.expand()),
+      2 * SLIDE.duration
+    );
+    return () => clearTimeout(timer);
+  }, [room, height]);
 
   return (
     <GestureHandlerRootView
@@ -56,6 +67,7 @@ export default function SheetSlider({ tall, onPulledDown, children }: Props) {
         }}
       >
         <BottomSheetView
+          onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
           style={tall ? { height: limit } : { maxHeight: limit }}
         >
           {children}

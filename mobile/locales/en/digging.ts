@@ -23,6 +23,7 @@ export const digging = {
   settings: 'How you are storing them',
   settingsDetail: 'This carries on to every row until you change it.',
   progress: '{{done}} of {{total}} dug · {{year}}',
+  uncounted: 'uncounted',
   grown: 'Grown this season',
   notGrown: 'No planting this season',
   plantsDugCount_one: '{{count}} plant dug',

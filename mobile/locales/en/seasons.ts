@@ -99,7 +99,6 @@ export const seasonSummary = {
   planted: 'Planted',
   started: '{{count, number}} started in all',
   planned: '{{count, number}} planned',
-  inBloom: 'In bloom',
   bloomed: 'Bloomed',
   of: 'of {{count, number}} planted',
   earliest: 'Earliest',

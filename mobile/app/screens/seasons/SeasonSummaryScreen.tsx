@@ -54,9 +54,7 @@ export default function SeasonSummaryScreen({
       <List
         data={summary.bloomers}
         keyExtractor={({ plant }) => plant.id}
-        header={
-          !isEmpty && <SeasonFigures summary={summary} isPast={year < now} />
-        }
+        header={!isEmpty && <SeasonFigures summary={summary} />}
         renderItem={({ item: { plant, season, on } }) => (
           <ListCard
             title={plant.name}
