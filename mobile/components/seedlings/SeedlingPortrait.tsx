@@ -11,6 +11,7 @@ import { Stack } from '@/components/layout/Stack';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
+import { useFontScale } from '@/hooks/useFontScale';
 import { useToday } from '@/hooks/useToday';
 import { describeTraits } from '@/locales/describe';
 import { size, space } from '@/theme/tokens';
@@ -22,9 +23,11 @@ interface Props {
   height: number;
   /** Buttons along the foot of the picture. */
   overlay?: ReactNode;
-  /** At the right of its name. */
+  /** At the right of its cross. */
   action?: ReactNode;
 }
+
+const LEAST_TEXT_WIDTH = 130;
 
 /** A seedling, large: its picture, code, cross, year and standing verdict. */
 export function SeedlingPortrait({
@@ -36,6 +39,7 @@ export function SeedlingPortrait({
 }: Props) {
   const { t } = useTranslation();
   const window = useWindowDimensions();
+  const minWidth = LEAST_TEXT_WIDTH * useFontScale();
   const [measured, setMeasured] = useState<number>();
   const { name, code, year, verdict, traits, plantId } = seedling;
   const cross = find(garden, 'cross', seedling.seedling.fields.crossId);
@@ -57,35 +61,37 @@ export function SeedlingPortrait({
           height={height}
         />
         {!!overlay && (
-          <Row justify="space-between" style={styles.overlay}>
+          <Row justify="space-between" align="flex-end" style={styles.overlay}>
             {overlay}
           </Row>
         )}
       </View>
-      <Row style={styles.caption}>
-        <Stack grow gap="xs">
-          <Row wrap>
-            <Text variant="figure" heading={2} testID="portrait">
-              {name}
-            </Text>
-            {name !== code && <Badge label={code} />}
-            {badge && <Badge {...badge} />}
-            {isStanding && nth >= 1 && (
-              <Badge label={t('seedlings.nthYear', { nth })} tone="gold" />
-            )}
-            {isStanding && !!plantId && (
-              <Badge label={t('seedlings.isPlant')} tone="action" />
-            )}
-          </Row>
-          {cross && <Text tone="second">{crossName(garden, cross)}</Text>}
-          {!!looks && (
-            <Text variant="small" tone="faint">
-              {looks}
-            </Text>
+      <Stack gap="xs" style={styles.caption}>
+        <Row wrap>
+          <Text variant="figure" heading={2} testID="portrait">
+            {name}
+          </Text>
+          {name !== code && <Badge label={code} />}
+          {badge && <Badge {...badge} />}
+          {isStanding && nth >= 1 && (
+            <Badge label={t('seedlings.nthYear', { nth })} tone="gold" />
           )}
-        </Stack>
-        {action}
-      </Row>
+          {isStanding && !!plantId && (
+            <Badge label={t('seedlings.isPlant')} tone="action" />
+          )}
+        </Row>
+        <Row wrap gap="none">
+          <Stack grow gap="xs" style={{ minWidth }}>
+            {cross && <Text tone="second">{crossName(garden, cross)}</Text>}
+            {!!looks && (
+              <Text variant="small" tone="faint">
+                {looks}
+              </Text>
+            )}
+          </Stack>
+          {action}
+        </Row>
+      </Stack>
     </Card>
   );
 }

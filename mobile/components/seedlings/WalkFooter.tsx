@@ -26,7 +26,7 @@ export function WalkFooter({ garden, walk }: Props) {
   return (
     <Stack gap="xs">
       {last && (
-        <Row gap="none">
+        <Row wrap gap="none" justify="flex-end">
           <Text
             variant="small"
             tone="second"
@@ -65,4 +65,4 @@ export function WalkFooter({ garden, walk }: Props) {
   );
 }
 
-const styles = StyleSheet.create({ last: { flex: 1 } });
+const styles = StyleSheet.create({ last: { flexGrow: 1 } });

@@ -18,7 +18,7 @@ export function EntryFooter({ onSave, removal, onRemoved }: Props) {
     if (await saveWithUndo({ label, changes })) onRemoved();
   }
   return (
-    <Row>
+    <Row wrap>
       {removal && (
         <Button
           variant="danger"

@@ -18,6 +18,7 @@ export interface Detail {
 }
 
 const PAIR_WIDTH = 120;
+const usePairWidth = () => PAIR_WIDTH * Math.min(useFontScale(), 2);
 
 /** Label-over-value pairs, two to a line where they fit. */
 export function DetailPairs({
@@ -26,7 +27,7 @@ export function DetailPairs({
   details: readonly (Detail | false | null | undefined)[];
 }) {
   const { t } = useTranslation();
-  const minWidth = PAIR_WIDTH * Math.min(useFontScale(), 2);
+  const minWidth = usePairWidth();
   return (
     <Row wrap gap="md" align="flex-start">
       {details
@@ -62,11 +63,12 @@ interface Props {
 }
 
 export function DetailsCard({ title, icon, action, details, children }: Props) {
+  const minWidth = usePairWidth();
   return (
     <Card>
       {!!title && (
         <Row wrap>
-          <Row style={styles.title}>
+          <Row style={[styles.title, { minWidth }]}>
             {icon && <IconCircle name={icon} tone="gold" size={32} />}
             <Text variant="section" heading={2}>
               {title}
@@ -86,7 +88,7 @@ export function DetailsCard({ title, icon, action, details, children }: Props) {
 }
 
 const styles = StyleSheet.create({
-  title: { flexGrow: 1, flexShrink: 1 },
+  title: { flex: 1 },
   action: { marginVertical: -space.sm, marginRight: -space.xs },
   pair: { flexBasis: '40%', flexGrow: 1, gap: 2 },
   wide: { flexBasis: '100%' },

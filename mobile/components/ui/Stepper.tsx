@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useLargeText } from '@/hooks/useLargeText';
 import { themedStyles } from '@/theme/styles';
 import { radius, space } from '@/theme/tokens';
 import { Icon } from './Icon';
@@ -14,19 +15,21 @@ interface Props {
 export function Stepper({ steps, current }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const line = (toStep: number) => (
-    <View
-      style={[
-        styles.line,
-        toStep > 0 &&
-          toStep < steps.length &&
-          (toStep <= current ? styles.passed : styles.toCome),
-      ]}
-    />
-  );
+  const isStacked = useLargeText();
+  const line = (toStep: number) =>
+    !isStacked && (
+      <View
+        style={[
+          styles.line,
+          toStep > 0 &&
+            toStep < steps.length &&
+            (toStep <= current ? styles.passed : styles.toCome),
+        ]}
+      />
+    );
 
   return (
-    <View role="list" style={styles.steps}>
+    <View role="list" style={isStacked ? styles.stacked : styles.steps}>
       {steps.map(({ label, detail }, index) => {
         const state =
           index < current ? 'done' : index === current ? 'current' : 'ahead';
@@ -37,9 +40,9 @@ export function Stepper({ steps, current }: Props) {
             accessible
             role="listitem"
             aria-label={detail ? `${spoken}, ${detail}` : spoken}
-            style={styles.step}
+            style={isStacked ? styles.stackedStep : styles.step}
           >
-            <View style={styles.track}>
+            <View style={!isStacked && styles.track}>
               {line(index)}
               <View style={[styles.circle, styles[state]]}>
                 {state === 'done' && (
@@ -72,6 +75,8 @@ export function Stepper({ steps, current }: Props) {
 const useStyles = themedStyles(palette => ({
   steps: { flexDirection: 'row' },
   step: { flex: 1 },
+  stacked: { gap: space.sm },
+  stackedStep: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   track: { flexDirection: 'row', alignItems: 'center', marginBottom: space.sm },
   line: { flex: 1, height: 2 },
   passed: { backgroundColor: palette.action },

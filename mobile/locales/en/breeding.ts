@@ -56,7 +56,7 @@ export const crosses = {
     seedlings: 'Seedlings',
   },
   picker: {
-    search: 'Search your garden and the Library',
+    search: 'Search garden and Library',
     recent: 'Recently used',
     growing: 'Growing',
     seedlings: 'Seedlings',

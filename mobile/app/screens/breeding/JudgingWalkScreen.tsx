@@ -14,11 +14,13 @@ import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { NothingHere } from '@/components/ui/NothingHere';
 import { ProgressBar } from '@/components/ui/ProgressBar';
+import { useFontScale } from '@/hooks/useFontScale';
 import { useGarden } from '@/hooks/useGarden';
 import { useJudgingWalk } from '@/hooks/useJudgingWalk';
 
 /** What the header, the caption and the buttons take of the screen's height. */
-const FRAME_HEIGHT = 440;
+const FRAME_HEIGHT = 220;
+const TEXT_HEIGHT = 220;
 
 export default function JudgingWalkScreen({
   navigation,
@@ -27,6 +29,7 @@ export default function JudgingWalkScreen({
   const garden = useGarden();
   const walk = useJudgingWalk();
   const { height } = useWindowDimensions();
+  const frameHeight = FRAME_HEIGHT + TEXT_HEIGHT * useFontScale();
   const [isJumping, setJumping] = useState(false);
   const { current, seedlings, year, years, judgedToday } = walk;
 
@@ -96,7 +99,7 @@ export default function JudgingWalkScreen({
         <SeedlingPortrait
           garden={garden}
           seedling={current}
-          height={Math.max(160, Math.min(480, height - FRAME_HEIGHT))}
+          height={Math.max(128, Math.min(480, height - frameHeight))}
           overlay={
             <>
               <IconButton
@@ -105,20 +108,22 @@ export default function JudgingWalkScreen({
                 label={t('judging.previous')}
                 onPress={() => walk.step(-1)}
               />
-              <Button
-                small
-                icon="camera-outline"
-                label={t('judging.photo')}
-                onPress={() =>
-                  navigation.navigate('Camera', { seedlingId: current.id })
-                }
-              />
-              <IconButton
-                variant="secondary"
-                icon="chevron-forward"
-                label={t('judging.skip')}
-                onPress={() => walk.step(1)}
-              />
+              <Stack gap="sm">
+                <IconButton
+                  variant="primary"
+                  icon="camera-outline"
+                  label={t('judging.photo')}
+                  onPress={() =>
+                    navigation.navigate('Camera', { seedlingId: current.id })
+                  }
+                />
+                <IconButton
+                  variant="secondary"
+                  icon="chevron-forward"
+                  label={t('judging.skip')}
+                  onPress={() => walk.step(1)}
+                />
+              </Stack>
             </>
           }
           action={
