@@ -136,12 +136,6 @@ export default function PlantManySheet({ plants, onClose, onSaved }: Props) {
         name="startCount"
         label={t('garden.select.each')}
       />
-      <BoundTextField
-        control={control}
-        name="source"
-        label={t('garden.pdf.columns.source')}
-        hint={t('garden.select.sourceHint')}
-      />
       {questions.length > 0 && (
         <InsetGroup>
           <Text variant="small" tone="second">
@@ -158,6 +152,12 @@ export default function PlantManySheet({ plants, onClose, onSaved }: Props) {
           ))}
         </InsetGroup>
       )}
+      <BoundTextField
+        control={control}
+        name="source"
+        label={t('garden.pdf.columns.source')}
+        hint={t('garden.select.sourceHint')}
+      />
     </Sheet>
   );
 }

@@ -143,7 +143,7 @@ export const cuttings = {
   rootedShare: '{{rate}}% rooted',
   potted: 'Tubers potted up for {{year}}',
   pottedHint:
-    '{{amount}} in store. This is the total for all rounds. Any that you add come off the stored count.',
+    'The total for all rounds. Any that you add come off the {{amount}} in store.',
   plantedOn: 'Planted out on',
   plantedHint: 'They are added to the plant’s {{year}} season.',
   saved: 'Round saved',

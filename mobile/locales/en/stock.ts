@@ -119,8 +119,8 @@ export const stock = {
     tubersGot: 'Tubers you got',
     countedClump:
       'No uncounted clump is in store. A counted clump is tubers already, so dividing it is a recount.',
-    inRounds_one: 'Cuttings already has {{count}} tuber potted up. This is',
-    inRounds_other: 'Cuttings already has {{count}} tubers potted up. This is',
+    inRounds_one: 'A cutting round already potted up {{count}} tuber',
+    inRounds_other: 'A cutting round already potted up {{count}} tubers',
     samePotting: 'The same potting',
     morePotting: 'Another potting',
     reason: 'Reason',
