@@ -16,7 +16,7 @@ export const deviceStore: typeof phoneStore = {
       const range = IDBKeyRange.bound(prefix, `${prefix}\uffff`);
       return (await promisifyRequest(texts.getAllKeys(range))).map(String);
     }),
-  read: keys => getMany<string>(keys, store),
+  read: async keys => (keys.length > 0 ? getMany<string>(keys, store) : []),
   write: entries => setMany(entries, store),
   remove: keys => delMany(keys, store),
 };

@@ -14,10 +14,12 @@ export async function requireAccount(reason?: string): Promise<boolean> {
   if (!currentUser() && !(await openPrompt('signIn', reason))) return false;
   await gardenOpened();
   // Acting on a garden that only looks empty would make duplicates.
-  if (useGardenState.getState().phase !== 'unfetched' || (await syncNow())) {
+  if (useGardenState.getState().phase === 'unfetched') await syncNow();
+  const { phase } = useGardenState.getState();
+  if (phase !== 'unfetched' && phase !== 'unreadable' && phase !== 'tooNew') {
     return true;
   }
-  showToast(t('sync.unfetched'), { failed: true });
+  showToast(t(`sync.${phase}`), { failed: true });
   return false;
 }
 

@@ -5,36 +5,48 @@ import type { Garden } from './view';
 
 const NONE: readonly GardenRecord[] = [];
 
-/** Records filed under keys. A key's list is the same array until it changes. */
-class Shelves {
-  private readonly members = new Map<string, Map<string, GardenRecord>>();
-  private readonly lists = new Map<string, readonly GardenRecord[]>();
+/** The live records of one type. The list is the same array until one changes. */
+interface TypeShelf {
+  byId: Map<string, GardenRecord>;
+  list?: readonly GardenRecord[];
+}
 
-  add(key: string, record: GardenRecord): void {
-    const shelf = this.members.get(key);
-    if (shelf) shelf.set(record.id, record);
-    else this.members.set(key, new Map([[record.id, record]]));
-    this.lists.delete(key);
+/**
+ * What refers to each id. A garden has tens of thousands of these lists, so each
+ * is a plain array, copied before a change if it has been handed out.
+ */
+class Referrers {
+  private readonly lists = new Map<
+    string,
+    { records: GardenRecord[]; isLent: boolean }
+  >();
+
+  add(id: string, record: GardenRecord): void {
+    const list = this.lists.get(id);
+    if (list?.isLent === false) {
+      // A selfed cross names its parent twice.
+      if (list.records.at(-1) !== record) list.records.push(record);
+    } else this.set(id, list ? [...list.records, record] : [record]);
   }
 
-  remove(key: string, id: string): void {
-    this.members.get(key)?.delete(id);
-    this.lists.delete(key);
+  remove(id: string, record: GardenRecord): void {
+    const records = this.lists.get(id)?.records;
+    if (records)
+      this.set(
+        id,
+        records.filter(other => other !== record)
+      );
   }
 
-  size(key: string): number {
-    return this.members.get(key)?.size ?? 0;
+  of(id: string): readonly GardenRecord[] {
+    const list = this.lists.get(id);
+    if (!list) return NONE;
+    list.isLent = true;
+    return list.records;
   }
 
-  list(key: string): readonly GardenRecord[] {
-    let list = this.lists.get(key);
-    if (!list) {
-      const shelf = this.members.get(key);
-      if (!shelf) return NONE;
-      list = Array.from(shelf.values());
-      this.lists.set(key, list);
-    }
-    return list;
+  private set(id: string, records: GardenRecord[]): void {
+    this.lists.set(id, { records, isLent: false });
   }
 }
 
@@ -45,8 +57,8 @@ class Shelves {
 export class GardenIndex implements Garden {
   private readonly records = new Map<string, GardenRecord>();
   private readonly varieties = new Map<string, Variety>();
-  private readonly byType = new Shelves();
-  private readonly byTarget = new Shelves();
+  private readonly byType = new Map<RecordType, TypeShelf>();
+  private readonly byTarget = new Referrers();
 
   constructor(
     records: Iterable<GardenRecord> = [],
@@ -60,7 +72,7 @@ export class GardenIndex implements Garden {
     this.forget(record.id);
     this.records.set(record.id, record);
     if (record.deleted) return;
-    this.byType.add(record.type, record);
+    this.shelfToChange(record.type).set(record.id, record);
     for (const link of linksOf(record)) this.byTarget.add(link.id, record);
   }
 
@@ -68,8 +80,8 @@ export class GardenIndex implements Garden {
     const record = this.records.get(id);
     if (!record) return;
     this.records.delete(id);
-    this.byType.remove(record.type, id);
-    for (const link of linksOf(record)) this.byTarget.remove(link.id, id);
+    this.shelfToChange(record.type).delete(id);
+    for (const link of linksOf(record)) this.byTarget.remove(link.id, record);
   }
 
   putVariety(variety: Variety): void {
@@ -81,18 +93,29 @@ export class GardenIndex implements Garden {
   }
 
   referrers(id: string): readonly GardenRecord[] {
-    return this.byTarget.list(id);
+    return this.byTarget.of(id);
   }
 
   count(type: RecordType): number {
-    return this.byType.size(type);
+    return this.byType.get(type)?.byId.size ?? 0;
   }
 
   all<Type extends RecordType>(type: Type): readonly RecordOf<Type>[] {
-    return this.byType.list(type) as readonly RecordOf<Type>[];
+    const shelf = this.byType.get(type);
+    const list = shelf
+      ? (shelf.list ??= Array.from(shelf.byId.values()))
+      : NONE;
+    return list as readonly RecordOf<Type>[];
   }
 
   variety(id: string | null): Variety | undefined {
     return id ? this.varieties.get(id) : undefined;
+  }
+
+  private shelfToChange(type: RecordType): TypeShelf['byId'] {
+    let shelf = this.byType.get(type);
+    if (!shelf) this.byType.set(type, (shelf = { byId: new Map() }));
+    shelf.list = undefined;
+    return shelf.byId;
   }
 }

@@ -29,8 +29,8 @@ export function AccountGate({ title, children }: Props) {
     <Screen title={title}>
       {phase === 'unfetched' ? (
         <LoadFailed message={t('sync.unfetched')} onRetry={syncNow} />
-      ) : phase === 'unreadable' ? (
-        <LoadFailed message={t('sync.unreadable')} onRetry={reopenGarden} />
+      ) : phase === 'unreadable' || phase === 'tooNew' ? (
+        <LoadFailed message={t(`sync.${phase}`)} onRetry={reopenGarden} />
       ) : isKnown && !accountId ? (
         <NothingHere
           icon="flower-outline"

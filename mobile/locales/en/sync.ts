@@ -27,6 +27,8 @@ export const sync = {
   keptSince: 'That has changed since, so it was kept.',
   unfetched:
     'This device has not had your garden yet, and needs a connection to fetch it once.',
+  tooNew:
+    'A newer version of the app saved the records on this device. Update the app to open them. Nothing has been deleted.',
   unreadable:
     'The records on this device could not be read. Nothing has been deleted.',
 };

@@ -15,7 +15,9 @@ export interface Pulled {
 
 /** What to show anew after the copy has changed. */
 export interface Arrivals {
-  recordIds: string[];
+  records: GardenRecord[];
+  /** Of records that a restored server no longer has. */
+  goneIds: string[];
   varieties: Variety[];
 }
 
@@ -47,7 +49,6 @@ function withNewer<Item extends { id: string }>(old: Item[], newer: Item[]) {
 export class ConfirmedCopy {
   private head: Head = { cursor: null, latestEditAt: 0, revisions: {} };
   private readonly buckets = new Map<number, StoredBucket>();
-  private readonly records = new Map<string, GardenRecord>();
 
   constructor(
     private readonly store: KeyValueStore,
@@ -68,7 +69,8 @@ export class ConfirmedCopy {
   }
 
   lookUp(id: string): GardenRecord | undefined {
-    return this.records.get(id);
+    const bucket = this.buckets.get(bucketOf(id));
+    return bucket?.records.find(record => record.id === id);
   }
 
   /** Reads what the device holds that memory does not. */
@@ -144,20 +146,15 @@ export class ConfirmedCopy {
   }
 
   private adopt(head: Head, buckets: Map<number, StoredBucket>): Arrivals {
-    const arrivals: Arrivals = { recordIds: [], varieties: [] };
+    const arrivals: Arrivals = { records: [], goneIds: [], varieties: [] };
     for (const [bucket, contents] of buckets) {
-      const old = this.buckets.get(bucket);
-      const kept = new Set<unknown>(old && contents.records);
-      for (const record of old?.records ?? []) {
-        if (kept.has(record)) continue;
-        this.records.delete(record.id);
-        arrivals.recordIds.push(record.id);
-      }
+      const old = this.buckets.get(bucket)?.records ?? [];
+      const unmatched = new Map(old.map(record => [record.id, record]));
       for (const record of contents.records) {
-        if (this.records.has(record.id)) continue;
-        this.records.set(record.id, record);
-        arrivals.recordIds.push(record.id);
+        if (unmatched.get(record.id) !== record) arrivals.records.push(record);
+        unmatched.delete(record.id);
       }
+      arrivals.goneIds.push(...unmatched.keys());
       arrivals.varieties.push(...contents.varieties);
       this.buckets.set(bucket, contents);
     }

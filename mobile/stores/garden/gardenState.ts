@@ -8,10 +8,17 @@ export interface GardenState {
   garden: Garden;
   /**
    * `reading` the device, then `fetching` on a device that has never had this
-   * garden, or `unfetched` if that failed. `unreadable` is the device's fault.
+   * garden, or `unfetched` if that failed. `unreadable` is the device's fault,
+   * and `tooNew` means that a later version of the app wrote what it holds.
    */
   phase:
-    'closed' | 'reading' | 'fetching' | 'unfetched' | 'open' | 'unreadable';
+    | 'closed'
+    | 'reading'
+    | 'fetching'
+    | 'unfetched'
+    | 'open'
+    | 'unreadable'
+    | 'tooNew';
   /** Edits that the server does not have yet, besides the held ones. */
   unsent: number;
   held: HeldEdit[];

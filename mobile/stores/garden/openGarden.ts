@@ -10,6 +10,7 @@ import { CLOSED_GARDEN, useGardenState, type GardenState } from './gardenState';
 import type { ReplicaPorts } from './ports';
 import { Replica } from './replica';
 import { syncRound } from './syncRound';
+import { LaterFormatError } from './versionedStore';
 
 /** Lets a burst of taps go as one call, and the screen draw first. */
 const AFTER_EDIT_MS = 400;
@@ -68,6 +69,8 @@ class OpenGarden {
     try {
       await replica.load();
     } catch (error) {
+      if (error instanceof LaterFormatError)
+        return this.set({ phase: 'tooNew' });
       return this.set({
         phase: 'unreadable',
         failure: problemOf(error).message,
@@ -87,6 +90,10 @@ class OpenGarden {
       this.set({ phase: 'open', failure: null });
     } catch (error) {
       if (this.isClosed) return;
+      if (error instanceof LaterFormatError) {
+        this.set({ phase: 'tooNew' });
+        throw error;
+      }
       const phase = this.replica.isFilled ? 'open' : 'unfetched';
       this.set({ phase, failure: problemOf(error).message });
       throw error;

@@ -12,15 +12,16 @@ import { EditQueue, type QueuedEdit } from './editQueue';
 import type { ReplicaPorts } from './ports';
 import { ShownGarden } from './shownGarden';
 import { triage, type HeldEdit } from './triage';
+import { VersionedStore } from './versionedStore';
 
 /** The most characters sure to fit one sync call, at three bytes each. */
 export const CALL_CHARACTERS = Math.floor(LIMITS.syncBytes / 3) - 10_000;
 
-const NOTHING: Arrivals = { recordIds: [], varieties: [] };
+const NOTHING: Arrivals = { records: [], goneIds: [], varieties: [] };
 
-/** The "1" is the format of all that is stored under this prefix. */
+/** All that a device holds of an account, but its pictures, is under this. */
 export const accountPrefix = (accountId: string): string =>
-  `garden/1/${accountId}/`;
+  `garden/${accountId}/`;
 
 export interface NewEdit {
   changes: Change[];
@@ -34,6 +35,7 @@ export class Replica {
   ready: QueuedEdit[] = [];
   held: HeldEdit[] = [];
 
+  private readonly store: VersionedStore;
   private readonly confirmed: ConfirmedCopy;
   private readonly queue: EditQueue;
   private readonly shown: ShownGarden;
@@ -42,8 +44,9 @@ export class Replica {
 
   constructor(private readonly ports: ReplicaPorts) {
     const prefix = accountPrefix(ports.accountId);
-    this.confirmed = new ConfirmedCopy(ports.store, `${prefix}copy/`);
-    this.queue = new EditQueue(ports.store, prefix);
+    this.store = new VersionedStore(ports.store, `${prefix}format`);
+    this.confirmed = new ConfirmedCopy(this.store, `${prefix}copy/`);
+    this.queue = new EditQueue(this.store, prefix);
     this.shown = new ShownGarden(this.confirmed);
   }
 
@@ -62,15 +65,12 @@ export class Replica {
   /** Reads the device: at the start, and after another tab has written. */
   load(): Promise<void> {
     return this.inTurn(async () => {
+      await this.store.checkFormat();
       // The queue is read first: an edit leaves it only after the copy has it.
       const queueDiffers = await this.queue.load();
       const arrivals = await this.confirmed.load();
-      if (
-        queueDiffers ||
-        arrivals.recordIds.length + arrivals.varieties.length
-      ) {
-        this.rebuild(arrivals);
-      }
+      const hasNews = Object.values(arrivals).some(list => list.length > 0);
+      if (queueDiffers || hasNews) this.rebuild(arrivals);
     });
   }
 

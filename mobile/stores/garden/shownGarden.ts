@@ -32,11 +32,18 @@ export class ShownGarden {
       if (!previous.has(id)) previous.set(id, index.lookUp(id));
     };
 
-    for (const id of [...this.overlaid, ...arrivals.recordIds]) {
+    for (const id of [...this.overlaid, ...arrivals.goneIds]) {
       remember(id);
       const record = this.confirmed.lookUp(id);
       if (record) index.put(record);
       else index.forget(id);
+    }
+    let differs = false;
+    for (const record of arrivals.records) {
+      // At opening all are new, and there is nothing to compare them with.
+      if (index.lookUp(record.id)) remember(record.id);
+      else differs = true;
+      index.put(record);
     }
     this.overlaid = new Set();
     for (const entry of queue) {
@@ -45,7 +52,6 @@ export class ShownGarden {
       this.lay(entry, revisions);
     }
 
-    let differs = false;
     for (const [id, record] of previous) {
       // An equal record keeps its identity, so its row is not drawn again.
       if (!dequal(record, index.lookUp(id))) differs = true;
