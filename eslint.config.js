@@ -13,6 +13,7 @@ const layer = (files, forbidden) => ({
     ],
   },
 });
+const EXPO_FILES = ['{mobile,bench/bareApp}/**/*.{js,ts,tsx}'];
 const outsideApp = ['@dahlia/server/*', 'node:*'];
 const appLayers = ['app', 'components', 'hooks', 'stores', 'services'];
 
@@ -25,8 +26,8 @@ export default defineConfig(
     'test-results/',
     'mobile/{ios,android}/',
   ]),
-  { files: ['mobile/**/*.{js,ts,tsx}'], extends: [expo] },
-  { ignores: ['mobile/**'], extends: [typescript.configs.recommended] },
+  { files: EXPO_FILES, extends: [expo] },
+  { ignores: EXPO_FILES, extends: [typescript.configs.recommended] },
   {
     files: ['**/*.{ts,tsx}'],
     rules: {
@@ -40,7 +41,7 @@ export default defineConfig(
   },
   {
     // tsc checks these, and they would parse every imported package again.
-    files: ['mobile/**/*.{js,ts,tsx}'],
+    files: EXPO_FILES,
     rules: {
       'import/default': 'off',
       'import/export': 'off',
