@@ -5,6 +5,11 @@ const config = getDefaultConfig(__dirname);
 // Skia's WebAssembly is served with the web app, under a hashed name.
 config.resolver.assetExts.push('wasm');
 
+// A module runs when it is first used, and not when the app starts.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
 // The map does not use Skia's optional Reanimated bindings. On the web they
 // would make it code that two chunks share, which Expo loads at start-up.
 const isSkiaBinding = (origin, name, platform) =>

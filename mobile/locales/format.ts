@@ -24,8 +24,11 @@ export const formatShortDay = dayFormat({ month: 'short', day: 'numeric' });
 /** May 2026 */
 export const formatMonth = dayFormat({ month: 'long', year: 'numeric' });
 
+let counts: Intl.NumberFormat | undefined;
+
 /** 1,084 */
-export const formatCount = new Intl.NumberFormat(LOCALE).format;
+export const formatCount = (count: number): string =>
+  (counts ??= new Intl.NumberFormat(LOCALE)).format(count);
 
 const twoDigits = (part: number) => String(part).padStart(2, '0');
 

@@ -22,6 +22,13 @@ async function keep(key: string, reply: object): Promise<void> {
   ]);
 }
 
+/** Resolves with nothing if the reply is slow. */
+const withinPatience = <Reply>(reply: Promise<Reply>) =>
+  new Promise<Reply | undefined>((resolve, reject) => {
+    const timer = setTimeout(() => resolve(undefined), PATIENCE_MS);
+    reply.then(resolve, reject).finally(() => clearTimeout(timer));
+  });
+
 /** Gets a public page, or with no signal the copy from when it was last seen. */
 export async function getOrSeen<Reply extends object>(
   url: string,
@@ -29,15 +36,15 @@ export async function getOrSeen<Reply extends object>(
   signal?: AbortSignal
 ): Promise<MaybeSeen<Reply>> {
   const key = PREFIX + api.getUri({ baseURL: '', url, params });
-  const [seen] = await deviceStore.read([key]).catch(() => []);
-  try {
-    const patience = seen && { timeout: PATIENCE_MS };
-    const { data } = await api.get<Reply>(url, { params, signal, ...patience });
+  const fresh = api.get<Reply>(url, { params, signal }).then(({ data }) => {
     // A full device loses only the copy; the page itself is still shown.
     lastWrite = lastWrite.then(() => keep(key, data)).catch(() => undefined);
     return data;
-  } catch (error) {
-    if (!seen || !isUnreachable(error)) throw error;
-    return { ...(JSON.parse(seen) as Reply), isFromDevice: true };
-  }
+  });
+  const prompt = await withinPatience(fresh).catch(error => {
+    if (!isUnreachable(error)) throw error;
+  });
+  if (prompt) return prompt;
+  const [seen] = await deviceStore.read([key]).catch(() => []);
+  return seen ? { ...(JSON.parse(seen) as Reply), isFromDevice: true } : fresh;
 }

@@ -14,7 +14,10 @@ export function startUp(): () => void {
   // Offline this fails, and the next chance tries again.
   const refresh = () => void refreshSession().catch(() => undefined);
   const stops = [
-    useSignIn.subscribe(({ session }) => switchAccount(session?.user.id)),
+    useSignIn.subscribe(({ session }, earlier) => {
+      // A guest's start runs none of the garden's code.
+      if (session || earlier.session) switchAccount(session?.user.id);
+    }),
     // Work that waited on an ended token goes as soon as there is a new one.
     useSignIn.subscribe(({ session }, earlier) => {
       if (session && session.user.id === earlier.session?.user.id)

@@ -1,4 +1,5 @@
-import { foldName, matchKey } from '../common/text';
+import { foldName } from '../common/foldName';
+import { matchKey } from '../common/text';
 import {
   ADS_SIZES,
   COLOR_CODES,

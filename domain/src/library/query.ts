@@ -2,9 +2,6 @@ import { z } from 'zod';
 import { shortTextSchema, textSchema } from '../common/text';
 import { FORMS, SIZE_CLASSES, varietySchema } from './variety';
 
-/** The A to Z index. '#' holds every name that starts with anything else. */
-export const LETTERS = [...'ABCDEFGHIJKLMNOPQRSTUVWXYZ#'];
-
 export const PAGE_SIZE = { usual: 50, most: 200 } as const;
 
 /** A query parameter that is sent blank counts as not sent. */

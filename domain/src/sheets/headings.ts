@@ -1,4 +1,5 @@
-import { foldName, matchKey } from '../common/text';
+import { foldName } from '../common/foldName';
+import { matchKey } from '../common/text';
 import { readClassification } from '../library/classification';
 import { readStartType } from './cells';
 import type { Column, Meaning } from './protocol';

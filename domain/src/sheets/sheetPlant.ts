@@ -1,7 +1,7 @@
 import { storeSeasonOf, yearOf, type Day } from '../common/days';
 import { derivedId } from '../common/ids';
 import { LIMITS } from '../common/limits';
-import { foldName } from '../common/text';
+import { foldName } from '../common/foldName';
 import type { RecordType } from '../records/record';
 import { isOwnSource } from '../seasons/sources';
 import { placeKey } from '../stock/places';

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { ComponentType } from 'react';
+import { useEffect, type ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccountGate } from '@/components/account/AccountGate';
 import { Backstage } from '@/components/layout/Backstage';
@@ -10,14 +10,22 @@ import type { AnyRoute } from './registry';
 
 /** Loads a route's screen when it is first shown, and contains its failures. */
 export function lazyScreen(route: AnyRoute): ComponentType {
-  const Loaded = loadOnDemand(
-    route.load as () => Promise<{ default: ComponentType }>,
-    <Loading />
-  );
+  const Loaded =
+    'screen' in route
+      ? (route.screen as ComponentType)
+      : loadOnDemand(
+          route.load as () => Promise<{ default: ComponentType }>,
+          <Loading />
+        );
 
   return function LazyScreen(props) {
     const focused = useIsFocused();
     const { t } = useTranslation();
+    // Fetched while the garden is read. If it fails, the screen will say so.
+    useEffect(() => {
+      if ('load' in route && route.needsAccount)
+        route.load().catch(() => undefined);
+    }, []);
     const screen = <Loaded {...props} />;
     return (
       <Backstage hidden={!focused} unseen>

@@ -3,6 +3,7 @@ import {
   type LinkingOptions,
 } from '@react-navigation/native';
 import { createURL } from 'expo-linking';
+import { Platform } from 'react-native';
 import type { StackParams } from './params';
 import {
   routesByName,
@@ -17,7 +18,7 @@ const pathsOf = (routes: [string, AnyRoute][]) =>
   );
 
 export const linking: LinkingOptions<StackParams> = {
-  prefixes: [createURL('/')],
+  prefixes: Platform.OS === 'web' ? [] : [createURL('/')],
   config: {
     screens: { Tabs: { screens: pathsOf(tabRoutes) }, ...pathsOf(stackRoutes) },
   },

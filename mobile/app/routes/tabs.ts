@@ -1,9 +1,10 @@
+import LibraryScreen from '@/app/screens/library/LibraryScreen';
 import type { Route } from './route';
 
 export const Library: Route = {
   path: 'library',
   tab: 'Library',
-  load: () => import('@/app/screens/library/LibraryScreen'),
+  screen: LibraryScreen,
 };
 
 export const Garden: Route = {

@@ -2,7 +2,7 @@ import type { Form } from '@dahlia/domain/library/variety';
 import { dequal } from 'dequal';
 import { memo } from 'react';
 import { View } from 'react-native';
-import Svg, { G, Path } from 'react-native-svg';
+import { G, Path, Svg } from '@/components/ui/svg';
 import { flowerTurn } from './geometry';
 import { RADIUS } from './outlines';
 import { paintFlower } from './paints';

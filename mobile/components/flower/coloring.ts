@@ -1,4 +1,4 @@
-import { foldName } from '@dahlia/domain/common/text';
+import { foldName } from '@dahlia/domain/common/foldName';
 import { HUES, MODIFIERS, PATTERNS, WHITE } from './colorWords';
 import type { Coloring } from './colorWords';
 import { lightness, mix, shade } from './tones';

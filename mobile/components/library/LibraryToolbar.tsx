@@ -1,5 +1,6 @@
-import { LETTERS, type VarietyFilters } from '@dahlia/domain/library/query';
-import { useState } from 'react';
+import { LETTERS } from '@dahlia/domain/library/letters';
+import type { VarietyFilters } from '@dahlia/domain/library/query';
+import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChoiceField } from '@/components/forms/ChoiceField';
 import { loadOnDemand } from '@/components/layout/loadOnDemand';
@@ -12,6 +13,9 @@ import { capitalized } from '@/locales/describe';
 
 const LibraryFilterSheet = loadOnDemand(() => import('./LibraryFilterSheet'));
 
+/** As many as a phone shows. The rest follow the first frame. */
+const FIRST_LETTERS = LETTERS.slice(0, 7);
+
 interface Props {
   filters: VarietyFilters;
   count: number | undefined;
@@ -21,6 +25,7 @@ interface Props {
 export function LibraryToolbar({ filters, count, onChange }: Props) {
   const { t } = useTranslation();
   const [isFiltering, setFiltering] = useState(false);
+  const letters = useDeferredValue(LETTERS, FIRST_LETTERS);
   const { q = '', letter, ...narrowing } = filters;
   const { form, color, size, hybridizer, forSale } = narrowing;
   const chosen = Object.entries({
@@ -54,7 +59,7 @@ export function LibraryToolbar({ filters, count, onChange }: Props) {
         label={t('library.firstLetter')}
         options={[
           { value: '', label: t('common.all') },
-          ...LETTERS.map(value => ({ value, label: value })),
+          ...letters.map(value => ({ value, label: value })),
         ]}
         value={letter ?? ''}
         onChange={value => onChange({ ...filters, letter: value || undefined })}

@@ -1,4 +1,5 @@
-import { foldName, matchKey } from '@dahlia/domain/common/text';
+import { foldName } from '@dahlia/domain/common/foldName';
+import { matchKey } from '@dahlia/domain/common/text';
 import { and, type Column, like, or, type SQL, sql } from 'drizzle-orm';
 import { varieties } from './tables';
 

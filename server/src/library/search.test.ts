@@ -1,5 +1,5 @@
 import { searchFor, matchKey } from '@dahlia/domain/common/text';
-import { LETTERS } from '@dahlia/domain/library/query';
+import { LETTERS } from '@dahlia/domain/library/letters';
 import fc from 'fast-check';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { startTestApi, type TestApi } from '../testing/testApi';

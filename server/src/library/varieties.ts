@@ -1,5 +1,6 @@
 import { derivedId } from '@dahlia/domain/common/ids';
-import { foldName, matchKey, sortKey } from '@dahlia/domain/common/text';
+import { foldName } from '@dahlia/domain/common/foldName';
+import { matchKey, sortKey } from '@dahlia/domain/common/text';
 import type { Variety } from '@dahlia/domain/library/variety';
 import { type Database, onlyRow } from '../db/database';
 import { libraryState, type VarietyRow } from './tables';

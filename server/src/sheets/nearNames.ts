@@ -1,4 +1,4 @@
-import { foldName } from '@dahlia/domain/common/text';
+import { foldName } from '@dahlia/domain/common/foldName';
 import type { NameMatch } from '@dahlia/domain/sheets/protocol';
 import { desc, sql } from 'drizzle-orm';
 import type { Database } from '../db/database';

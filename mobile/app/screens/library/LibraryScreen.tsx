@@ -1,6 +1,6 @@
 import type { VarietyFilters } from '@dahlia/domain/library/query';
 import { linkedTo } from '@dahlia/domain/records/view';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '@/app/navigation/params';
 import { Screen } from '@/components/layout/Screen';
@@ -21,13 +21,17 @@ export default function LibraryScreen({ navigation }: ScreenProps<'Library'>) {
   const [filters, setFilters] = useState<VarietyFilters>({});
   const search = useVarietySearch(filters);
   const { count } = search;
+  // The first number to be formatted loads the locale, which rows need not await.
+  const total = useDeferredValue(count, null);
 
   return (
     <Screen
       scroll={false}
       width="wide"
       title={t('tabs.Library')}
-      subtitle={count === undefined ? ' ' : t('library.count', { count })}
+      subtitle={
+        typeof total === 'number' ? t('library.count', { count: total }) : ' '
+      }
       toolbar={
         <LibraryToolbar
           filters={filters}
