@@ -1,6 +1,7 @@
 import { isMemberAt } from '@dahlia/domain/accounts/membership';
 import type { Session } from '@dahlia/domain/accounts/signIn';
 import type { User } from '@dahlia/domain/accounts/user';
+import { DAY_MS } from '@dahlia/domain/common/days';
 import { dequal } from 'dequal/lite';
 import { t } from 'i18next';
 import { jwtDecode } from 'jwt-decode';
@@ -15,7 +16,7 @@ import { openPrompt } from './prompts';
 
 const USER_KEY = 'signIn/user';
 /** A token lasts 90 days, so opening the app every 60 keeps it alive. */
-const RENEW_WITHIN_MS = 60 * 86_400_000;
+const RENEW_WITHIN_MS = 60 * DAY_MS;
 
 interface SignInState {
   /** False until the device has been read. */

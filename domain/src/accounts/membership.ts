@@ -1,4 +1,6 @@
-const LATE_EDIT_MS = 30 * 86_400_000;
+import { DAY_MS } from '../common/days';
+
+const LATE_EDIT_MS = 30 * DAY_MS;
 
 export const isMemberAt = (memberUntil: string | null, time: number): boolean =>
   memberUntil !== null && time <= Date.parse(memberUntil);

@@ -4,7 +4,7 @@ import { latestCrossFirst } from './crosses';
 import { crossesOf, parentNames, parentsOf, type Parent } from './parents';
 import { broodOf, type SeedlingSummary } from './seedlingSummaries';
 
-export const GENERATIONS_DRAWN = 4;
+const GENERATIONS_DRAWN = 4;
 
 /** Midway down a full tree, the root would start off a phone's screen. */
 const LOWEST_ROOT_ROW = 4;

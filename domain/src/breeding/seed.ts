@@ -1,11 +1,7 @@
+import { percentOf, sumOf } from '../common/counts';
 import { compareText } from '../common/text';
 import type { Cross, Sowing } from '../records/record';
 import { linkedTo, type GardenView } from '../records/view';
-
-export const percentOf = (part: number | null, whole: number): number | null =>
-  part === null || whole === 0 ? null : Math.round((100 * part) / whole);
-
-const sum = (counts: number[]) => counts.reduce((a, b) => a + b, 0);
 
 export interface SeedFigures {
   /** Oldest first. */
@@ -26,9 +22,9 @@ export function seedFiguresOf(garden: GardenView, cross: Cross): SeedFigures {
       compareText(a.createdAt, b.createdAt)
   );
   const counted = sowings.filter(({ fields }) => fields.germinated !== null);
-  const sown = sum(sowings.map(({ fields }) => fields.sown));
+  const sown = sumOf(sowings, ({ fields }) => fields.sown);
   const germinated = counted.length
-    ? sum(counted.map(({ fields }) => fields.germinated ?? 0))
+    ? sumOf(counted, ({ fields }) => fields.germinated)
     : null;
   return {
     sowings,
@@ -36,7 +32,7 @@ export function seedFiguresOf(garden: GardenView, cross: Cross): SeedFigures {
     germinated,
     germination: percentOf(
       germinated,
-      sum(counted.map(({ fields }) => fields.sown))
+      sumOf(counted, ({ fields }) => fields.sown)
     ),
     seedsPerPod:
       podCount && seedCount !== null

@@ -17,3 +17,13 @@ export function readCount(typed: string): number | null {
     ? Number(text.replace(/\D/g, ''))
     : NaN;
 }
+
+/** The total of a count over some items. A blank adds nothing. */
+export const sumOf = <Item>(
+  items: readonly Item[],
+  countOf: (item: Item) => number | null
+): number => items.reduce((sum, item) => sum + (countOf(item) ?? 0), 0);
+
+/** A share as a whole percent. Of nothing, it is null. */
+export const percentOf = (part: number | null, whole: number): number | null =>
+  part === null || whole === 0 ? null : Math.round((100 * part) / whole);

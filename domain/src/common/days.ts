@@ -5,7 +5,7 @@ export type Day = string;
 
 export const FIRST_YEAR = 1900;
 export const LAST_YEAR = 2200;
-const DAY_MS = 86_400_000;
+export const DAY_MS = 86_400_000;
 
 export const yearOf = (day: Day): number => Number(day.slice(0, 4));
 

@@ -1,4 +1,5 @@
 import { plantOfSeedling } from '../breeding/growOn';
+import { percentOf } from '../common/counts';
 import { yearOf, type Day } from '../common/days';
 import {
   plantName,
@@ -68,7 +69,6 @@ export function bloomShare(garden: Garden, today: Day): number | null {
     if (plants.some(({ id }) => placed.has(id))) continue;
     placed.set(varietyId, plants.some(isInBloom));
   }
-  if (placed.size === 0) return null;
   const inBloom = Array.from(placed.values()).filter(Boolean).length;
-  return Math.round((100 * inBloom) / placed.size);
+  return percentOf(inBloom, placed.size);
 }

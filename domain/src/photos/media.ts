@@ -1,3 +1,4 @@
+import { DAY_MS } from '../common/days';
 import { Refusal } from '../common/refusal';
 
 export const PICTURE_SIZES = ['thumb', 'full'] as const;
@@ -8,7 +9,7 @@ export const FULL_SIDE = 2560;
 export const THUMB_SIDE = 480;
 
 /** How long the server keeps an unused picture, and a phone a sent one. */
-export const PICTURE_KEEP_MS = 30 * 86_400_000;
+export const PICTURE_KEEP_MS = 30 * DAY_MS;
 
 export const notAPhoto = () =>
   new Refusal(

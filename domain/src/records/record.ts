@@ -78,7 +78,6 @@ export type StockMove = RecordOf<'stockMove'>;
 export type CuttingRound = RecordOf<'cuttingRound'>;
 export type Bed = RecordOf<'bed'>;
 export type Placement = RecordOf<'placement'>;
-export type WishlistItem = RecordOf<'wishlistItem'>;
 export type StockClaim = RecordOf<'stockClaim'>;
 
 /** A record's fields by name, for code that serves every type. */

@@ -53,7 +53,7 @@ export function supplyOf(
   };
 }
 
-export const inStore = (supply: Supply, unit: StockUnit): number =>
+const inStore = (supply: Supply, unit: StockUnit): number =>
   unit === 'tuber' ? supply.tubers : supply.clumps;
 
 export interface Overdraw {

@@ -1,3 +1,4 @@
+import { sumOf } from '../common/counts';
 import type { Day } from '../common/days';
 import type { GardenRecord, StockClaim } from '../records/record';
 import type { GardenView } from '../records/view';
@@ -65,7 +66,7 @@ function deriveStock(records: readonly GardenRecord[], on: Day): Stock {
   const seasons = yieldsOf(history);
 
   const { tubers, clumps } = amountOf(lots);
-  const listed = claims.reduce((sum, claim) => sum + claim.fields.count, 0);
+  const listed = sumOf(claims, claim => claim.fields.count);
   const planned = countOf(plans, 'tuber');
   return {
     stored: Math.max(0, tubers - listed - planned),

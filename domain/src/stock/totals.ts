@@ -1,3 +1,4 @@
+import { sumOf } from '../common/counts';
 import { amountsByPlace, type StockFigures } from './figures';
 import type { Stock } from './stock';
 
@@ -8,19 +9,17 @@ export type StockTotals = StockFigures & Pick<Stock, 'overPromised'>;
  * spare tubers never cover what another has over-promised.
  */
 export function totalsOf(stocks: readonly Stock[]): StockTotals {
-  const sum = (figureOf: (stock: Stock) => number) =>
-    stocks.reduce((total, stock) => total + figureOf(stock), 0);
   const yieldByYear: Record<string, number> = {};
   for (const stock of stocks)
     for (const [year, tubers] of Object.entries(stock.yieldByYear))
       yieldByYear[year] = (yieldByYear[year] ?? 0) + tubers;
   return {
-    stored: sum(stock => stock.stored),
-    tubers: sum(stock => stock.tubers),
-    clumps: sum(stock => stock.clumps),
-    listed: sum(stock => stock.listed),
-    planned: sum(stock => stock.planned),
-    overPromised: sum(stock => stock.overPromised),
+    stored: sumOf(stocks, stock => stock.stored),
+    tubers: sumOf(stocks, stock => stock.tubers),
+    clumps: sumOf(stocks, stock => stock.clumps),
+    listed: sumOf(stocks, stock => stock.listed),
+    planned: sumOf(stocks, stock => stock.planned),
+    overPromised: sumOf(stocks, stock => stock.overPromised),
     byLocation: amountsByPlace(stocks.flatMap(stock => stock.lots)),
     yieldByYear,
   };

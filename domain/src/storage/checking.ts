@@ -1,3 +1,4 @@
+import { sumOf } from '../common/counts';
 import { daysBetween, type Day } from '../common/days';
 import { compareText, sortKey } from '../common/text';
 import type { PlantSummary } from '../garden/plantSummaries';
@@ -117,8 +118,8 @@ export function placeSummaries(stocks: readonly Stock[]): PlaceSummary[] {
     return {
       key,
       place: there[0]?.place ?? '',
-      tubers: there.reduce((sum, pile) => sum + pile.tubers, 0),
-      clumps: there.reduce((sum, pile) => sum + pile.clumps, 0),
+      tubers: sumOf(there, pile => pile.tubers),
+      clumps: sumOf(there, pile => pile.clumps),
       plants: there.length,
       checkedOn: latest || null,
       isAllChecked:

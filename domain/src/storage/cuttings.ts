@@ -1,3 +1,4 @@
+import { percentOf, sumOf } from '../common/counts';
 import type { Day } from '../common/days';
 import { derivedId } from '../common/ids';
 import type { CuttingRound } from '../records/record';
@@ -16,11 +17,11 @@ export interface RoundValues {
 }
 
 /** The share of cuttings that rooted, as a whole percent. */
-export function rootingRate(rounds: readonly CuttingRound[]): number | null {
-  const taken = rounds.reduce((sum, { fields }) => sum + fields.taken, 0);
-  const rooted = rounds.reduce((sum, { fields }) => sum + fields.rooted, 0);
-  return taken > 0 ? Math.round((100 * rooted) / taken) : null;
-}
+export const rootingRate = (rounds: readonly CuttingRound[]): number | null =>
+  percentOf(
+    sumOf(rounds, ({ fields }) => fields.rooted),
+    sumOf(rounds, ({ fields }) => fields.taken)
+  );
 
 /** An id derived from the round's makes it reach the season only once. */
 const plantingIdOf = (roundId: string) => derivedId('plantedOut', roundId);

@@ -1,3 +1,4 @@
+import { sumOf } from '../common/counts';
 import { storeSeasonOf, type Day } from '../common/days';
 import { derivedId } from '../common/ids';
 import type { DigRecord, FieldsOf } from '../records/record';
@@ -24,9 +25,6 @@ export interface DigProgress {
   readonly isLeftInGround: boolean;
 }
 
-const sum = (counts: readonly (number | null)[]): number =>
-  counts.reduce<number>((total, count) => total + (count ?? 0), 0);
-
 export function digProgressOf(
   garden: GardenView,
   plantId: string,
@@ -37,16 +35,15 @@ export function digProgressOf(
   const digs = linkedTo(garden, plantId, 'digRecord')
     .filter(({ fields }) => fields.year === year)
     .sort(byCreation);
-  const yields = digs.map(dig => dig.fields.yieldCount);
-  const clumps = sum(digs.map(uncountedClumpsOf));
-  const planted = sum(grown.map(planting => planting.fields.startCount));
-  const plantsLeft = planted - sum(digs.map(dig => dig.fields.plantsDug));
+  const clumps = sumOf(digs, uncountedClumpsOf);
+  const planted = sumOf(grown, planting => planting.fields.startCount);
+  const plantsLeft = planted - sumOf(digs, dig => dig.fields.plantsDug);
   return {
     isGrown: grown.length > 0,
     digs,
     amount:
-      clumps > 0 || yields.some(count => count !== null)
-        ? { tubers: sum(yields), clumps }
+      clumps > 0 || digs.some(dig => dig.fields.yieldCount !== null)
+        ? { tubers: sumOf(digs, dig => dig.fields.yieldCount), clumps }
         : null,
     planted,
     plantsLeft: plantsLeft > 0 ? plantsLeft : null,

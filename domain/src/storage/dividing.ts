@@ -1,3 +1,4 @@
+import { sumOf } from '../common/counts';
 import type { Day } from '../common/days';
 import type { PlantSummary } from '../garden/plantSummaries';
 import type { StockMove } from '../records/record';
@@ -46,9 +47,7 @@ function pilesToDivide({ history, lots, latestDigYear }: Stock) {
       const clumps = countOf(there, 'clump');
       const onClump = clumps > 0 ? 0 : countOf(there, 'tuber');
       const moves = divisions.get(place);
-      const got =
-        moves?.reduce((sum, move) => sum + (move.fields.tubers ?? 0), 0) ??
-        null;
+      const got = moves ? sumOf(moves, move => move.fields.tubers) : null;
       return { place, clumps, onClump, got, last: moves?.at(-1) };
     });
 }

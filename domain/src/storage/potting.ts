@@ -1,3 +1,4 @@
+import { sumOf } from '../common/counts';
 import { yearOf, type Day } from '../common/days';
 import { derivedId } from '../common/ids';
 import type { FieldsOf, StockMove } from '../records/record';
@@ -23,7 +24,7 @@ export const pottingOf = (garden: GardenView, roundId: string) =>
   find(garden, 'stockMove', pottingIdOf(roundId));
 
 const totalOf = (pottings: readonly StockMove[]): number =>
-  pottings.reduce((sum, { fields }) => sum + fields.count, 0);
+  sumOf(pottings, ({ fields }) => fields.count);
 
 /** A year's pottings: those entered in its rounds, and in the stock history. */
 function pottingsOf(garden: GardenView, { plantId, year }: RoundKey) {

@@ -1,3 +1,4 @@
+import { sumOf } from '../common/counts';
 import { derivedId } from '../common/ids';
 import type { StockMove } from '../records/record';
 import { find, type GardenView } from '../records/view';
@@ -58,7 +59,7 @@ function countedClumpRemedy(
     .flatMap(lot => find(garden, 'digRecord', lot.sourceId)?.fields ?? [])
     .filter(dig => dig.form === 'wholeClump');
   if (digs.length === 0) return undefined;
-  const clumps = digs.reduce((sum, dig) => sum + (dig.plantsDug ?? 1), 0);
+  const clumps = sumOf(digs, dig => dig.plantsDug ?? 1);
   // A recount would wipe out whatever else is in store.
   if (digs.length < lots.length || clumps > short) return lower(record, short);
   const count = tubers ?? 0;

@@ -4,7 +4,7 @@ import {
   varietyAsParent,
   type ParentRef,
 } from '@dahlia/domain/breeding/parents';
-import { addDays, daySchema, yearOf } from '@dahlia/domain/common/days';
+import { daySchema, yearOf } from '@dahlia/domain/common/days';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { BoundChoiceField } from '@/components/forms/ChoiceField';
@@ -12,6 +12,7 @@ import { BoundCountField } from '@/components/forms/CountField';
 import { BoundDayField } from '@/components/forms/DayField';
 import { FormSection } from '@/components/forms/FormSection';
 import { BoundNotesField } from '@/components/forms/NotesField';
+import { recentDays } from '@/components/forms/recentDays';
 import { BoundSwitchField } from '@/components/forms/SwitchField';
 import { BoundTextField } from '@/components/forms/TextField';
 import { Row } from '@/components/layout/Row';
@@ -114,10 +115,7 @@ export function CrossForm({
             control={control}
             name="crossedOn"
             label={t('crosses.crossedOn')}
-            quickDays={[
-              { label: t('common.today'), day: today },
-              { label: t('common.yesterday'), day: addDays(today, -1) },
-            ]}
+            quickDays={recentDays(today)}
             onChange={day => {
               if (day && daySchema.safeParse(day).success)
                 form.setValue('year', yearOf(day));

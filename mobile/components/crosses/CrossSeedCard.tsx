@@ -1,4 +1,5 @@
-import { percentOf, seedFiguresOf } from '@dahlia/domain/breeding/seed';
+import { seedFiguresOf } from '@dahlia/domain/breeding/seed';
+import { percentOf } from '@dahlia/domain/common/counts';
 import type { Cross, Sowing } from '@dahlia/domain/records/record';
 import type { Garden } from '@dahlia/domain/records/view';
 import { useState } from 'react';

@@ -1,15 +1,10 @@
-import {
-  filterChoices,
-  type GardenFilters,
-} from '@dahlia/domain/garden/filters';
+import { filterChoices } from '@dahlia/domain/garden/filters';
 import { PLANT_SORTS } from '@dahlia/domain/garden/sorting';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChoiceField } from '@/components/forms/ChoiceField';
-import { Row } from '@/components/layout/Row';
+import { filterBinder, FilterSheet } from '@/components/forms/FilterSheet';
 import { colorChoices, formChoices } from '@/components/library/traitChoices';
-import { Button } from '@/components/ui/Button';
-import { Sheet } from '@/components/ui/Sheet';
 import type { GardenView } from '@/hooks/useGardenView';
 import { choosePlantSort } from '@/stores/catalogue/plantSort';
 
@@ -25,32 +20,14 @@ export default function GardenFilterSheet({ view, onClose }: Props) {
     () => filterChoices(unfiltered),
     [unfiltered]
   );
-  const bound = <Name extends keyof GardenFilters>(name: Name) => ({
-    value: filters[name],
-    onChange: (value: GardenFilters[Name]) =>
-      setFilters({ ...filters, [name]: value }),
-    onClear: () => setFilters({ ...filters, [name]: undefined }),
-  });
+  const bind = filterBinder(filters, setFilters);
 
   return (
-    <Sheet
-      open
+    <FilterSheet
       title={t('garden.filters')}
+      showLabel={t('garden.show', { count: view.entries.length })}
+      onClear={() => setFilters({})}
       onClose={onClose}
-      footer={
-        <Row>
-          <Button
-            variant="secondary"
-            label={t('common.clear')}
-            onPress={() => setFilters({})}
-          />
-          <Button
-            grow
-            label={t('garden.show', { count: view.entries.length })}
-            onPress={onClose}
-          />
-        </Row>
-      }
     >
       {status !== 'seedling' && (
         <ChoiceField
@@ -67,23 +44,23 @@ export default function GardenFilterSheet({ view, onClose }: Props) {
         <ChoiceField
           label={t('garden.season')}
           options={years.map(value => ({ value, label: String(value) }))}
-          {...bound('year')}
+          {...bind('year')}
         />
       )}
       {forms.length > 0 && (
         <ChoiceField
           label={t('traits.form')}
           options={formChoices().filter(({ value }) => forms.includes(value))}
-          {...bound('form')}
+          {...bind('form')}
         />
       )}
       {colors.length > 0 && (
         <ChoiceField
           label={t('traits.color')}
           options={colorChoices(colors)}
-          {...bound('color')}
+          {...bind('color')}
         />
       )}
-    </Sheet>
+    </FilterSheet>
   );
 }

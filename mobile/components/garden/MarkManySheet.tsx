@@ -1,10 +1,11 @@
-import { addDays, type Day } from '@dahlia/domain/common/days';
+import { type Day } from '@dahlia/domain/common/days';
 import { hasHistory } from '@dahlia/domain/garden/changeStatus';
 import type { PlantSummary } from '@dahlia/domain/garden/plantSummaries';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { BoundChoiceField } from '@/components/forms/ChoiceField';
 import { BoundDayField } from '@/components/forms/DayField';
+import { recentDays } from '@/components/forms/recentDays';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
@@ -90,10 +91,7 @@ export default function MarkManySheet({
           name="on"
           label={t('garden.select.since')}
           clearable={false}
-          quickDays={[
-            { label: t('common.today'), day: today },
-            { label: t('common.yesterday'), day: addDays(today, -1) },
-          ]}
+          quickDays={recentDays(today)}
         />
       )}
     </Sheet>

@@ -1,18 +1,10 @@
 import type { PlantDetails } from '@dahlia/domain/garden/editPlant';
-import { COLORS } from '@dahlia/domain/library/variety';
 import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormSection } from '@/components/forms/FormSection';
-import { BoundMultiChoiceField } from '@/components/forms/MultiChoiceField';
 import { BoundNotesField } from '@/components/forms/NotesField';
-import { BoundSelectField } from '@/components/forms/SelectField';
 import { BoundTextField } from '@/components/forms/TextField';
-import { Row } from '@/components/layout/Row';
-import {
-  colorChoices,
-  formChoices,
-  sizeChoices,
-} from '@/components/library/traitChoices';
+import { TraitFields } from '@/components/library/TraitFields';
 
 interface Props {
   control: Control<PlantDetails>;
@@ -22,14 +14,8 @@ interface Props {
   autoFocus?: boolean;
 }
 
-export function PlantFields({
-  control,
-  colors = [],
-  nameHint,
-  autoFocus,
-}: Props) {
+export function PlantFields({ control, colors, nameHint, autoFocus }: Props) {
   const { t } = useTranslation();
-  const unknown = { value: null, label: t('garden.form.unknown') };
   return (
     <>
       <BoundTextField
@@ -42,28 +28,7 @@ export function PlantFields({
         autoCorrect={false}
       />
       <FormSection title={t('garden.form.looks')} icon="flower-outline">
-        <Row wrap align="flex-start">
-          <BoundSelectField
-            grow
-            control={control}
-            name="form"
-            label={t('traits.form')}
-            options={[unknown, ...formChoices()]}
-          />
-          <BoundSelectField
-            grow
-            control={control}
-            name="sizeClass"
-            label={t('traits.size')}
-            options={[unknown, ...sizeChoices()]}
-          />
-        </Row>
-        <BoundMultiChoiceField
-          control={control}
-          name="colors"
-          label={t('traits.color')}
-          options={colorChoices(Array.from(new Set([...COLORS, ...colors])))}
-        />
+        <TraitFields control={control} colors={colors} />
       </FormSection>
       <FormSection title={t('garden.form.more')} icon="document-text-outline">
         <BoundTextField

@@ -1,12 +1,6 @@
-import {
-  addDays,
-  daySchema,
-  yearOf,
-  type Day,
-} from '@dahlia/domain/common/days';
+import { daySchema, yearOf, type Day } from '@dahlia/domain/common/days';
 import { Refusal } from '@dahlia/domain/common/refusal';
 import type { PlantSummary } from '@dahlia/domain/garden/plantSummaries';
-import { START_TYPES } from '@dahlia/domain/records/catalogue';
 import {
   clumpsToAsk,
   isPlanted,
@@ -19,6 +13,7 @@ import { BoundChoiceField } from '@/components/forms/ChoiceField';
 import { BoundCountField } from '@/components/forms/CountField';
 import { BoundDayField } from '@/components/forms/DayField';
 import { InsetGroup } from '@/components/forms/InsetGroup';
+import { recentDays } from '@/components/forms/recentDays';
 import { BoundTextField } from '@/components/forms/TextField';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
@@ -28,6 +23,7 @@ import { useEditForm } from '@/hooks/useEditForm';
 import { useGarden } from '@/hooks/useGarden';
 import { useToday } from '@/hooks/useToday';
 import { describeTubersHeld } from '@/locales/describePlanting';
+import { startTypeChoices } from '@/locales/describeStart';
 import { naming } from '@/stores/catalogue/plantStatus';
 
 type Values = Pick<BulkPlanting, 'startCount' | 'startType'> & {
@@ -116,19 +112,13 @@ export default function PlantManySheet({ plants, onClose, onSaved }: Props) {
         name="plantedOn"
         label={t('garden.select.plantedOn')}
         clearable={false}
-        quickDays={[
-          { label: t('common.today'), day: today },
-          { label: t('common.yesterday'), day: addDays(today, -1) },
-        ]}
+        quickDays={recentDays(today)}
       />
       <BoundChoiceField
         control={control}
         name="startType"
         label={t('garden.pdf.columns.started')}
-        options={START_TYPES.map(value => ({
-          value,
-          label: t(`starts.types.${value}`),
-        }))}
+        options={startTypeChoices()}
       />
       <BoundCountField
         stepper

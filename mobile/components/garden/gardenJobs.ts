@@ -19,7 +19,7 @@ export interface GardenJob {
 }
 
 /** The year's jobs, which the Garden tab links to. */
-export const GARDEN_JOBS: readonly GardenJob[] = [
+const GARDEN_JOBS: readonly GardenJob[] = [
   {
     label: 'startSeason.title',
     icon: 'sunny-outline',

@@ -1,10 +1,8 @@
 import type { VarietyFilters } from '@dahlia/domain/library/query';
 import { useTranslation } from 'react-i18next';
 import { ChoiceField } from '@/components/forms/ChoiceField';
+import { filterBinder, FilterSheet } from '@/components/forms/FilterSheet';
 import { SwitchField } from '@/components/forms/SwitchField';
-import { Row } from '@/components/layout/Row';
-import { Button } from '@/components/ui/Button';
-import { Sheet } from '@/components/ui/Sheet';
 import { HybridizerFilter } from './HybridizerFilter';
 import { colorChoices, formChoices, sizeChoices } from './traitChoices';
 
@@ -25,36 +23,16 @@ export default function LibraryFilterSheet({
   onClose,
 }: Props) {
   const { t } = useTranslation();
-  const bind = <Name extends keyof SheetFilters>(name: Name) => ({
-    value: filters[name],
-    onChange: (value: SheetFilters[Name]) =>
-      onChange({ ...filters, [name]: value }),
-    onClear: () => onChange({ ...filters, [name]: undefined }),
-  });
+  const bind = filterBinder(filters, onChange);
 
   return (
-    <Sheet
-      open
+    <FilterSheet
       title={t('library.filters')}
-      onClose={onClose}
-      footer={
-        <Row>
-          <Button
-            variant="secondary"
-            label={t('common.clear')}
-            onPress={() => onChange({})}
-          />
-          <Button
-            grow
-            label={
-              count === undefined
-                ? t('common.done')
-                : t('library.show', { count })
-            }
-            onPress={onClose}
-          />
-        </Row>
+      showLabel={
+        count === undefined ? t('common.done') : t('library.show', { count })
       }
+      onClear={() => onChange({})}
+      onClose={onClose}
     >
       <SwitchField
         label={t('library.forSaleNow')}
@@ -77,6 +55,6 @@ export default function LibraryFilterSheet({
         {...bind('size')}
       />
       <HybridizerFilter {...bind('hybridizer')} />
-    </Sheet>
+    </FilterSheet>
   );
 }

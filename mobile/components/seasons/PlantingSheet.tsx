@@ -1,5 +1,4 @@
 import { addDays, yearOf } from '@dahlia/domain/common/days';
-import { START_TYPES } from '@dahlia/domain/records/catalogue';
 import { OWN_STOCK } from '@dahlia/domain/seasons/sources';
 import { useTranslation } from 'react-i18next';
 import { BoundChoiceField } from '@/components/forms/ChoiceField';
@@ -12,6 +11,7 @@ import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { usePlantingForm, type PlantingTarget } from '@/hooks/usePlantingForm';
 import { useToday } from '@/hooks/useToday';
+import { startTypeChoices } from '@/locales/describeStart';
 import { dotted } from '@/locales/describeStock';
 import { formatShortDay } from '@/locales/format';
 import { PlantingStoreFields } from './PlantingStoreFields';
@@ -60,10 +60,7 @@ export function PlantingSheet({ onClose, ...target }: Props) {
           control={control}
           name="startType"
           label={t('planting.startType')}
-          options={START_TYPES.map(value => ({
-            value,
-            label: t(`starts.types.${value}`),
-          }))}
+          options={startTypeChoices()}
         />
         <BoundCountField
           stepper

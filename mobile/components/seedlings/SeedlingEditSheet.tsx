@@ -8,22 +8,16 @@ import {
   seedlingSummaries,
   type SeedlingSummary,
 } from '@dahlia/domain/breeding/seedlingSummaries';
-import { COLORS } from '@dahlia/domain/library/variety';
 import { useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { crossOptions } from '@/components/crosses/crossOptions';
 import { BoundCountField } from '@/components/forms/CountField';
-import { BoundMultiChoiceField } from '@/components/forms/MultiChoiceField';
 import { BoundNotesField } from '@/components/forms/NotesField';
 import { BoundSelectField } from '@/components/forms/SelectField';
 import { BoundTextField } from '@/components/forms/TextField';
 import { Row } from '@/components/layout/Row';
-import {
-  colorChoices,
-  formChoices,
-  sizeChoices,
-} from '@/components/library/traitChoices';
+import { TraitFields } from '@/components/library/TraitFields';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
@@ -65,7 +59,6 @@ export function SeedlingEditSheet({ seedling, isNaming, onClose }: Props) {
     other => other.id !== id
   );
   const crosses = useMemo(() => crossOptions(crossSummaries(garden)), [garden]);
-  const unknown = { value: null, label: t('seedlings.unknown') };
 
   return (
     <Sheet
@@ -105,28 +98,7 @@ export function SeedlingEditSheet({ seedling, isNaming, onClose }: Props) {
           message={t('seedlings.codeTaken', { code: typedCode })}
         />
       )}
-      <Row wrap align="flex-start" gap="md">
-        <BoundSelectField
-          grow
-          control={control}
-          name="form"
-          label={t('traits.form')}
-          options={[unknown, ...formChoices()]}
-        />
-        <BoundSelectField
-          grow
-          control={control}
-          name="sizeClass"
-          label={t('traits.size')}
-          options={[unknown, ...sizeChoices()]}
-        />
-      </Row>
-      <BoundMultiChoiceField
-        control={control}
-        name="colors"
-        label={t('traits.color')}
-        options={colorChoices(Array.from(new Set([...COLORS, ...colors])))}
-      />
+      <TraitFields control={control} colors={colors} />
       <BoundNotesField
         control={control}
         name="notes"

@@ -17,16 +17,15 @@ import { BoundChoiceField } from '@/components/forms/ChoiceField';
 import { BoundCountField } from '@/components/forms/CountField';
 import { BoundDayField } from '@/components/forms/DayField';
 import { BoundSwitchField } from '@/components/forms/SwitchField';
-import { BoundTextField } from '@/components/forms/TextField';
 import { Row } from '@/components/layout/Row';
 import { Stack } from '@/components/layout/Stack';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useEditForm } from '@/hooks/useEditForm';
-import { useStorageSuggestions } from '@/hooks/useStorageSuggestions';
 import { useToday } from '@/hooks/useToday';
 import { newId } from '@/services/ids';
 import { currentGarden } from '@/stores/garden/gardenState';
+import { DigStorageFields } from './DigStorageFields';
 import { EntryFooter } from './EntryFooter';
 
 interface Props {
@@ -42,7 +41,6 @@ interface Props {
 export function DigForm({ plantId, year, dig, onClose }: Props) {
   const { t } = useTranslation();
   const today = useToday();
-  const { places, packings } = useStorageSuggestions();
   const [initial] = useState<DigFields>(
     () => dig?.fields ?? digPreset(currentGarden(), plantId, year, today)
   );
@@ -112,15 +110,6 @@ export function DigForm({ plantId, year, dig, onClose }: Props) {
           {t('digging.yieldHint')}
         </Text>
       </Stack>
-      <BoundChoiceField
-        control={control}
-        name="form"
-        label={t('digging.form')}
-        options={(['divided', 'wholeClump'] as const).map(value => ({
-          value,
-          label: t(`digging.forms.${value}`),
-        }))}
-      />
       <Row wrap gap="md" align="flex-start">
         <BoundDayField
           control={control}
@@ -139,19 +128,7 @@ export function DigForm({ plantId, year, dig, onClose }: Props) {
           grow
         />
       </Row>
-      <BoundTextField
-        control={control}
-        name="packing"
-        label={t('digging.packing')}
-        suggestions={packings}
-      />
-      <BoundTextField
-        control={control}
-        name="location"
-        label={t('digging.place')}
-        placeholder={t('digging.placeExample')}
-        suggestions={places}
-      />
+      <DigStorageFields control={control} />
       <BoundSwitchField
         control={control}
         name="someInGround"

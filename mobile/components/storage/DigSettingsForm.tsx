@@ -1,17 +1,15 @@
 import { daySchema, storeSeasonOf, yearOf } from '@dahlia/domain/common/days';
-import { LIMITS } from '@dahlia/domain/common/limits';
 import { refuse } from '@dahlia/domain/rules/rule';
 import type { DigSettings } from '@dahlia/domain/storage/digLog';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { BoundChoiceField } from '@/components/forms/ChoiceField';
 import { BoundDayField } from '@/components/forms/DayField';
-import { BoundTextField } from '@/components/forms/TextField';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
-import { useStorageSuggestions } from '@/hooks/useStorageSuggestions';
 import { useSubmit } from '@/hooks/useSubmit';
 import { useToday } from '@/hooks/useToday';
+import { DigStorageFields } from './DigStorageFields';
 
 interface Props {
   settings: DigSettings;
@@ -22,7 +20,6 @@ interface Props {
 export function DigSettingsForm({ settings, onChange, onClose }: Props) {
   const { t } = useTranslation();
   const today = useToday();
-  const { places, packings } = useStorageSuggestions();
   const form = useForm({ defaultValues: settings });
   const { control } = form;
   const day = daySchema
@@ -44,31 +41,7 @@ export function DigSettingsForm({ settings, onChange, onClose }: Props) {
       onClose={onClose}
       footer={<Button label={t('common.done')} onPress={submit} />}
     >
-      <BoundChoiceField
-        control={control}
-        name="form"
-        label={t('digging.form')}
-        options={(['divided', 'wholeClump'] as const).map(value => ({
-          value,
-          label: t(`digging.forms.${value}`),
-        }))}
-      />
-      <BoundTextField
-        control={control}
-        name="packing"
-        label={t('digging.packing')}
-        maxLength={LIMITS.nameLength}
-        suggestions={packings}
-      />
-      <BoundTextField
-        control={control}
-        name="location"
-        label={t('digging.place')}
-        placeholder={t('digging.placeExample')}
-        maxLength={LIMITS.nameLength}
-        suggestions={places}
-        onSubmitEditing={submit}
-      />
+      <DigStorageFields control={control} onSubmit={submit} />
       <BoundDayField
         control={control}
         name="dugOn"

@@ -1,3 +1,4 @@
+import { percentOf } from '@dahlia/domain/common/counts';
 import type { Stock } from '@dahlia/domain/stock/stock';
 import { lossesBy } from '@dahlia/domain/storage/insights';
 import { useTranslation } from 'react-i18next';
@@ -23,7 +24,7 @@ export function LossChart({ topic, stocks, year }: Props) {
     ({ name, unit, lost, kept }) => ({
       label: name || unnamed,
       value: lost / kept,
-      text: `${Math.round((100 * lost) / kept)}%`,
+      text: `${percentOf(lost, kept)}%`,
       detail: t('insights.lostOf', {
         lost: formatCount(lost),
         kept: describeCount(kept, unit),

@@ -68,7 +68,6 @@ export const crosses = {
 };
 
 export const sowings = {
-  title: 'Sowings',
   one: 'Sowing',
   add: 'Add sowing',
   sownOn: 'Date sown',
@@ -118,7 +117,6 @@ export const seedlings = {
   name: 'Name',
   nameHint: 'Optional. Its code will still find it.',
   giveName: 'Give it a name',
-  unknown: 'Not known',
   saved: 'Saved {{name}}',
   delete: 'Delete, if entered by mistake',
   deleted: 'Deleted {{name}}',

@@ -1,6 +1,5 @@
 export const common = {
   appName: 'Dahlia Grower Companion',
-  add: 'Add',
   back: 'Back',
   cancel: 'Cancel',
   clear: 'Clear',
@@ -15,7 +14,6 @@ export const common = {
   retry: 'Try again',
   sample: 'Sample',
   save: 'Save',
-  search: 'Search',
   undo: 'Undo',
   all: 'All',
   today: 'Today',

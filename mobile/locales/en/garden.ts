@@ -100,7 +100,6 @@ export const garden = {
     message:
       'Keep its plantings, blooms, photos and tubers from year to year, with or without a signal.',
     library: 'Find it in the Library',
-    seedling: 'New seedling',
   },
   offline: {
     title: 'The Library needs a connection',
@@ -116,7 +115,6 @@ export const garden = {
     looks: 'How it looks',
     more: 'More about it',
     notes: 'Notes',
-    unknown: 'Not known',
     add: 'Add to garden',
   },
   actions: {

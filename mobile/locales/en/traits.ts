@@ -1,6 +1,7 @@
 export const traits = {
   form: 'Form',
   color: 'Color',
+  unknown: 'Not known',
   size: 'Size',
   hybridizer: 'Hybridizer',
   year: 'Year',

@@ -26,14 +26,18 @@ export const users = pgTable('users', {
 });
 export type UserRow = typeof users.$inferSelect;
 
+/** A column that names the account that a row is deleted with. */
+export const owner = () =>
+  uuid()
+    .notNull()
+    .references(() => users.id, { onDelete: 'cascade' });
+
 /** One signed-in device. Its tokens work only while this row stands. */
 export const sessions = pgTable(
   'sessions',
   {
     id: uuid().primaryKey().defaultRandom(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    userId: owner(),
     expiresAt: instant().notNull(),
   },
   table => [index('sessions_user').on(table.userId)]

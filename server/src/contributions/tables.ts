@@ -1,14 +1,12 @@
 import type { SuggestedVariety } from '@dahlia/domain/library/contributions';
 import { index, jsonb, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
-import { users } from '../accounts/tables';
+import { owner } from '../accounts/tables';
 import { instant } from '../db/columns';
 import { varieties } from '../library/tables';
 
 const contribution = () => ({
   id: uuid().primaryKey().defaultRandom(),
-  userId: uuid()
-    .notNull()
-    .references(() => users.id, { onDelete: 'cascade' }),
+  userId: owner(),
   status: text({ enum: ['pending', 'approved', 'rejected'] })
     .notNull()
     .default('pending'),

@@ -17,7 +17,7 @@ const STATUS_BY_CODE: Record<string, number> = {
 };
 
 /** Any other refusal is a 422. */
-export const statusOf = (code: string): number => STATUS_BY_CODE[code] ?? 422;
+const statusOf = (code: string): number => STATUS_BY_CODE[code] ?? 422;
 
 /** "address.postalCode" is "Address, postal code"; "edits.0" is "Edits 1". */
 function inWords(path: string[]): string {

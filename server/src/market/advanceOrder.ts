@@ -76,7 +76,7 @@ export async function advance(
   return next;
 }
 
-export const rereadOrder = ({ tx }: Shop, id: string): Promise<OrderRow> =>
+const rereadOrder = ({ tx }: Shop, id: string): Promise<OrderRow> =>
   tx.select().from(orders).where(eq(orders.id, id)).then(onlyRow);
 
 /** Works on an order as it stands once its shop is locked. */

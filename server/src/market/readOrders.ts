@@ -13,8 +13,7 @@ import { type OrderRow, orders, type ReviewRow, reviews } from './tables';
 const buyers = alias(users, 'buyers');
 const sellers = alias(users, 'sellers');
 
-export const noSuchOrder = () =>
-  new Refusal('not_found', 'You have no such order.');
+const noSuchOrder = () => new Refusal('not_found', 'You have no such order.');
 
 export const countedOrders = ({ settings }: Pick<Services, 'settings'>) =>
   eq(orders.mode, settings.mode);
@@ -31,7 +30,7 @@ export async function findOrder(
 }
 
 /** A moderator is only a party to an order of their own. */
-export function partyOf(order: OrderRow, user: UserRow): Party {
+function partyOf(order: OrderRow, user: UserRow): Party {
   if (user.id === order.buyerId) return 'buyer';
   if (user.id === order.sellerId) return 'seller';
   if (user.role === 'moderator') return 'moderator';

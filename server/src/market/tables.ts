@@ -17,15 +17,11 @@ import {
   unique,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { users } from '../accounts/tables';
+import { owner, users } from '../accounts/tables';
 import { instant } from '../db/columns';
 import { varieties } from '../library/tables';
 import { media } from '../media/tables';
 
-const owner = () =>
-  uuid()
-    .notNull()
-    .references(() => users.id, { onDelete: 'cascade' });
 /** Null once the account is deleted. */
 const party = () => uuid().references(() => users.id, { onDelete: 'set null' });
 /** What was made in local mode counts for nothing in production. */

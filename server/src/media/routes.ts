@@ -4,9 +4,9 @@ import { Refusal } from '@dahlia/domain/common/refusal';
 import { PICTURE_SIZES } from '@dahlia/domain/photos/media';
 import multipart from '@fastify/multipart';
 import { and, eq, or, sql } from 'drizzle-orm';
-import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { userOf } from '../http/access';
+import { readUpload } from '../http/upload';
 import type { Feature } from '../platform/feature';
 import { fileKeyOf, keepPicture } from './pictures';
 import { sweepPictures } from './sweep';
@@ -22,28 +22,6 @@ const tooLarge = () =>
     `A photo can be at most ${LIMITS.photoBytes / 1024 ** 2} MB.`,
     'file'
   );
-
-const noFile = () =>
-  new Refusal(
-    'invalid',
-    'Send the photo as a multipart form, in a field named "file".',
-    'file'
-  );
-
-async function uploadIn(request: FastifyRequest): Promise<Buffer> {
-  const announced = Number(request.headers['content-length']);
-  if (announced > LIMITS.photoBytes + FORM_BYTES) throw tooLarge();
-  try {
-    const part = await request.file();
-    if (part?.fieldname !== 'file') throw noFile();
-    const bytes = await part.toBuffer();
-    if (part.file.truncated) throw tooLarge();
-    return bytes;
-  } catch (error) {
-    // The form's parser throws plain errors for a body that is cut short.
-    throw error instanceof Refusal ? error : noFile();
-  }
-}
 
 export const pictures: Feature = {
   async routes(api, services) {
@@ -62,13 +40,15 @@ export const pictures: Feature = {
           response: { 200: z.object({ mediaId: z.string() }) },
         },
       },
-      async request => ({
-        mediaId: await keepPicture(
-          services,
-          userOf(request).id,
-          await uploadIn(request)
-        ),
-      })
+      async request => {
+        const { bytes } = await readUpload(request, {
+          what: 'photo',
+          mostBytes: LIMITS.photoBytes + FORM_BYTES,
+          tooLarge,
+        });
+        const { id } = userOf(request);
+        return { mediaId: await keepPicture(services, id, bytes) };
+      }
     );
 
     api.get(

@@ -1,14 +1,12 @@
 import { index, pgTable, uuid } from 'drizzle-orm/pg-core';
-import { users } from '../accounts/tables';
+import { owner } from '../accounts/tables';
 import { instant } from '../db/columns';
 
 export const media = pgTable(
   'media',
   {
     id: uuid().primaryKey(),
-    ownerId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    ownerId: owner(),
     createdAt: instant().notNull(),
     /** When the sweep first found nothing using it. */
     unusedSince: instant(),

@@ -1,5 +1,5 @@
-import { index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
-import { users } from '../accounts/tables';
+import { index, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
+import { owner } from '../accounts/tables';
 import { instant } from '../db/columns';
 
 export const subscriptions = pgTable(
@@ -8,9 +8,7 @@ export const subscriptions = pgTable(
     store: text({ enum: ['apple', 'google'] }).notNull(),
     /** Apple's original transaction id, or Google's purchase token. */
     purchaseId: text().notNull(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    userId: owner(),
     expiresAt: instant().notNull(),
     /** When to ask the store again. Null once it has long ended. */
     checkAt: instant(),

@@ -1,5 +1,5 @@
 import { bigint, index, integer, pgTable, uuid } from 'drizzle-orm/pg-core';
-import { users } from '../accounts/tables';
+import { owner } from '../accounts/tables';
 import { instant } from '../db/columns';
 
 const seq = () => bigint({ mode: 'number' });
@@ -12,9 +12,7 @@ export const sheetImports = pgTable(
   'sheet_imports',
   {
     id: uuid().primaryKey().defaultRandom(),
-    ownerId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    ownerId: owner(),
     createdAt: instant().notNull(),
     records: integer().notNull(),
     fromSeq: seq().notNull(),

@@ -10,12 +10,7 @@ import {
   text,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { users } from '../accounts/tables';
-
-const owner = () =>
-  uuid()
-    .notNull()
-    .references(() => users.id, { onDelete: 'cascade' });
+import { owner } from '../accounts/tables';
 
 /** Whoever writes to a garden holds its row here until they commit. */
 export const gardens = pgTable('gardens', {

@@ -1,17 +1,12 @@
 import { pgTable, primaryKey, uuid } from 'drizzle-orm/pg-core';
-import { users } from '../accounts/tables';
+import { owner } from '../accounts/tables';
 import { instant } from '../db/columns';
-
-const user = () =>
-  uuid()
-    .notNull()
-    .references(() => users.id, { onDelete: 'cascade' });
 
 /** Kept apart from the wishlist, so that wishing again brings no second mail. */
 export const wishlistAlerts = pgTable(
   'wishlist_alerts',
   {
-    userId: user(),
+    userId: owner(),
     varietyId: uuid().notNull(),
     lastAlertAt: instant().notNull(),
   },
@@ -19,5 +14,5 @@ export const wishlistAlerts = pgTable(
 );
 
 export const wishlistOptOuts = pgTable('wishlist_opt_outs', {
-  userId: user().primaryKey(),
+  userId: owner().primaryKey(),
 });

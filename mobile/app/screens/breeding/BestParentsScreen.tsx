@@ -1,5 +1,5 @@
 import { parentResults } from '@dahlia/domain/breeding/parentResults';
-import { percentOf } from '@dahlia/domain/breeding/seed';
+import { percentOf } from '@dahlia/domain/common/counts';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '@/app/navigation/params';

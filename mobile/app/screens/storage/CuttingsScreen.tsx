@@ -1,3 +1,4 @@
+import { sumOf } from '@dahlia/domain/common/counts';
 import {
   byName,
   summaryOf,
@@ -88,7 +89,7 @@ export default function CuttingsScreen() {
               <FigureTile
                 label={t('cuttings.taken')}
                 icon="cut-outline"
-                value={rounds.reduce((sum, each) => sum + each.fields.taken, 0)}
+                value={sumOf(rounds, each => each.fields.taken)}
               />
               <FigureTile
                 label={t('cuttings.rate')}
