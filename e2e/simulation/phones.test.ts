@@ -104,11 +104,15 @@ async function simulate(seed, { isMember, isRestored }) {
   }
 
   for (const phone of phones) phone.recover();
-  for (const phone of [...phones, ...phones]) {
-    // A round ends early at each edit that the server fails on.
-    for (let round = 0; round < 10; round++)
-      if (await phone.sync().then(() => true, expected)) break;
-    for (const { edit } of phone.heldEntries) everHeld.add(edit.id);
+  // A round ends early at an edit that the server fails on, and what it pulls
+  // can free an edit that was waiting, so two rounds may not be enough.
+  for (let round = 0, calmRounds = 0; round < 30 && calmRounds < 2; round++) {
+    calmRounds++;
+    for (const phone of phones) {
+      const worked = await phone.sync().then(() => true, expected);
+      if (!worked || phone.replica.ready.length > 0) calmRounds = 0;
+      for (const { edit } of phone.heldEntries) everHeld.add(edit.id);
+    }
   }
   return { grower, phones, saved, everHeld, discarded };
 }

@@ -1,7 +1,11 @@
 export type ApiClient = ReturnType<typeof apiClient>;
 
-/** Calls routes under /api and gives their JSON. A refusal is thrown. */
-export function apiClient(serverUrl: string, token?: string) {
+/** Calls routes under /api and gives their JSON. A refusal is thrown, with its `status`. */
+export function apiClient(
+  serverUrl: string,
+  token?: string,
+  headers?: Record<string, string>
+) {
   async function call<Reply>(
     method: string,
     path: string,
@@ -11,6 +15,7 @@ export function apiClient(serverUrl: string, token?: string) {
     const reply = await fetch(`${serverUrl}/api${path}`, {
       method,
       headers: {
+        ...headers,
         ...(token && { authorization: `Bearer ${token}` }),
         ...(isJson && { 'content-type': 'application/json' }),
       },
@@ -18,7 +23,10 @@ export function apiClient(serverUrl: string, token?: string) {
     });
     const text = await reply.text();
     if (!reply.ok)
-      throw new Error(`${method} ${path} gave ${reply.status}: ${text}`);
+      throw Object.assign(
+        new Error(`${method} ${path} gave ${reply.status}: ${text}`),
+        { status: reply.status }
+      );
     return JSON.parse(text || 'null');
   }
 

@@ -7,6 +7,15 @@ import { stripeProcessor } from './stripeProcessor';
 
 const PATIENCE = { timeout: 6_000, maxNetworkRetries: 1, telemetry: false };
 
+/** Without a URL, the SDK calls Stripe itself. */
+function addressOf(url: string | undefined) {
+  if (!url) return undefined;
+  const { hostname: host, port, protocol } = new URL(url);
+  return protocol === 'https:'
+    ? { host, port: port || 443, protocol: 'https' as const }
+    : { host, port: port || 80, protocol: 'http' as const };
+}
+
 /** Stripe in production. In local mode, the same SDK and the stand-in. */
 export class Payments {
   readonly standIn: StandIn | undefined;
@@ -39,7 +48,8 @@ export class Payments {
         'Card payments are not set up on this server.'
       );
     const { default: Stripe } = await import('stripe');
-    const address = await standIn?.listen();
+    const address =
+      (await standIn?.listen()) ?? addressOf(settings.STRIPE_API_URL);
     return stripeProcessor(
       new Stripe(key, { ...PATIENCE, ...address }),
       secret

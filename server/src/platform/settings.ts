@@ -66,6 +66,13 @@ const variablesSchema = z.object({
     .string()
     .startsWith('whsec_', 'must start with whsec_')
     .optional(),
+  STRIPE_API_URL: z
+    .url({ protocol: /^https?$/, error: 'must be a web address', abort: true })
+    .refine(
+      url => url.startsWith('https:') || isLoopback(new URL(url).hostname),
+      'must be an https:// address, unless it is on this machine'
+    )
+    .optional(),
   TRUST_PROXY: z
     .string()
     .transform(list => list.split(',').map(proxy => proxy.trim()))
