@@ -104,13 +104,15 @@ async function simulate(seed, { isMember, isRestored }) {
   }
 
   for (const phone of phones) phone.recover();
-  // A round ends early at an edit that the server fails on, and what it pulls
-  // can free an edit that was waiting, so two rounds may not be enough.
-  for (let round = 0, calmRounds = 0; round < 30 && calmRounds < 2; round++) {
-    calmRounds++;
+  // A round ends early at an edit that the server fails on, and what one phone
+  // sends can free another's edit, so rounds go on until nothing moves.
+  for (let round = 0, isCalm = false; round < 30 && !isCalm; round++) {
+    isCalm = true;
     for (const phone of phones) {
+      const { cursor } = phone.replica;
       const worked = await phone.sync().then(() => true, expected);
-      if (!worked || phone.replica.ready.length > 0) calmRounds = 0;
+      const { ready, cursor: next } = phone.replica;
+      if (!worked || ready.length > 0 || next !== cursor) isCalm = false;
       for (const { edit } of phone.heldEntries) everHeld.add(edit.id);
     }
   }
@@ -118,8 +120,8 @@ async function simulate(seed, { isMember, isRestored }) {
 }
 
 /** A note stands only if no applied edit was made in order to replace it. */
-function expectLatestNotes(records, edits, everHeld) {
-  const written = edits.flatMap(({ id, changes, revisions }) =>
+function expectLatestNotes(records, saved, applied, everHeld) {
+  const written = [...saved.values()].flatMap(({ id, changes, revisions }) =>
     changes
       .filter(({ type, fields }) => type !== 'plant' && fields?.notes)
       .map(({ id: recordId, fields }) => ({
@@ -131,6 +133,7 @@ function expectLatestNotes(records, edits, everHeld) {
       }))
   );
   for (const { id, recordId, replaced } of written) {
+    if (!applied.has(id)) continue;
     const { notes } = records.get(recordId).fields;
     const writers = written.filter(each => each.notes === notes);
     // Undo writes a text again, and a retry counts as a new decision.
@@ -171,7 +174,7 @@ test.each(Array.from({ length: SEEDS }, (_, index) => index + 1))(
     const edits = [...saved.values()].filter(({ id }) => applied.has(id));
     const changed = edits.flatMap(edit => edit.changes);
     expect(changed.filter(({ id }) => !records.has(id))).toEqual([]);
-    if (!terms.isRestored) expectLatestNotes(records, edits, everHeld);
+    if (!terms.isRestored) expectLatestNotes(records, saved, applied, everHeld);
 
     const links = recordsOf(garden).flatMap(linksOf).filter(isGardenLink);
     expect(links.filter(({ id }) => records.get(id).deleted)).toEqual([]);

@@ -117,14 +117,17 @@ export class ConfirmedCopy {
         varieties: withNewer(old?.varieties ?? [], newer.varieties),
       });
     }
+    // The time goes first: an edit must be stamped after all that is on show.
+    const { cursor, latestEditAt } = pulled;
+    if (latestEditAt > this.head.latestEditAt)
+      await this.writeHead({ ...this.head, latestEditAt });
     await this.store.write(
       Array.from(buckets, ([n, bucket]) => [
         this.keyOf(n),
         JSON.stringify(bucket),
       ])
     );
-    // The head goes last: if the app dies between, the pull is just repeated.
-    const { cursor, latestEditAt } = pulled;
+    // The cursor goes last: if the app dies between, the pull is just repeated.
     const head = { cursor, latestEditAt, revisions };
     await this.writeHead(head);
     return this.adopt(head, buckets);
