@@ -7,11 +7,20 @@ import {
   THUMB_SIDE,
 } from '@dahlia/domain/photos/media';
 import sharp from 'sharp';
+import { asLargeJob } from '../platform/largeJobs';
 
 /** sharp also draws SVG, which is a program more than a photo. */
 const FORMATS = ['jpeg', 'png', 'webp', 'gif', 'tiff', 'heif'];
 
-function unreadable(): never {
+/** A progressive file is decoded whole, at up to 8 bytes a pixel. */
+const LARGE_PIXELS = 13_000_000;
+
+// No upload is read twice, and a cached decoder keeps all its memory.
+sharp.cache(false);
+
+function unreadable(error?: Error): never {
+  // That is no fault of the photo, and the phone will send it again.
+  if (error && /(insufficient|out of) memory/i.test(error.message)) throw error;
   throw notAPhoto();
 }
 
@@ -34,12 +43,16 @@ export async function encodePicture(
     );
 
   // Many cameras write files that draw warnings, yet decode whole.
-  const full = await sharp(upload, { failOn: 'error', autoOrient: true })
-    .resize(FULL_SIDE, FULL_SIDE, { fit: 'inside', withoutEnlargement: true })
-    .flatten({ background: 'white' })
-    .jpeg({ quality: 85 })
-    .toBuffer()
-    .catch(unreadable);
+  const shrink = () =>
+    sharp(upload, { failOn: 'error', autoOrient: true })
+      .resize(FULL_SIDE, FULL_SIDE, { fit: 'inside', withoutEnlargement: true })
+      .flatten({ background: 'white' })
+      .jpeg({ quality: 85 })
+      .toBuffer()
+      .catch(unreadable);
+  const full = await (width * height > LARGE_PIXELS
+    ? asLargeJob(shrink)
+    : shrink());
   const thumb = await sharp(full)
     .resize(THUMB_SIDE, THUMB_SIDE, {
       fit: 'outside',

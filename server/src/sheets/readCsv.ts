@@ -1,6 +1,12 @@
 import { Refusal } from '@dahlia/domain/common/refusal';
 import { HEADER_ROWS, type HeadingCount } from '@dahlia/domain/sheets/table';
 import Papa from 'papaparse';
+import {
+  MOST_COLUMNS,
+  MOST_LINE_CHARACTERS,
+  MOST_ROWS,
+  tooMany,
+} from './sheetLimits';
 import { textOf } from './textOf';
 
 const SEPARATORS = [',', ';', '\t', '|'];
@@ -20,12 +26,18 @@ function separatorOf(text: string, headings: HeadingCount): string {
   return SEPARATORS[scores.indexOf(best)] ?? '';
 }
 
-/** A CSV file's first rows, with the empty ones kept so that numbers hold. */
-export function readCsv(
-  bytes: Uint8Array,
-  headings: HeadingCount,
-  mostRows: number
-): string[][] {
+/** A row is split whole, so its length is checked first. */
+function hasOverlongLine(text: string): boolean {
+  for (let start = 0; text.length - start > MOST_LINE_CHARACTERS;) {
+    const end = text.lastIndexOf('\n', start + MOST_LINE_CHARACTERS);
+    if (end < start) return true;
+    start = end + 1;
+  }
+  return false;
+}
+
+/** A CSV file's rows, with the empty ones kept so that numbers hold. */
+export function readCsv(bytes: Uint8Array, headings: HeadingCount): string[][] {
   const text = textOf(bytes);
   if (text.includes('\0'))
     throw new Refusal(
@@ -34,15 +46,23 @@ export function readCsv(
     );
 
   const lines = text.replace(/\r\n?/g, '\n');
-  const { data, errors } = Papa.parse<string[]>(lines, {
+  if (hasOverlongLine(lines)) throw tooMany('characters');
+
+  const rows: string[][] = [];
+  Papa.parse<string[]>(lines, {
     delimiter: separatorOf(lines.slice(0, 1_000_000), headings),
-    preview: mostRows,
+    // Fast mode splits the whole file before it gives the first row.
+    fastMode: false,
+    step({ data: cells, errors }) {
+      if (errors.some(error => error.type === 'Quotes'))
+        throw new Refusal(
+          'invalid',
+          `Row ${rows.length + 1} has a quotation mark that is not closed.`
+        );
+      if (cells.length > MOST_COLUMNS) throw tooMany('columns');
+      const filled = cells.slice(0, cells.findLastIndex(Boolean) + 1);
+      if (rows.push(filled) > MOST_ROWS) throw tooMany('rows');
+    },
   });
-  const broken = errors.find(error => error.type === 'Quotes');
-  if (broken)
-    throw new Refusal(
-      'invalid',
-      `Row ${(broken.row ?? 0) + 1} has a quotation mark that is not closed.`
-    );
-  return data;
+  return rows;
 }

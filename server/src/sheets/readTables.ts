@@ -1,17 +1,14 @@
 import { LIMITS } from '@dahlia/domain/common/limits';
 import { Refusal } from '@dahlia/domain/common/refusal';
 import {
-  HEADER_ROWS,
   headerIndexOf,
   type HeadingCount,
   type Table,
 } from '@dahlia/domain/sheets/table';
 import { unzipSync } from 'fflate';
 import { readCsv } from './readCsv';
+import { MOST_COLUMNS, MOST_ROWS, tooMany } from './sheetLimits';
 import { readXlsx } from './xlsx';
-
-const MOST_COLUMNS = 1_000;
-const MOST_ROWS = LIMITS.sheetRows + HEADER_ROWS;
 
 const megabytes = (bytes: number) => `${bytes / 1024 ** 2} MB`;
 
@@ -55,19 +52,16 @@ async function readWorkbook(bytes: Uint8Array): Promise<Table[]> {
     );
   const tables = await readXlsx(bytes);
   if (!tables) throw notAWorkbook();
+  if (typeof tables === 'string') throw tooMany(tables);
   return tables;
 }
 
 function refuseOversize({ rows }: Table, headings: HeadingCount): void {
-  if (rows.some(cells => cells.length > MOST_COLUMNS))
-    throw new Refusal('too_large', 'A sheet can have at most 1,000 columns.');
+  if (rows.some(cells => cells.length > MOST_COLUMNS)) throw tooMany('columns');
   const first = Math.max(0, headerIndexOf(rows, headings)) + 1;
   const beyond = rows.slice(first + LIMITS.sheetRows);
   if (rows.length > MOST_ROWS || beyond.some(cells => cells.some(Boolean)))
-    throw new Refusal(
-      'too_large',
-      `A sheet can have at most ${LIMITS.sheetRows.toLocaleString('en-US')} rows.`
-    );
+    throw tooMany('rows');
 }
 
 /** The cells of a CSV or .xlsx file, for a garden or for the Library. */
@@ -78,7 +72,7 @@ export async function readTables(
   if (bytes.length > LIMITS.sheetBytes) throw fileTooLarge();
   const tables = isZip(bytes)
     ? await readWorkbook(bytes)
-    : [{ name: '', rows: readCsv(bytes, headings, MOST_ROWS + 1) }];
+    : [{ name: '', rows: readCsv(bytes, headings) }];
   for (const table of tables) refuseOversize(table, headings);
   return tables;
 }

@@ -1,11 +1,15 @@
 import { once } from 'node:events';
 import { Worker } from 'node:worker_threads';
-import { Refusal } from '@dahlia/domain/common/refusal';
 import type { Table } from '@dahlia/domain/sheets/table';
 import type { OutputTab } from '@dahlia/domain/sheets/workbookCells';
+import { MINUTE_MS } from '../platform/clock';
+import { asLargeJob } from '../platform/largeJobs';
+import { type Excess, tooMany } from './sheetLimits';
 import type { XlsxJob } from './xlsxWorker';
 
 const HEAP_MB = 512;
+/** Others wait for their turn meanwhile. */
+const MOST_MS = 2 * MINUTE_MS;
 
 /** From source, a thread needs a loader of its own for TypeScript. */
 function workerUrl(): URL {
@@ -17,8 +21,6 @@ function workerUrl(): URL {
   return new URL(`data:text/javascript,${encodeURIComponent(script)}`);
 }
 
-let lastJob: Promise<unknown> = Promise.resolve();
-
 async function run<Result>(job: XlsxJob): Promise<Result> {
   const worker = new Worker(workerUrl(), {
     execArgv: [],
@@ -26,31 +28,23 @@ async function run<Result>(job: XlsxJob): Promise<Result> {
     resourceLimits: { maxOldGenerationSizeMb: HEAP_MB },
   });
   try {
-    return (await once(worker, 'message'))[0];
+    const signal = AbortSignal.timeout(MOST_MS);
+    return (await once(worker, 'message', { signal }))[0];
   } catch (error) {
-    if ((error as NodeJS.ErrnoException).code !== 'ERR_WORKER_OUT_OF_MEMORY')
-      throw error;
-    throw new Refusal(
-      'too_large',
-      'This workbook has too many cells for the server to hold.'
-    );
+    const { code } = error as NodeJS.ErrnoException;
+    const isTooMuch =
+      code === 'ERR_WORKER_OUT_OF_MEMORY' || code === 'ABORT_ERR';
+    throw isTooMuch ? tooMany('cells') : error;
   } finally {
     await worker.terminate();
   }
 }
 
-/** Off the thread that answers requests, and one at a time to bound memory. */
-function inWorker<Result>(job: XlsxJob): Promise<Result> {
-  const result = lastJob.then(() => run<Result>(job));
-  lastJob = result.then(
-    () => undefined,
-    () => undefined
-  );
-  return result;
-}
+/** Off the thread that answers requests. */
+const inWorker = <Result>(job: XlsxJob) => asLargeJob(() => run<Result>(job));
 
 /** Null if the bytes are no workbook. */
 export const readXlsx = (bytes: Uint8Array) =>
-  inWorker<Table[] | null>({ bytes });
+  inWorker<Table[] | Excess | null>({ bytes });
 
 export const writeXlsx = (tabs: OutputTab[]) => inWorker<Uint8Array>({ tabs });

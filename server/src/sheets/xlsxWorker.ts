@@ -1,6 +1,8 @@
 import { parentPort, workerData } from 'node:worker_threads';
 import type { Table } from '@dahlia/domain/sheets/table';
 import type { Cell, OutputTab } from '@dahlia/domain/sheets/workbookCells';
+import type { Excess } from './sheetLimits';
+import { excessOf } from './workbookExtent';
 
 export type XlsxJob = { bytes: Uint8Array } | { tabs: OutputTab[] };
 
@@ -19,13 +21,14 @@ const textOf = (cell: unknown): string =>
     ? (cell.toJSON()?.slice(0, 10) ?? '?')
     : String(cell ?? '');
 
-async function read(bytes: Uint8Array): Promise<Table[] | null> {
+async function read(bytes: Uint8Array): Promise<Table[] | Excess> {
+  const excess = excessOf(bytes);
+  if (excess) return excess;
   // Unlike the Node entry, this one unpacks no more than the zip's index states.
   const { default: readFile } = await import('read-excel-file/universal');
   const sheets = await readFile(new Blob([bytes as Uint8Array<ArrayBuffer>]), {
     trim: false,
-  }).catch(() => null);
-  if (!sheets) return null;
+  });
   return sheets.map(({ sheet, data }) => ({
     name: sheet,
     rows: data.map(cells =>
@@ -59,5 +62,5 @@ async function write(tabs: OutputTab[]): Promise<Uint8Array> {
 
 const job: XlsxJob = workerData;
 parentPort?.postMessage(
-  await ('bytes' in job ? read(job.bytes) : write(job.tabs))
+  await ('bytes' in job ? read(job.bytes).catch(() => null) : write(job.tabs))
 );
