@@ -1,4 +1,4 @@
-import type { Variety } from '@dahlia/domain/library/variety';
+import type { Traits } from '@dahlia/domain/library/variety';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FlowerPicture } from '@/components/photos/FlowerPicture';
@@ -7,25 +7,20 @@ import { radius } from '@/theme/tokens';
 const HEIGHT = 220;
 
 interface Props {
-  variety: Variety;
+  traits: Traits;
+  mediaId?: string | null;
+  seed?: string;
 }
 
-export function VarietyBanner({ variety }: Props) {
+/** A dahlia's photo or drawing, across the page. */
+export function VarietyBanner(picture: Props) {
   const [width, setWidth] = useState(0);
   return (
     <View
       style={styles.frame}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
     >
-      {width > 0 && (
-        <FlowerPicture
-          traits={variety}
-          mediaId={variety.thumbnailId}
-          size={width}
-          height={HEIGHT}
-          seed={variety.id}
-        />
-      )}
+      {width > 0 && <FlowerPicture {...picture} size={width} height={HEIGHT} />}
     </View>
   );
 }

@@ -130,8 +130,7 @@ export const orders = {
     paid: 'Order confirmed. The money is held until it arrives.',
     shipped:
       'The seller is paid on receipt, or on {{day}} if no problem is reported.',
-    received:
-      'Received. The payout waits for the seller’s payout setup or the card processor.',
+    received: 'The seller is paid as soon as their payout account can take it.',
     disputed: 'The money is held until a moderator decides.',
     refunded: 'The buyer gets a full refund.',
     released: 'The seller has been paid.',

@@ -32,7 +32,11 @@ export default function VarietyScreen({ route }: ScreenProps<'Variety'>) {
       title={variety.name}
       footer={<AddToGardenButton variety={variety} />}
     >
-      <VarietyBanner variety={variety} />
+      <VarietyBanner
+        traits={variety}
+        mediaId={variety.thumbnailId}
+        seed={variety.id}
+      />
       <WishlistButton variety={variety} />
       <VarietyFacts variety={variety} />
       <VarietyGallery varietyId={variety.id} />

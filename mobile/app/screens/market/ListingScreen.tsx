@@ -21,7 +21,6 @@ import { useUser } from '@/hooks/useUser';
 import { describeTraits } from '@/locales/describe';
 import {
   describeRating,
-  describeShipping,
   describeStates,
   describeUnits,
 } from '@/locales/describeMarket';
@@ -96,7 +95,9 @@ export default function ListingScreen({ route }: ScreenProps<'Listing'>) {
           },
           {
             label: t('checkout.shipping'),
-            value: describeShipping(listing.shippingCents),
+            value: listing.shippingCents
+              ? formatMoney(listing.shippingCents)
+              : t('market.freeShipping'),
           },
           {
             label: t('listing.shipsTo'),

@@ -2,11 +2,12 @@ import { formatMoney } from '@dahlia/domain/market/money';
 import { PROTECTION_DAYS } from '@dahlia/domain/market/orderMachine';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
+import { Row } from '@/components/layout/Row';
 import { Screen } from '@/components/layout/Screen';
 import { MarketOfflineNotice } from '@/components/market/MarketOfflineNotice';
 import { MarketWait } from '@/components/market/MarketWait';
 import { Button } from '@/components/ui/Button';
-import { DetailsCard } from '@/components/ui/DetailsCard';
+import { FigureTile } from '@/components/ui/FigureTile';
 import { Notice } from '@/components/ui/Notice';
 import { useMarketQuery } from '@/hooks/market/useMarketQuery';
 import { useSite } from '@/hooks/useSite';
@@ -51,11 +52,14 @@ export default function PayoutsScreen() {
       }
     >
       <MarketOfflineNotice />
-      <DetailsCard
-        details={[
-          { label: t('payouts.waiting'), value: formatMoney(waitingCents) },
-        ]}
-      />
+      <Row>
+        <FigureTile
+          icon="cash-outline"
+          tone="gold"
+          label={t('payouts.waiting')}
+          value={formatMoney(waitingCents)}
+        />
+      </Row>
       <Notice
         tone={isReady ? 'good' : 'action'}
         message={t(`payouts.${status}`, { days: PROTECTION_DAYS })}
