@@ -168,7 +168,7 @@ test('entries are corrected and undone, and what does not add up is mended', asy
 
   await opening(page, 'Log a dig')({ 'Tubers counted': '1,084' });
   await expect(stored).toHaveText('1,084');
-  await button(page, 'Carry them over').tap();
+  await button(page, /carry them over/).tap();
   await expect(stored).toHaveText('1,094');
   await enter({ 'How many': 4, Date: '2026-02-01' });
   await expect(stored).toHaveText('1,090');

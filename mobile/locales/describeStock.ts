@@ -1,3 +1,4 @@
+import type { PlantSummary } from '@dahlia/domain/garden/plantSummaries';
 import type { StockFigures } from '@dahlia/domain/stock/figures';
 import type { Amount, StockUnit } from '@dahlia/domain/stock/lots';
 import type { SeasonYield } from '@dahlia/domain/stock/yields';
@@ -50,3 +51,14 @@ export const describeCheck = ({ checkedOn, isAllChecked }: PlaceSummary) =>
     : t(isAllChecked ? 'storage.checked' : 'storage.partlyChecked', {
         day: formatShortDay(checkedOn),
       });
+
+/** What follows a plant's status: "Stored, 8 tubers" or "Growing, 3 tubers in store". */
+export function describeStore({ status, stock }: PlantSummary): string | null {
+  if (stock.lots.length === 0) {
+    // A dig that was not counted leaves no lots either.
+    const isEmpty = (stock.latestDigYear ?? 0) in stock.yieldByYear;
+    return status === 'stored' && isEmpty ? t('stock.noneLeft') : null;
+  }
+  const amount = describeAmount({ tubers: stock.stored, clumps: stock.clumps });
+  return status === 'stored' ? amount : t('planting.inStore', { amount });
+}

@@ -8,6 +8,7 @@ import { find, linkedTo, type Garden } from '../records/view';
 import { add, remove, update, type Change } from '../sync/edit';
 import { codesFrom } from './codes';
 import { plantOfSeedling, seedSeasonIdOf } from './growOn';
+import { seedFiguresOf } from './seed';
 
 export const MOST_AT_ONCE = 2_000;
 
@@ -47,6 +48,13 @@ export function likelyYear(garden: Garden, cross: Cross, today: Day): number {
   return sownOn
     ? yearOf(sownOn)
     : Math.min(cross.fields.year + 1, yearOf(today));
+}
+
+/** As many as came up and have no code yet, or else one. */
+export function likelyCount(garden: Garden, cross: Cross): number {
+  const cameUp = seedFiguresOf(garden, cross).germinated ?? 0;
+  const waiting = cameUp - linkedTo(garden, cross.id, 'seedling').length;
+  return Math.min(Math.max(waiting, 1), MOST_AT_ONCE);
 }
 
 /** Bought or mixed seed from one source in one year is one cross. */

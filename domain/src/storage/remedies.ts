@@ -37,10 +37,9 @@ export function openShortfalls(stock: Stock): HistoryLine[] {
   return open;
 }
 
+/** Last season's leftovers are no fault: nearly every plant has some. */
 export const needsLookingAt = (stock: Stock): boolean =>
-  stock.overPromised > 0 ||
-  stock.leftovers.length > 0 ||
-  openShortfalls(stock).length > 0;
+  stock.overPromised > 0 || openShortfalls(stock).length > 0;
 
 function lower(record: StockMove, short: number): Remedy {
   const count = record.fields.count - short;

@@ -8,7 +8,7 @@ import { Card } from '@/components/ui/Card';
 import { CheckMark } from '@/components/ui/CheckMark';
 import { Text } from '@/components/ui/Text';
 import { describeTraits } from '@/locales/describe';
-import { describeAmount } from '@/locales/describeStock';
+import { describeStore } from '@/locales/describeStock';
 import { formatDay } from '@/locales/format';
 import { space } from '@/theme/tokens';
 import { PlantPicture } from './PlantPicture';
@@ -41,8 +41,7 @@ export const GardenTile = memo(function GardenTile({
   const detail = bloomOn
     ? t('garden.bloomed', { day: formatDay(bloomOn) })
     : describeTraits({ ...entry.traits, sizeClass: null });
-  const stock = plant?.stock;
-  const isInStore = stock && stock.lots.length > 0;
+  const inStore = plant && describeStore(plant);
 
   return (
     <Card
@@ -73,9 +72,9 @@ export const GardenTile = memo(function GardenTile({
           ) : (
             <Badge label={t('garden.shelves.seedling')} tone="gold" />
           )}
-          {isInStore && (
+          {!!inStore && (
             <Text variant="caption" tone="second">
-              {describeAmount({ tubers: stock.stored, clumps: stock.clumps })}
+              {inStore}
             </Text>
           )}
         </View>

@@ -1,6 +1,7 @@
 import { suggestCode } from '@dahlia/domain/breeding/codes';
 import {
   addBatch,
+  likelyCount,
   likelyYear,
   type Batch,
 } from '@dahlia/domain/breeding/editSeedlings';
@@ -31,7 +32,7 @@ export function AddSeedlingsSheet({ cross, onClose }: Props) {
     return {
       crossId: cross.id,
       seedSource: '',
-      count: 1,
+      count: likelyCount(garden, cross),
       year,
       code: suggestCode(seedlingSummaries(garden), year),
     };

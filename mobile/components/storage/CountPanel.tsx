@@ -9,6 +9,7 @@ import { Stack } from '@/components/layout/Stack';
 import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
+import { appNavigation } from '@/services/navigation';
 import type { CountRun, Typed } from '@/stores/countRun';
 import { themedStyles } from '@/theme/styles';
 import { radius, size, space } from '@/theme/tokens';
@@ -128,10 +129,11 @@ function Panel<Item extends CountRow>({ run, row, controlsOf }: Props<Item>) {
       <CountKeypad
         run={run}
         extras={controls?.extras ?? []}
-        next={{
-          label: controls?.nextLabel ?? t('common.next'),
-          onPress: () => run.commit(),
-        }}
+        next={
+          controls
+            ? { label: controls.nextLabel, onPress: () => run.commit() }
+            : { label: t('common.done'), onPress: () => appNavigation.goBack() }
+        }
       />
     </Stack>
   );

@@ -7,7 +7,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { themedStyles } from '@/theme/styles';
-import { radius, size, space } from '@/theme/tokens';
+import { radius, space } from '@/theme/tokens';
 
 export interface RowWords {
   detail: string;
@@ -44,21 +44,20 @@ function RowCard<Row extends CountRow>({
         <PlantPicture plant={row.plant} size={40} />
       </View>
       <Stack gap="none" grow>
-        <Text variant="cardTitle" numberOfLines={2}>
-          {row.plant.name}
-        </Text>
+        <View style={styles.line}>
+          <Text variant="cardTitle" numberOfLines={2}>
+            {row.plant.name}
+          </Text>
+          {!!value && (
+            <Text variant="label" tone={row.isDone ? 'good' : 'second'}>
+              {value}
+            </Text>
+          )}
+        </View>
         <Text variant="caption" tone="second" numberOfLines={2}>
           {detail}
         </Text>
       </Stack>
-      <Text
-        variant="label"
-        tone={row.isDone ? 'good' : 'second'}
-        maxFontSizeMultiplier={size.barTextGrowth}
-        style={styles.value}
-      >
-        {value}
-      </Text>
       <Icon
         name={row.isDone ? 'checkmark-circle' : 'ellipse-outline'}
         tone={row.isDone ? 'good' : 'faint'}
@@ -86,5 +85,10 @@ const useStyles = themedStyles(palette => ({
     backgroundColor: palette.tones.action.tint,
   },
   picture: { borderRadius: radius.badge, overflow: 'hidden' },
-  value: { maxWidth: '40%', textAlign: 'right' },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: space.sm,
+  },
 }));

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/layout/Screen';
 import { Button } from '@/components/ui/Button';
 import { NothingHere } from '@/components/ui/NothingHere';
-import { useIsMember } from '@/hooks/useUser';
+import { useIsMember, useUser } from '@/hooks/useUser';
+import { formatDay, localDayOf } from '@/locales/format';
 import { requireMembership } from '@/stores/access';
 
 interface Props {
@@ -14,6 +15,7 @@ interface Props {
 /** Invites a free account to Garden+, then shows the screen that it came for. */
 export function MembersOnly({ title, children }: Props) {
   const { t } = useTranslation();
+  const endedAt = useUser()?.memberUntil;
   if (useIsMember()) return children;
   return (
     <Screen title={title}>
@@ -21,7 +23,11 @@ export function MembersOnly({ title, children }: Props) {
         icon="sparkles-outline"
         tone="gold"
         title={t('counting.membersOnly', { title })}
-        message={t('stock.invitation')}
+        message={
+          endedAt
+            ? t('membership.ended', { day: formatDay(localDayOf(endedAt)) })
+            : t('stock.invitation')
+        }
       >
         <Button
           label={t('membership.upgradeTitle')}

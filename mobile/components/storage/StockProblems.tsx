@@ -66,7 +66,7 @@ export function StockProblems({ garden, stock }: Props) {
         return (
           <Notice
             key={line.key}
-            tone="watch"
+            tone="neutral"
             title={t('stock.lines.dropped', { amount, year: line.season })}
             message={t('stock.problems.leftovers')}
             action={{

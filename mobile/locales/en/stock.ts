@@ -13,6 +13,7 @@ export const stock = {
   storedDetail: 'free to sell or give',
   inStore: 'In store',
   none: 'Nothing in store',
+  noneLeft: 'None left',
   inStoreCount: '{{count}} in store',
   tubers: 'Tubers',
   clumps: 'Clumps',
@@ -94,8 +95,9 @@ export const stock = {
   },
   problems: {
     badge: 'Check this',
-    leftovers: 'They dropped out when you dug the new season. Still have them?',
-    carry: 'Carry them over',
+    leftovers:
+      'A new season’s dig starts the count afresh. If they are gone, there is nothing to do.',
+    carry: 'I still have them: carry them over',
     carried: 'Carried over {{amount}}',
     short: '{{entry}} on {{day}}, but the records held {{short}} fewer.',
     addMissing: 'I had them: add the missing {{count}}',
