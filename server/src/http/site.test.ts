@@ -1,6 +1,7 @@
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { brotliCompressSync, brotliDecompressSync } from 'node:zlib';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { startTestApi, type TestApi } from '../testing/testApi';
 import { PRODUCTION } from '../testing/testServices';
@@ -117,6 +118,20 @@ describe('the web app', () => {
     expect((await local.app.inject('/sw.js')).headers['cache-control']).toBe(
       'no-cache'
     );
+  });
+
+  test("sends the build's Brotli copy of a script, as it is", async () => {
+    writeFileSync(
+      path.join(webRoot, `${SCRIPT}.br`),
+      brotliCompressSync('copy')
+    );
+    const { headers, rawPayload } = await local.app.inject({
+      url: `/${SCRIPT}`,
+      headers: { 'accept-encoding': 'gzip, br' },
+    });
+    expect(headers['content-type']).toContain('javascript');
+    expect(headers['cache-control']).toContain('immutable');
+    expect(brotliDecompressSync(rawPayload).toString()).toBe('copy');
   });
 
   test.each([

@@ -26,6 +26,7 @@ export async function serveWebApp(
       root,
       dotfiles: 'ignore',
       cacheControl: false,
+      preCompressed: true,
       setHeaders: (reply, file) =>
         reply.header(
           'cache-control',
