@@ -10,6 +10,7 @@ import { SampleSign } from '@/components/account/SampleSign';
 import { OverlayHost } from '@/components/layout/OverlayHost';
 import { HeaderSignContext } from '@/components/layout/ScreenHeader';
 import { UnsentSign } from '@/components/sync/UnsentSign';
+import { useAfterFirstFrame } from '@/hooks/useAfterFirstFrame';
 import { useChosenScheme } from '@/hooks/useChosenScheme';
 import { appNavigation } from '@/services/navigation';
 import { keepAppOffline } from '@/services/offlineApp';
@@ -27,6 +28,15 @@ const headerSigns = (
   </>
 );
 
+/** Storing the whole app would hold up the first frame. */
+function OfflineKeeper() {
+  const mayStart = useAfterFirstFrame();
+  useEffect(() => {
+    if (mayStart) keepAppOffline();
+  }, [mayStart]);
+  return null;
+}
+
 export function App() {
   const { t } = useTranslation();
   const scheme = useChosenScheme();
@@ -39,7 +49,6 @@ export function App() {
     [scheme]
   );
   useEffect(startUp, []);
-  useEffect(keepAppOffline, []);
 
   return (
     <SchemeContext value={scheme}>
@@ -60,6 +69,7 @@ export function App() {
                 <AppNavigator />
               </HeaderSignContext>
               <AccountPrompts />
+              <OfflineKeeper />
             </OverlayHost>
           </QueryClientProvider>
         </NavigationContainer>

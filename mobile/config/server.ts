@@ -1,13 +1,6 @@
-import Constants from 'expo-constants';
-import { Platform } from 'react-native';
+import { DEFAULT_SERVER_URL } from './addresses';
 
-/** A development build looks for the server on the machine that runs Metro. */
-const metroHost = () =>
-  Constants.expoConfig?.hostUri?.split(':')[0] ?? 'localhost';
-
-/** The web app calls the server that it came from. */
 export const SERVER_URL: string =
-  process.env.EXPO_PUBLIC_API_URL ??
-  (Platform.OS === 'web' ? '' : `http://${metroHost()}:3000`);
+  process.env.EXPO_PUBLIC_API_URL ?? DEFAULT_SERVER_URL;
 
 export const API_URL = `${SERVER_URL}/api`;

@@ -1,3 +1,6 @@
-import type Ionicons from '@expo/vector-icons/Ionicons';
+import Ionicons from '@expo/vector-icons/Ionicons';
+
+/** Imported by name, so that the icon font's code runs only when first used. */
+export const Glyph = Ionicons;
 
 export type IconName = keyof typeof Ionicons.glyphMap;

@@ -2,8 +2,7 @@ import {
   getStateFromPath,
   type LinkingOptions,
 } from '@react-navigation/native';
-import { createURL } from 'expo-linking';
-import { Platform } from 'react-native';
+import { LINK_PREFIXES } from '@/config/addresses';
 import type { StackParams } from './params';
 import {
   routesByName,
@@ -18,7 +17,7 @@ const pathsOf = (routes: [string, AnyRoute][]) =>
   );
 
 export const linking: LinkingOptions<StackParams> = {
-  prefixes: Platform.OS === 'web' ? [] : [createURL('/')],
+  prefixes: LINK_PREFIXES,
   config: {
     screens: { Tabs: { screens: pathsOf(tabRoutes) }, ...pathsOf(stackRoutes) },
   },

@@ -1,6 +1,6 @@
 import { LETTERS } from '@dahlia/domain/library/letters';
 import type { VarietyFilters } from '@dahlia/domain/library/query';
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChoiceField } from '@/components/forms/ChoiceField';
 import { loadOnDemand } from '@/components/layout/loadOnDemand';
@@ -9,6 +9,7 @@ import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { IconButton } from '@/components/ui/IconButton';
 import { SearchBox } from '@/components/ui/SearchBox';
+import { useAfterFirstFrame } from '@/hooks/useAfterFirstFrame';
 import { capitalized } from '@/locales/describe';
 
 const LibraryFilterSheet = loadOnDemand(() => import('./LibraryFilterSheet'));
@@ -25,7 +26,7 @@ interface Props {
 export function LibraryToolbar({ filters, count, onChange }: Props) {
   const { t } = useTranslation();
   const [isFiltering, setFiltering] = useState(false);
-  const letters = useDeferredValue(LETTERS, FIRST_LETTERS);
+  const letters = useAfterFirstFrame() ? LETTERS : FIRST_LETTERS;
   const { q = '', letter, ...narrowing } = filters;
   const { form, color, size, hybridizer, forSale } = narrowing;
   const chosen = Object.entries({

@@ -4,6 +4,7 @@ import { use } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { bloomBackdrop } from '@/components/flower/coloring';
 import { FlowerDrawing } from '@/components/flower/FlowerDrawing';
+import { useAfterFirstFrame } from '@/hooks/useAfterFirstFrame';
 import { SchemeContext } from '@/theme/styles';
 import { Picture } from './Picture';
 
@@ -34,7 +35,7 @@ export function FlowerPicture({
     traits.colors,
     use(SchemeContext) === 'dark'
   );
-  const drawing = (
+  const drawing = useAfterFirstFrame() && (
     <FlowerDrawing
       form={traits.form}
       colors={traits.colors}

@@ -1,6 +1,6 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
 import { View } from 'react-native';
-import type { IconName } from '@/theme/icons';
+import { useAfterFirstFrame } from '@/hooks/useAfterFirstFrame';
+import { Glyph, type IconName } from '@/theme/icons';
 import { inkColor, type Ink } from '@/theme/palette';
 import { usePalette } from '@/theme/styles';
 
@@ -17,16 +17,19 @@ interface Props {
 /** Decoration only: the control or text beside it carries the meaning. */
 export function Icon({ name, size = 20, tone = 'second', color }: Props) {
   const palette = usePalette();
+  const isDrawn = useAfterFirstFrame();
   return (
     <View
       aria-hidden
       style={{ width: size, height: size, justifyContent: 'center' }}
     >
-      <Ionicons
-        name={name}
-        size={size}
-        color={color ?? inkColor(palette, tone)}
-      />
+      {isDrawn && (
+        <Glyph
+          name={name}
+          size={size}
+          color={color ?? inkColor(palette, tone)}
+        />
+      )}
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import type { VarietyFilters } from '@dahlia/domain/library/query';
 import { linkedTo } from '@dahlia/domain/records/view';
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '@/app/navigation/params';
 import { Screen } from '@/components/layout/Screen';
@@ -8,6 +8,7 @@ import { LibraryToolbar } from '@/components/library/LibraryToolbar';
 import { VarietyCard } from '@/components/library/VarietyCard';
 import { VarietyResults } from '@/components/library/VarietyResults';
 import { Button } from '@/components/ui/Button';
+import { useAfterFirstFrame } from '@/hooks/useAfterFirstFrame';
 import { useGarden } from '@/hooks/useGarden';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useVarietySearch } from '@/hooks/useVarietySearch';
@@ -22,7 +23,7 @@ export default function LibraryScreen({ navigation }: ScreenProps<'Library'>) {
   const search = useVarietySearch(filters);
   const { count } = search;
   // The first number to be formatted loads the locale, which rows need not await.
-  const total = useDeferredValue(count, null);
+  const total = useAfterFirstFrame() ? count : undefined;
 
   return (
     <Screen
@@ -30,7 +31,7 @@ export default function LibraryScreen({ navigation }: ScreenProps<'Library'>) {
       width="wide"
       title={t('tabs.Library')}
       subtitle={
-        typeof total === 'number' ? t('library.count', { count: total }) : ' '
+        total === undefined ? ' ' : t('library.count', { count: total })
       }
       toolbar={
         <LibraryToolbar
