@@ -2,6 +2,8 @@ import { Refusal } from '../common/refusal';
 
 export const PAY_MINUTES = 30;
 export const PROTECTION_DAYS = 14;
+/** The least that is left of them after the server is restored from a backup. */
+export const RESTORED_PROTECTION_DAYS = 7;
 
 export const ORDER_STATUSES = [
   'pending',
@@ -24,6 +26,8 @@ interface Step {
   to: OrderStatus;
 }
 
+const UNDECIDED = ['paid', 'shipped', 'disputed'] as const;
+
 /**
  * The money is promised to one side on reaching `received`, or on reaching
  * `cancelled` or `refunded`, and no person's step leads back out of those.
@@ -41,6 +45,9 @@ const STEPS = {
   release:    { by: ['moderator'],       from: ['disputed'],        to: 'received' },
   payOut:     { by: ['system'],          from: ['received'],        to: 'released' },
   loseToBank: { by: ['system'],          from: ['received'],        to: 'refunded' },
+  // The processor shows that the money has moved, as it may have since a backup.
+  findPayout: { by: ['system'],          from: [...UNDECIDED, 'received'], to: 'released' },
+  findRefund: { by: ['system'],          from: [...UNDECIDED, 'received'], to: 'refunded' },
 } satisfies Record<string, Step>;
 export type OrderEvent = keyof typeof STEPS;
 

@@ -5,7 +5,7 @@ import { leaveMarket } from '../market/leaving';
 import { removePicturesOf } from '../media/pictures';
 import type { Services } from '../platform/services';
 import type { Departure } from './departure';
-import { signInCodes, type UserRow, users } from './tables';
+import { deletedAccounts, signInCodes, type UserRow, users } from './tables';
 
 // prettier-ignore
 const DEPARTURES: Departure[] = [
@@ -23,6 +23,10 @@ export async function deleteAccount(
     await tx.delete(signInCodes).where(eq(signInCodes.email, user.email));
     await tx.delete(queuedMail).where(eq(queuedMail.recipient, user.email));
     await tx.delete(users).where(eq(users.id, user.id));
+    await tx
+      .insert(deletedAccounts)
+      .values({ id: user.id })
+      .onConflictDoNothing();
   });
   await removePicturesOf(services, user.id);
 }

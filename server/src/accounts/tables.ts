@@ -32,6 +32,11 @@ export const owner = () =>
     .notNull()
     .references(() => users.id, { onDelete: 'cascade' });
 
+/** Ids that are never given again, so that no phone or backup revives them. */
+export const deletedAccounts = pgTable('deleted_accounts', {
+  id: uuid().primaryKey(),
+});
+
 /** One signed-in device. Its tokens work only while this row stands. */
 export const sessions = pgTable(
   'sessions',

@@ -1,3 +1,4 @@
+import { Refusal } from '@dahlia/domain/common/refusal';
 import { MAX_QUANTITY } from '@dahlia/domain/market/listing';
 import {
   allows,
@@ -46,6 +47,11 @@ export async function advance(
 ): Promise<OrderRow> {
   const now = shop.services.clock.now();
   const status = statusAfter(order, event, by);
+  if (order.unchecked && by !== 'system')
+    throw new Refusal(
+      'conflict',
+      'This order is being checked with the card processor. Try again in a few minutes.'
+    );
   const owed = details.settlementRef ? null : owedOn(status);
   const releaseAt = later(now, PROTECTION_DAYS * DAY_MS);
   const next = await shop.tx
@@ -53,7 +59,7 @@ export async function advance(
     .set({
       status,
       owed,
-      dueAt: owed ? now : null,
+      dueAt: owed || order.unchecked ? now : null,
       failures: 0,
       checkoutUrl: null,
       returnUrl: null,
@@ -70,7 +76,7 @@ export async function advance(
     .returning()
     .then(onlyRow);
 
-  if (event === 'ship') await claimFor(shop, next);
+  if (next.shippedOn !== order.shippedOn) await claimFor(shop, next);
   if (givesStockBack(next)) await giveStockBack(shop, next);
   await mailParties(shop, next, event);
   return next;

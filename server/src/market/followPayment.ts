@@ -36,7 +36,7 @@ export async function followPayment(
 }
 
 /** Once the money is promised, settling looks for a chargeback by itself. */
-async function followChargeback(services: Services, chargeId: string) {
+export async function followChargeback(services: Services, chargeId: string) {
   const order = await findOrder(services, eq(orders.chargeId, chargeId));
   const processor = await services.payments.processor();
   if (!order || !(await processor.chargebackOn(chargeId))) return;

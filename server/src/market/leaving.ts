@@ -1,9 +1,9 @@
 import { Refusal } from '@dahlia/domain/common/refusal';
-import { FINAL_STATUSES } from '@dahlia/domain/market/orderMachine';
-import { and, eq, isNotNull, notInArray, or } from 'drizzle-orm';
+import { and, eq, or } from 'drizzle-orm';
 import { type UserRow, users } from '../accounts/tables';
 import type { Database } from '../db/database';
 import type { Services } from '../platform/services';
+import { isOpenOrder } from './catchUp';
 import { countedOrders } from './readOrders';
 import { dropReportsOn } from './reports';
 import { lockShop, removeListings } from './shop';
@@ -20,11 +20,9 @@ export async function leaveMarket(
   await tx.select().from(users).where(eq(users.id, userId)).for('update');
 
   const isParty = or(eq(orders.buyerId, userId), eq(orders.sellerId, userId));
-  const isOpen = or(
-    notInArray(orders.status, [...FINAL_STATUSES]),
-    isNotNull(orders.owed)
-  );
-  if (await tx.$count(orders, and(isParty, isOpen, countedOrders(services))))
+  if (
+    await tx.$count(orders, and(isParty, isOpenOrder, countedOrders(services)))
+  )
     throw new Refusal(
       'conflict',
       'You have orders that are still open, or money on its way. Finish them under Orders and Payouts first.'

@@ -2,6 +2,7 @@ import { formatMoney } from '@dahlia/domain/market/money';
 import {
   type OrderEvent,
   PROTECTION_DAYS,
+  RESTORED_PROTECTION_DAYS,
 } from '@dahlia/domain/market/orderMachine';
 import { eq } from 'drizzle-orm';
 import { users } from '../accounts/tables';
@@ -9,7 +10,7 @@ import { siteUrlOf } from '../platform/siteUrl';
 import type { Shop } from './shop';
 import type { OrderRow } from './tables';
 
-export type Occasion = OrderEvent | 'payoutWaits' | 'review';
+export type Occasion = OrderEvent | 'payoutWaits' | 'review' | 'restore';
 type Note = [subject: string, text: string];
 
 const toBoth = (note: Note) => ({ buyer: note, seller: note });
@@ -76,6 +77,19 @@ function notesOn(
       return {
         seller: ['New review', 'The buyer left a review. You can reply.'],
       };
+    case 'findRefund':
+      return toBoth([
+        'Order refunded',
+        `The card processor shows that the buyer was refunded ${total}, so the order is closed.`,
+      ]);
+    case 'restore':
+      return toBoth([
+        'Please check this order',
+        order.shippedAt
+          ? `Our records were restored from a backup, and show it as shipped. If the buyer has confirmed it or reported a problem, they need to do so again. The money is held for at least ${RESTORED_PROTECTION_DAYS} more days.`
+          : 'Our records were restored from a backup, and show it as paid but not shipped. If it has been shipped, the seller needs to mark it so again.',
+      ]);
+    case 'findPayout':
     case 'expire':
     case 'receive':
       return {};

@@ -6,6 +6,7 @@ import { reviewRoutes } from './reviewRoutes';
 import { safetyRoutes } from './safetyRoutes';
 import { settleDue } from './settle';
 import { storefrontRoutes } from './storefrontRoutes';
+import { auditPayments } from './strayPayments';
 
 export const market: Feature = {
   async routes(api, services) {
@@ -23,5 +24,6 @@ export const market: Feature = {
       schedule: '*/10 * * * * *',
       run: services => settleDue(services),
     },
+    { name: 'payments', schedule: '*/30 * * * * *', run: auditPayments },
   ],
 };

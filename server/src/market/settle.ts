@@ -4,6 +4,7 @@ import type { Movement } from '../payments/processor';
 import { HOUR_MS, later, MINUTE_MS } from '../platform/clock';
 import type { Services } from '../platform/services';
 import { advanceIfDue } from './advanceOrder';
+import { catchUp } from './catchUp';
 import { followPayment } from './followPayment';
 import { mailParties } from './orderMail';
 import { countedOrders } from './readOrders';
@@ -50,6 +51,8 @@ async function payOut(services: Services, order: OrderRow): Promise<unknown> {
   // An earlier turn may have sent it, and never heard back.
   let settlementRef = await processor.findTransfer(order.id);
   if (!settlementRef) {
+    if (await processor.isRefunded(movement.chargeId, order.totalCents))
+      return advanceIfDue(services, order, 'findRefund');
     const chargeback = await processor.chargebackOn(movement.chargeId);
     if (chargeback?.status === 'lost')
       return advanceIfDue(services, order, 'loseToBank', {
@@ -83,6 +86,7 @@ async function takeTurn(services: Services, due: OrderRow): Promise<void> {
   const now = services.clock.now();
   const close = now >= later(due.createdAt, PAY_MINUTES * MINUTE_MS);
   let order = await followPayment(services, due, { close });
+  if (order.unchecked) order = await catchUp(services, order);
   if (order.status === 'shipped' && order.releaseAt && order.releaseAt <= now)
     order = await advanceIfDue(services, order, 'receive');
   if (order.owed === 'payout') await payOut(services, order);

@@ -94,6 +94,8 @@ export const orders = pgTable(
     owed: text({ enum: ['payout', 'refund'] }),
     /** The seller was told that this payout waits for their setup. */
     setupAsked: boolean().notNull().default(false),
+    /** Restored from a backup, and not yet compared with the processor. */
+    unchecked: boolean().notNull().default(false),
     failures: integer().notNull().default(0),
     /** When the sweep next has something to do for it. */
     dueAt: instant(),
@@ -141,6 +143,12 @@ export const payoutAccounts = pgTable(
   { userId: owner(), mode: mode(), accountId: text().notNull() },
   table => [primaryKey({ columns: [table.userId, table.mode] })]
 );
+
+/** A row asks for a search of the payments made since a restored backup. */
+export const paymentAudits = pgTable('payment_audits', {
+  mode: mode().primaryKey(),
+  since: instant().notNull(),
+});
 
 export const blocks = pgTable(
   'blocks',

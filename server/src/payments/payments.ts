@@ -29,6 +29,10 @@ export class Payments {
       this.standIn = new StandIn(settings.DATA_DIR, clock);
   }
 
+  get isSetUp(): boolean {
+    return Boolean(this.standIn ?? this.settings.STRIPE_SECRET_KEY);
+  }
+
   /** The SDK is large, so it loads when it is first needed. */
   processor(): Promise<Processor> {
     return (this.connecting ??= this.connect());

@@ -12,6 +12,11 @@ export type Payment =
   | { status: 'open' | 'expired' }
   | { status: 'paid'; chargeId: string; cents: number };
 
+export interface Checkout {
+  id: string;
+  orderId: string;
+}
+
 export interface Movement {
   orderId: string;
   chargeId: string;
@@ -32,9 +37,13 @@ export interface Processor {
   paymentOf(checkoutId: string): Promise<Payment>;
   /** Closes the card page, unless it was paid first. */
   closeCheckout(checkoutId: string): Promise<Payment>;
+  /** Those opened from this time on, that are paid or can still be. */
+  checkoutsSince(time: Date): AsyncIterable<Checkout>;
   chargebackOn(chargeId: string): Promise<Chargeback>;
   findTransfer(orderId: string): Promise<string | undefined>;
   transfer(movement: Movement, accountId: string): Promise<string>;
+  /** Whether this much has gone back to the buyer, or is on its way. */
+  isRefunded(chargeId: string, cents: number): Promise<boolean>;
   /** Starts a refund if there is none. Gives its id once it has gone through. */
   refund(movement: Movement): Promise<string | undefined>;
   createAccount(email: string): Promise<string>;

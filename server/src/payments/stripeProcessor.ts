@@ -28,6 +28,15 @@ export function stripeProcessor(
     return { status: 'paid', chargeId: idOf(charge), cents };
   }
 
+  async function refundsOn(charge: string) {
+    const { data } = await stripe.refunds.list({ charge, limit: 100 });
+    const live = data.filter(
+      ({ status }) => status !== 'failed' && status !== 'canceled'
+    );
+    const refunded = live.reduce((sum, { amount }) => sum + amount, 0);
+    return { tries: data.length, live, refunded };
+  }
+
   function verified(body: Buffer, signature: string): Stripe.Event {
     try {
       return stripe.webhooks.constructEvent(body, signature, webhookSecret);
@@ -72,6 +81,16 @@ export function stripeProcessor(
       }
     },
 
+    async *checkoutsSince(time) {
+      const sessions = stripe.checkout.sessions.list({
+        created: { gte: Math.floor(time.getTime() / 1000) },
+        limit: 100,
+      });
+      for await (const { id, status, client_reference_id } of sessions)
+        if (status !== 'expired' && client_reference_id)
+          yield { id, orderId: client_reference_id };
+    },
+
     async chargebackOn(charge) {
       const { data } = await stripe.disputes.list({ charge });
       const dispute = data.find(
@@ -99,17 +118,17 @@ export function stripeProcessor(
       return id;
     },
 
+    isRefunded: async (charge, cents) =>
+      (await refundsOn(charge)).refunded >= cents,
+
     async refund({ orderId, chargeId: charge, cents, attempt }) {
-      const { data } = await stripe.refunds.list({ charge, limit: 100 });
-      const live = data.filter(
-        ({ status }) => status !== 'failed' && status !== 'canceled'
-      );
+      const { tries, live, refunded } = await refundsOn(charge);
       // With no amount it refunds what is left, should part be refunded by hand.
-      if (live.reduce((sum, { amount }) => sum + amount, 0) < cents)
+      if (refunded < cents)
         live.unshift(
           await stripe.refunds.create(
             { charge },
-            { idempotencyKey: `refund-${orderId}-${data.length}-${attempt}` }
+            { idempotencyKey: `refund-${orderId}-${tries}-${attempt}` }
           )
         );
       const isDone = live.every(({ status }) => status === 'succeeded');

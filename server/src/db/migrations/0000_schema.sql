@@ -1,5 +1,9 @@
 CREATE EXTENSION IF NOT EXISTS pg_trgm;
 --> statement-breakpoint
+CREATE TABLE "deleted_accounts" (
+	"id" uuid PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "sessions" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -148,6 +152,7 @@ CREATE TABLE "orders" (
 	"charged_back" boolean DEFAULT false NOT NULL,
 	"owed" text,
 	"setup_asked" boolean DEFAULT false NOT NULL,
+	"unchecked" boolean DEFAULT false NOT NULL,
 	"failures" integer DEFAULT 0 NOT NULL,
 	"due_at" timestamp (3) with time zone,
 	"leased_until" timestamp (3) with time zone,
@@ -158,6 +163,11 @@ CREATE TABLE "orders" (
 	"disputed_at" timestamp (3) with time zone,
 	CONSTRAINT "orders_paymentRef_unique" UNIQUE("payment_ref"),
 	CONSTRAINT "orders_chargeId_unique" UNIQUE("charge_id")
+);
+--> statement-breakpoint
+CREATE TABLE "payment_audits" (
+	"mode" text PRIMARY KEY NOT NULL,
+	"since" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "payout_accounts" (

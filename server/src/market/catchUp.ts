@@ -1,0 +1,83 @@
+import { utcDayOf } from '@dahlia/domain/common/days';
+import {
+  allows,
+  FINAL_STATUSES,
+  RESTORED_PROTECTION_DAYS,
+} from '@dahlia/domain/market/orderMachine';
+import { eq, isNotNull, notInArray, or } from 'drizzle-orm';
+import { type Database, onlyRow } from '../db/database';
+import { DAY_MS, later } from '../platform/clock';
+import type { Services } from '../platform/services';
+import { advanceIfDue, withOrder } from './advanceOrder';
+import { followChargeback } from './followPayment';
+import { mailParties } from './orderMail';
+import { type OrderRow, orders } from './tables';
+
+export const isOpenOrder = or(
+  notInArray(orders.status, [...FINAL_STATUSES]),
+  isNotNull(orders.owed)
+);
+
+/** For a restore: money may have moved since. Gives how many orders wait. */
+export async function distrustOpenOrders(
+  tx: Database,
+  now: Date
+): Promise<number> {
+  await tx
+    .update(orders)
+    .set({ unchecked: true, dueAt: now, leasedUntil: null })
+    .where(isOpenOrder);
+  return tx.$count(orders, isOpenOrder);
+}
+
+async function followMoney(services: Services, order: OrderRow) {
+  const { id, chargeId, totalCents } = order;
+  if (!chargeId) return;
+  const processor = await services.payments.processor();
+  const settlementRef = await processor.findTransfer(id);
+  if (settlementRef) {
+    // It was shipped, on a day that the backup may not know.
+    const now = services.clock.now();
+    await advanceIfDue(services, order, 'findPayout', {
+      settlementRef,
+      shippedAt: order.shippedAt ?? now,
+      shippedOn: order.shippedOn ?? utcDayOf(now),
+    });
+  } else if (await processor.isRefunded(chargeId, totalCents)) {
+    await advanceIfDue(services, order, 'findRefund');
+  } else {
+    await followChargeback(services, chargeId);
+  }
+}
+
+/** Brings a restored order up to what the processor has done with its money. */
+export async function catchUp(
+  services: Services,
+  order: OrderRow
+): Promise<OrderRow> {
+  await followMoney(services, order);
+  return withOrder(services, order, async (shop, current) => {
+    const now = services.clock.now();
+    // A dispute opened since the backup is gone, and takes time to open again.
+    const soonest = later(now, RESTORED_PROTECTION_DAYS * DAY_MS);
+    const isProtected = allows(current, 'dispute', 'buyer');
+    const releaseAt =
+      isProtected && current.releaseAt && current.releaseAt < soonest
+        ? soonest
+        : current.releaseAt;
+    const isDue = current.owed || current.status === 'pending';
+    const checked = await shop.tx
+      .update(orders)
+      .set({
+        unchecked: false,
+        releaseAt,
+        dueAt: isDue ? now : isProtected ? releaseAt : null,
+      })
+      .where(eq(orders.id, order.id))
+      .returning()
+      .then(onlyRow);
+    if (isProtected || checked.status === 'paid')
+      await mailParties(shop, checked, 'restore');
+    return checked;
+  });
+}
