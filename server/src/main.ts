@@ -2,6 +2,7 @@
 import { Refusal } from '@dahlia/domain/common/refusal';
 import { Command } from 'commander';
 import { addModerator } from './cli/addModerator';
+import { backupCommand, restoreCommand } from './cli/backupCommands';
 import { importLibrary } from './cli/importLibrary';
 import { serve } from './cli/serve';
 import { SetupError } from './platform/setupError';
@@ -34,6 +35,19 @@ program
   .description('let an account decide the Moderation queue')
   .argument('<email>', 'its address; the account is made if it is new')
   .action(addModerator);
+
+program
+  .command('backup')
+  .description('write every record and picture to one file')
+  .argument('<file>', 'a name that is not in use, such as dahlia.tar')
+  .action(backupCommand);
+
+program
+  .command('restore')
+  .description('load a backup into an empty database; stop all servers first')
+  .argument('<file>', 'made by backup, of this version or an earlier one')
+  .option('--replace', 'discard what the database holds')
+  .action(restoreCommand);
 
 try {
   await program.parseAsync();

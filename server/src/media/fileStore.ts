@@ -19,7 +19,7 @@ function ifMissing(error: NodeJS.ErrnoException): undefined {
   if (error.code !== 'ENOENT') throw error;
 }
 
-async function syncFolder(folder: string): Promise<void> {
+export async function syncFolder(folder: string): Promise<void> {
   // Windows cannot open a folder, and its renames need no such step.
   if (process.platform === 'win32') return;
   const handle = await open(folder, 'r');

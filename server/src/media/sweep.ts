@@ -9,11 +9,16 @@ import { MEDIA_USES } from './uses';
 
 const PICTURES_PER_TURN = 50;
 
+/** A condition on a row of `media`. */
+export function pictureIsUsed() {
+  const keeps = MEDIA_USES.flatMap(use => use.keeps ?? []);
+  return sql`((${sql.join(keeps, sql`) OR (`)})) IS TRUE`;
+}
+
 /** Removes the pictures that nothing has used for 30 days. */
 export async function sweepPictures({ db, files, clock }: Services) {
   const now = clock.now();
-  const keeps = MEDIA_USES.flatMap(use => use.keeps ?? []);
-  const isUsed = sql`((${sql.join(keeps, sql`) OR (`)})) IS TRUE`;
+  const isUsed = pictureIsUsed();
   const isUnused = not(sql`(${isUsed})`);
   await db
     .update(media)
