@@ -49,6 +49,7 @@ export class SimulatedPhone {
       newId: () => chance.id(),
       exclusively: job => job(),
       beforeResend: async () => undefined,
+      rescueLabel: '',
       onChange: () => undefined,
       onStored: () => undefined,
     };

@@ -1,5 +1,6 @@
 import { t } from 'i18next';
 import { accountService } from '@/services/account.service';
+import { ApiError } from '@/services/api';
 import { deviceStore } from '@/services/deviceStore';
 import { tabs } from '@/services/tabs';
 import { hasQueuedEdits } from './garden/editQueue';
@@ -51,10 +52,14 @@ export async function signOut(): Promise<void> {
     }));
   if (!isSure) return;
   // Offline the token cannot be ended, but this device still forgets it.
-  await accountService.signOut().catch(() => undefined);
+  // A server that does not know it may have been restored, and need its work.
+  const mayBeNeeded = await accountService.signOut().then(
+    () => false,
+    error => error instanceof ApiError && error.status === 401
+  );
   // Work can be saved, here or in another tab, while that call waits.
   const hasPhotos = (await countUnsentPhotos()) > 0;
   await keepSession(null);
-  if (count > 0 || phase !== 'open' || hasPhotos) return;
+  if (count > 0 || phase !== 'open' || hasPhotos || mayBeNeeded) return;
   await wipeAccount(user.id, prefix => hasQueuedEdits(deviceStore, prefix));
 }

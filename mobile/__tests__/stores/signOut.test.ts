@@ -1,4 +1,5 @@
 import { accountService } from '@/services/account.service';
+import { ApiError } from '@/services/api';
 import { deviceStore } from '@/services/deviceStore';
 import { useGardenState } from '@/stores/garden/gardenState';
 import { accountPrefix } from '@/stores/garden/replica';
@@ -18,6 +19,7 @@ const prefix = accountPrefix('grower');
 beforeEach(async () => {
   await keepSession({ token: 'token', user: { id: 'grower' } });
   useGardenState.setState({ phase: 'open' });
+  await deviceStore.remove(await deviceStore.keys(prefix));
   await deviceStore.write([[`${prefix}copy/head`, '{}']]);
 });
 
@@ -35,4 +37,12 @@ test('an edit saved while signing out waits for the server is kept', async () =>
   await signOut();
   expect(currentUser()).toBeUndefined();
   expect(await deviceStore.keys(prefix)).toContain(late);
+});
+
+test('a server that no longer knows the sign-in may need the work again', async () => {
+  const unknown = new ApiError({ code: 'signed_out', message: '' }, 401);
+  jest.spyOn(accountService, 'signOut').mockRejectedValue(unknown);
+  await signOut();
+  expect(currentUser()).toBeUndefined();
+  expect(await deviceStore.keys(prefix)).toContain(`${prefix}copy/head`);
 });

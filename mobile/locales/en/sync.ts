@@ -22,6 +22,7 @@ export const sync = {
   discardMessage: 'This cannot be undone.',
   allSent: 'Everything is sent',
   allSentMessage: 'Your other devices get the same records.',
+  rescued: 'Records that the server lost',
   undoOf: 'Undo: {{label}}',
   undone: 'Undone',
   keptSince: 'That has changed since, so it was kept.',

@@ -73,6 +73,15 @@ export class ConfirmedCopy {
     return bucket?.records.find(record => record.id === id);
   }
 
+  /** A server never drops a record, unless it is restored to before it. */
+  lackingFrom({ records }: Pulled): GardenRecord[] {
+    if (this.buckets.size === 0) return [];
+    const kept = new Set(records.map(({ id }) => id));
+    return Array.from(this.buckets.values()).flatMap(bucket =>
+      bucket.records.filter(({ id }) => !kept.has(id))
+    );
+  }
+
   /** Reads what the device holds that memory does not. */
   async load(): Promise<Arrivals> {
     const [text] = await this.store.read([`${this.prefix}head`]);

@@ -1,4 +1,5 @@
 import type { Garden } from '@dahlia/domain/records/view';
+import { t } from 'i18next';
 import { watchChancesToSend } from '@/services/connection';
 import { deviceStore } from '@/services/deviceStore';
 import { newId } from '@/services/ids';
@@ -45,6 +46,7 @@ class OpenGarden {
       beforeResend: async () => {
         for (const job of beforeResend) await job(accountId);
       },
+      rescueLabel: t('sync.rescued'),
       onChange: gardenChanged => this.publish(gardenChanged),
       onStored: () => tabs.announce(topic),
     };
@@ -80,7 +82,10 @@ class OpenGarden {
     this.set({ phase: replica.isFilled ? 'open' : 'fetching' });
     const firstSync = sync.now();
     this.stops.push(watchChancesToSend(() => void sync.now()));
-    void firstSync.then(() => replica.pruneSent()).catch(problemOf);
+    // Only a server that has just answered is known not to need them again.
+    void firstSync
+      .then(worked => (worked ? replica.pruneSent() : undefined))
+      .catch(problemOf);
     if (!replica.isFilled) await firstSync;
   }
 

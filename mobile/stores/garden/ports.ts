@@ -28,6 +28,8 @@ export interface ReplicaPorts {
   exclusively(job: () => Promise<void>): Promise<void>;
   /** Runs before old edits go to a restored server, to send photos first. */
   beforeResend(): Promise<void>;
+  /** Names the edits that give a restored server the records that it lost. */
+  rescueLabel: string;
   /** The garden or its queue has changed in memory. */
   onChange(gardenChanged: boolean): void;
   /** Something was written that other tabs should read. */

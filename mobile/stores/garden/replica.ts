@@ -6,6 +6,7 @@ import type { EditContext } from '@dahlia/domain/rules/checkDraft';
 import { applyEdit } from '@dahlia/domain/sync/applyEdit';
 import type { Revision } from '@dahlia/domain/sync/draft';
 import { TOO_MANY_CHANGES, type Change } from '@dahlia/domain/sync/edit';
+import { rescueEdits } from '@dahlia/domain/sync/rescue';
 import { nextEditTime } from '@dahlia/domain/sync/stamps';
 import { ConfirmedCopy, type Arrivals, type Pulled } from './confirmedCopy';
 import { EditQueue, type QueuedEdit } from './editQueue';
@@ -136,6 +137,22 @@ export class Replica {
     return this.changeQueue(async () => {
       await this.queue.requeueSent();
       await this.confirmed.forgetCursor();
+    });
+  }
+
+  /** Queues what a full pull lacks, before that pull replaces the copy. */
+  rescue(everything: Pulled): Promise<void> {
+    return this.inTurn(async () => {
+      const lost = this.confirmed.lackingFrom(everything);
+      const queued = this.queue.entries.map(({ edit }) => edit);
+      for (const edit of rescueEdits(lost, queued, this.ports.newId))
+        await this.queue.add({
+          edit,
+          label: this.ports.rescueLabel,
+          varieties: [],
+        });
+      // Reading puts the queue in order again.
+      if (lost.length > 0) await this.queue.load();
     });
   }
 

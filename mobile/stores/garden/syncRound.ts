@@ -29,6 +29,7 @@ async function exchange(replica: Replica, ports: ReplicaPorts): Promise<void> {
   if (cursor === null) {
     if (replica.isFilled) await ports.beforeResend();
     const everything = await pullAll(server, null);
+    await replica.rescue(everything);
     await replica.absorb(everything, []);
     if (replica.ready.length === 0) return;
     cursor = everything.cursor;

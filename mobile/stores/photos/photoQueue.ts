@@ -12,7 +12,12 @@ import { pictureFiles } from '@/services/pictureFiles';
 import { problemOf } from '@/services/problems';
 import { tabs } from '@/services/tabs';
 import { currentGarden, useGardenState } from '../garden/gardenState';
-import { beforeResend, gardenOpened, openGarden } from '../garden/openGarden';
+import {
+  beforeResend,
+  gardenOpened,
+  openGarden,
+  syncNow,
+} from '../garden/openGarden';
 import { saveEdit } from '../garden/saveEdit';
 import { Repeater } from '../repeater';
 import { KeptPhotos, type KeptPhoto } from './keptPhotos';
@@ -182,17 +187,20 @@ class PhotoQueue {
     }
   }
 
-  /** Once after opening, unless an unsent edit may still need a picture. */
+  /** Once after opening, unless the server or an edit may still need a picture. */
   private async prune(): Promise<void> {
-    const { garden, phase, unsent, held } = useGardenState.getState();
     if (this.isPruned || this.closing.signal.aborted) return;
     this.isPruned = true;
-    if (phase !== 'open' || unsent + held.length > 0) return;
-    for (const [id, { since }] of this.notes) {
+    const old = Array.from(this.notes).filter(
+      ([, { since }]) => since < Date.now() - PICTURE_KEEP_MS
+    );
+    if (old.length === 0 || !(await syncNow())) return;
+    const { garden, unsent, held } = useGardenState.getState();
+    if (this.closing.signal.aborted || unsent + held.length > 0) return;
+    for (const [id] of old) {
       const photo = find(garden, 'photo', id);
       const isUnsent = photo && !photo.fields.mediaId;
-      if (!isUnsent && since < Date.now() - PICTURE_KEEP_MS)
-        await this.kept.retire(id, photo?.fields.mediaId);
+      if (!isUnsent) await this.kept.retire(id, photo?.fields.mediaId);
     }
   }
 }
