@@ -1,5 +1,8 @@
 import { type Column, type SQL, sql } from 'drizzle-orm';
 
-/** Like `inArray`, but as one parameter, since a statement takes only 65,535. */
+/** Ids as one parameter, since a statement takes only 65,535. */
+export const idArray = (ids: Iterable<string>): SQL =>
+  sql`${`{${[...ids].join()}}`}::uuid[]`;
+
 export const amongIds = (column: Column, ids: Iterable<string>): SQL =>
-  sql`${column} = ANY(${`{${[...ids].join()}}`}::uuid[])`;
+  sql`${column} = ANY(${idArray(ids)})`;

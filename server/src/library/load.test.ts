@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { eq, gt } from 'drizzle-orm';
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
+import { startNewEpoch } from '../sync/cursor';
 import { realDataFile } from '../testing/realData';
 import { startTestApi, type TestApi } from '../testing/testApi';
 import { importVarieties, loadStarterList } from './load';
@@ -14,6 +15,7 @@ beforeAll(async () => {
 afterAll(() => api.close());
 beforeEach(async () => {
   await api.db.delete(varieties);
+  await startNewEpoch(api.db);
   await api.db.update(libraryState).set({ starterHash: null });
 });
 

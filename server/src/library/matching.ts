@@ -1,43 +1,35 @@
 import { foldName } from '@dahlia/domain/common/foldName';
-import { matchKey } from '@dahlia/domain/common/text';
-import { and, type Column, like, or, type SQL, sql } from 'drizzle-orm';
+import { matchKey, searchFor } from '@dahlia/domain/common/text';
+import { like, or, type SQL, sql } from 'drizzle-orm';
+import type { Database } from '../db/database';
+import type { Searched } from './searchIndex';
 import { varieties } from './tables';
 
-/** Which names answer a search, and their order: the lowest rank is first. */
-export interface NameMatch {
-  where: SQL | undefined;
-  rank: SQL<number>;
-}
+/** Where a variety stands in a search, lowest first. Undefined if it is out. */
+export type Ranking = (variety: Searched) => number | undefined;
 
 /** pg_trgm's own 0.6 misses one wrong letter in a short name. */
-export const ALLOW_TYPOS = sql`set local pg_trgm.word_similarity_threshold = 0.45`;
+const ALLOW_TYPOS = sql`set local pg_trgm.word_similarity_threshold = 0.45`;
 
 /** Longer than any real name, and short enough to try each swap. */
 const LONGEST_SWAPPED = 40;
 
-const { nameKey, nameWords } = varieties;
+/** Whether a key holds every word that was typed. Punctuation finds nothing. */
+export const holdsWords = (typed: string): ((key: string) => boolean) =>
+  matchKey(typed) === '' ? () => false : searchFor(typed);
 
-// Folding leaves only letters and digits, so nothing here needs escaping.
-const wordsOf = (typed: string) => [...new Set(foldName(typed).split(' '))];
-
-/** Whether a key column holds every word that was typed, in any order. */
-export const holdsWords = (key: Column, typed: string): SQL | undefined =>
-  matchKey(typed) === ''
-    ? sql`false`
-    : and(...wordsOf(typed).map(word => like(key, `%${word}%`)));
-
-export function exactMatch(typed: string): NameMatch {
+/** The name itself, then names that start so, then words that do, then the rest. */
+export function exactMatch(typed: string): Ranking {
   const key = matchKey(typed);
-  const startsWords = and(
-    ...wordsOf(typed).map(word => sql`' ' || ${nameWords} like ${`% ${word}%`}`)
-  );
-  return {
-    where: holdsWords(nameKey, typed),
-    rank: sql`case
-      when ${nameKey} = ${key} then 0
-      when ${nameKey} like ${`${key}%`} then 1
-      when ${startsWords} then 2
-      else 3 end`,
+  const holds = holdsWords(typed);
+  // Folding leaves only letters and digits, so nothing needs escaping.
+  const starts = foldName(typed)
+    .split(' ')
+    .map(word => new RegExp(`(?:^| )${word}`));
+  return ({ nameKey, nameWords }) => {
+    if (!holds(nameKey)) return undefined;
+    if (nameKey.startsWith(key)) return nameKey === key ? 0 : 1;
+    return starts.every(start => start.test(nameWords)) ? 2 : 3;
   };
 }
 
@@ -50,15 +42,24 @@ function withLettersSwapped(typed: string): SQL {
     .map((letter, index) =>
       letters.toSpliced(index, 2, letter, letters[index] ?? '').join('')
     );
-  return or(...swaps.map(swap => like(nameKey, `%${swap}%`))) ?? sql`false`;
+  return (
+    or(...swaps.map(swap => like(varieties.nameKey, `%${swap}%`))) ?? sql`false`
+  );
 }
 
-export function nearMatch(typed: string): NameMatch {
+export async function nearMatch(db: Database, typed: string): Promise<Ranking> {
+  const { id, nameWords } = varieties;
   const words = foldName(typed);
   const swapped = withLettersSwapped(typed);
   const likeness = sql`case when ${swapped} then 1 else word_similarity(${words}, ${nameWords}) end`;
-  return {
-    where: or(sql`${words} <% ${nameWords}`, swapped),
-    rank: sql`(2000 - 1000 * (${likeness} + similarity(${words}, ${nameWords})))::integer`,
-  };
+  const rank = sql<number>`(2000 - 1000 * (${likeness} + similarity(${words}, ${nameWords})))::integer`;
+  const near = await db.transaction(async tx => {
+    await tx.execute(ALLOW_TYPOS);
+    return tx
+      .select({ id, rank })
+      .from(varieties)
+      .where(or(sql`${words} <% ${nameWords}`, swapped));
+  });
+  const ranks = new Map(near.map(row => [row.id, row.rank]));
+  return variety => ranks.get(variety.id);
 }

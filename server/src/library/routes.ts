@@ -10,12 +10,16 @@ import { varietySchema } from '@dahlia/domain/library/variety';
 import { eq } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Feature } from '../platform/feature';
-import { searchHybridizers, searchVarieties } from './search';
+import { searchHybridizers } from './hybridizers';
+import { searchVarieties } from './search';
+import { SearchIndex } from './searchIndex';
 import { varieties } from './tables';
 import { toVariety } from './varieties';
 
 export const library: Feature = {
   routes(api, { db }) {
+    const index = new SearchIndex(db);
+
     api.get(
       '/varieties',
       {
@@ -26,7 +30,7 @@ export const library: Feature = {
           response: { 200: varietyPageSchema },
         },
       },
-      ({ query }) => searchVarieties(db, query)
+      async ({ query }) => searchVarieties(db, await index.current(), query)
     );
 
     api.get(
@@ -60,7 +64,7 @@ export const library: Feature = {
           response: { 200: hybridizerListSchema },
         },
       },
-      ({ query }) => searchHybridizers(db, query.q)
+      async ({ query }) => searchHybridizers(await index.current(), query.q)
     );
   },
 };

@@ -1,0 +1,95 @@
+import { compareText } from '@dahlia/domain/common/text';
+import { sql } from 'drizzle-orm';
+import { asOneValue } from '../db/asOneValue';
+import { type Database, onlyRow } from '../db/database';
+import { syncState } from '../sync/tables';
+import { libraryState, varieties, type VarietyRow } from './tables';
+
+const SEARCHED = [
+  'id',
+  'nameKey',
+  'nameWords',
+  'nameSort',
+  'hybridizer',
+  'hybridizerKey',
+  'form',
+  'colors',
+  'sizeClass',
+  'activeListingCount',
+] as const;
+export type Searched = Pick<VarietyRow, (typeof SEARCHED)[number]>;
+type Placed = Pick<Searched, 'nameSort' | 'id'>;
+
+export const byName = (a: Placed, b: Placed): number =>
+  compareText(a.nameSort, b.nameSort) || compareText(a.id, b.id);
+
+function changedSince(db: Database, revision: number) {
+  const columns = SEARCHED.map(
+    name => sql`${varieties[name]} as ${sql.identifier(name)}`
+  );
+  return asOneValue<Searched>(
+    db,
+    sql`select ${sql.join(columns, sql`, `)} from ${varieties}
+      where ${varieties.revision} > ${revision}`
+  );
+}
+
+/**
+ * What searches look at, in memory and in name order. No database index helps
+ * to rank and count the names that hold an "a". Each search first fetches what
+ * any server has changed, so it is never behind; varieties are never deleted.
+ */
+export class SearchIndex {
+  private readonly byId = new Map<string, Searched>();
+  private sorted: Searched[] = [];
+  private version = { epoch: '', revision: -1 };
+  private lastUpdate: Promise<unknown> = Promise.resolve();
+
+  constructor(private readonly db: Database) {}
+
+  async current(): Promise<readonly Searched[]> {
+    if (!this.holds(await this.readVersion())) {
+      // One at a time, or a crowd of first searches would each load it all.
+      const update = () => this.update();
+      await (this.lastUpdate = this.lastUpdate.then(update, update));
+    }
+    return this.sorted;
+  }
+
+  private holds({ epoch, revision }: SearchIndex['version']): boolean {
+    return epoch === this.version.epoch && revision === this.version.revision;
+  }
+
+  private readVersion() {
+    return this.db
+      .select({ epoch: syncState.epoch, revision: libraryState.revision })
+      .from(libraryState)
+      .crossJoin(syncState)
+      .then(onlyRow);
+  }
+
+  private async update(): Promise<void> {
+    const version = await this.readVersion();
+    if (this.holds(version)) return;
+    const isRestored =
+      version.epoch !== this.version.epoch ||
+      version.revision < this.version.revision;
+    const changed = await changedSince(
+      this.db,
+      isRestored ? -1 : this.version.revision
+    );
+
+    if (isRestored) this.byId.clear();
+    const all = isRestored ? [] : [...this.sorted];
+    for (const row of changed) {
+      const known = this.byId.get(row.id);
+      if (known) Object.assign(known, row);
+      else {
+        this.byId.set(row.id, row);
+        all.push(row);
+      }
+    }
+    this.sorted = all.sort(byName);
+    this.version = version;
+  }
+}
