@@ -153,15 +153,16 @@ class Admission implements Admitted {
     const createdAt = new Date(
       Date.parse(this.terms.now) + this.changes.length
     ).toISOString();
-    const given = Object.entries(fields).filter(
-      ([, value]) => value !== undefined
-    );
+    const given: Proposal['fields'] = { createdAt };
+    for (const name in fields) {
+      if (fields[name] !== undefined) given[name] = fields[name];
+    }
     try {
       this.apply({
         type,
         id,
         deleted: false,
-        fields: { createdAt, ...Object.fromEntries(given) },
+        fields: given,
       });
       return undefined;
     } catch (error) {

@@ -35,10 +35,13 @@ export function headerIndexOf(rows: string[][], count: HeadingCount): number {
 
 /** The rows under a header, without blank ones and repeats of the header. */
 export function* bodyOf(rows: string[][], headerIndex: number) {
-  const header = rows[headerIndex]?.map(tidy).join();
+  const header = rows[headerIndex]?.map(tidy) ?? [];
   for (const [index, cells] of rows.entries()) {
     if (index <= headerIndex || cells.every(cell => !cell.trim())) continue;
-    if (cells.map(tidy).join() !== header) yield { row: index + 1, cells };
+    const isRepeat =
+      cells.length === header.length &&
+      cells.every((cell, at) => tidy(cell) === header[at]);
+    if (!isRepeat) yield { row: index + 1, cells };
   }
 }
 

@@ -57,10 +57,14 @@ export const yesNo = kind<boolean>(
   cell => YES_NO.get(matchKey(cell))
 );
 
-export const oneOf = (options: readonly string[]) =>
-  kind(14, inWords, cell =>
-    options.find(option => matchKey(option) === matchKey(cell))
+export function oneOf(options: readonly string[]) {
+  const byKey = new Map(options.map(option => [matchKey(option), option]));
+  return kind(
+    14,
+    inWords,
+    cell => byKey.get(cell) ?? byKey.get(matchKey(cell))
   );
+}
 
 /** A semicolon inside an item has a backslash before it. */
 export const list = kind<string[]>(

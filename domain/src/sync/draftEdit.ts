@@ -43,14 +43,14 @@ function changedRecord(
     throw new Refusal('missing_record', `This garden has no such ${type}.`);
   }
 
-  const { createdAt = at, ...given } = readFields(type, change.fields ?? {});
+  const given = readFields(type, change.fields ?? {});
+  const { createdAt = at } = given;
   if (type === 'plant') dateStatus(given, existing, at);
-  const won = Object.fromEntries(
-    Object.entries(given).filter(([field]) => wins(id, field))
-  );
-  const fields: Fields = existing
-    ? { ...existing.fields, ...won }
-    : withDefaults(type, { ...won, createdAt }, at);
+  const won: Fields = existing ? { ...existing.fields } : { createdAt };
+  for (const field in given) {
+    if (field !== 'createdAt' && wins(id, field)) won[field] = given[field];
+  }
+  const fields = existing ? won : withDefaults(type, won, at);
   // The record's first edit dates it, in whatever order edits arrive.
   if (String(createdAt) < String(fields.createdAt)) {
     fields.createdAt = createdAt;

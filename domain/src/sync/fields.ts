@@ -1,5 +1,5 @@
 import type { z } from 'zod';
-import { daySchema, storeSeasonOf, utcDayOf, yearOf } from '../common/days';
+import { type Day, storeSeasonOf, utcDayOf, yearOf } from '../common/days';
 import { Refusal } from '../common/refusal';
 import { RECORD_SCHEMAS, type RecordType } from '../records/record';
 
@@ -31,7 +31,7 @@ export function readFields(type: RecordType, given: Fields): Fields {
   return fields;
 }
 
-/** A new record's fields: those given, and the defaults of the rest. */
+/** A new record's fields: those given, as `readFields` left them, and the defaults of the rest. */
 export function withDefaults(
   type: RecordType,
   given: Fields,
@@ -48,8 +48,7 @@ export function withDefaults(
 
 /** Defaults that follow from the record's own dates, or from the edit's. */
 function impliedFields(type: RecordType, given: Fields, at: string): Fields {
-  const editDay = utcDayOf(at);
-  const dayOf = (name: string) => daySchema.catch(editDay).parse(given[name]);
+  const dayOf = (name: string) => (given[name] as Day | null) ?? utcDayOf(at);
   switch (type) {
     case 'digRecord':
       return { year: storeSeasonOf(dayOf('dugOn')) };
@@ -59,9 +58,9 @@ function impliedFields(type: RecordType, given: Fields, at: string): Fields {
       return { year: yearOf(dayOf('crossedOn')) };
     case 'seedling':
     case 'cuttingRound':
-      return { year: yearOf(editDay) };
+      return { year: yearOf(utcDayOf(at)) };
     case 'verdict':
-      return { on: editDay };
+      return { on: dayOf('on') };
     case 'photo':
       return {
         takenAt: at,

@@ -4,8 +4,8 @@ import type { Database } from '../db/database';
 import { varieties } from '../library/tables';
 import { libraryRevision, toVariety } from '../library/varieties';
 import { type Cursor, cursorText } from './cursor';
-import { RECORD_COLUMNS, toRecord, varietiesNamedBy } from './queries';
-import { gardens, recordLinks, records } from './tables';
+import { changedAfter, toRecord, varietiesNamedBy } from './queries';
+import { gardens, recordLinks } from './tables';
 
 const RECORDS_PER_PAGE = 5_000;
 
@@ -16,12 +16,7 @@ export async function pullPage(
   since: Cursor
 ): Promise<PulledPage> {
   const revision = await libraryRevision(db);
-  const rows = await db
-    .select({ ...RECORD_COLUMNS, seq: records.seq })
-    .from(records)
-    .where(and(eq(records.ownerId, ownerId), gt(records.seq, since.seq)))
-    .orderBy(records.seq)
-    .limit(RECORDS_PER_PAGE);
+  const rows = await changedAfter(db, ownerId, since.seq, RECORDS_PER_PAGE);
   const [head] = await db
     .select()
     .from(gardens)

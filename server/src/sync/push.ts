@@ -68,6 +68,21 @@ export async function writeChanges(
   return merged.revisions;
 }
 
+/** Asking at once for all that the edits name saves a pass for each. */
+function askAhead(garden: StoredGarden, { id, fields = {}, deleted }: Change) {
+  garden.lookUp(id);
+  if (deleted) garden.referrers(id);
+  for (const [field, value] of Object.entries(fields)) {
+    if (!value || !field.endsWith('Id')) continue;
+    const linked = idSchema.safeParse(value).data;
+    if (!linked) continue;
+    if (field === 'varietyId' || field === 'mediaId') {
+      const to = field === 'varietyId' ? 'variety' : 'media';
+      garden.exists({ field, to, id: linked });
+    } else garden.lookUp(linked);
+  }
+}
+
 async function mergeAndStore(
   tx: Database,
   { clock, settings }: Surroundings,
@@ -77,15 +92,8 @@ async function mergeAndStore(
   writesClaims = false
 ): Promise<Merged> {
   const garden = new StoredGarden(tx, owner.id);
-  // Asking at once for all that the edits name saves a pass for each.
-  for (const { id, fields = {} } of edits.flatMap(edit => edit.changes)) {
-    garden.lookUp(id);
-    for (const [name, value] of Object.entries(fields)) {
-      const linked =
-        name.endsWith('Id') && value && idSchema.safeParse(value).data;
-      if (linked) garden.lookUp(linked as string);
-    }
-  }
+  for (const change of edits.flatMap(edit => edit.changes))
+    askAhead(garden, change);
   const terms = {
     now: clock.now().getTime(),
     latestEditAt: head.latestEditAt,

@@ -2,28 +2,50 @@ import { GardenIndex } from '@dahlia/domain/records/gardenIndex';
 import type { GardenRecord, RecordType } from '@dahlia/domain/records/record';
 import type { Variety } from '@dahlia/domain/library/variety';
 import { linksOf } from '@dahlia/domain/records/links';
-import { and, eq, inArray } from 'drizzle-orm';
-import { amongIds } from '../db/amongIds';
+import type { Stamps } from '@dahlia/domain/sync/stamps';
+import { and, eq, inArray, sql } from 'drizzle-orm';
+import { amongIds, idArray } from '../db/amongIds';
+import { asOneValue } from '../db/asOneValue';
 import type { Database } from '../db/database';
 import { varieties } from '../library/tables';
 import { toVariety } from '../library/varieties';
 import { records } from './tables';
 
-export const RECORD_COLUMNS = {
-  type: records.type,
-  id: records.id,
-  deleted: records.deleted,
-  fields: records.fields,
-};
-
-/** Fields were checked against their type when they were written. */
-export const toRecord = ({
-  type,
-  id,
-  deleted,
-  fields,
-}: Pick<typeof records.$inferSelect, keyof typeof RECORD_COLUMNS>) =>
+/** The record alone, without what else its row holds. */
+export const toRecord = ({ type, id, deleted, fields }: GardenRecord) =>
   ({ type, id, deleted, fields }) as GardenRecord;
+
+/**
+ * The records changed after a change number, oldest first. The limit is hidden
+ * in a subquery, or with statistics older than the garden the planner sorts
+ * all of it for every page.
+ */
+export const changedAfter = (
+  db: Database,
+  ownerId: string,
+  seq: number,
+  limit: number
+) =>
+  asOneValue<GardenRecord & { seq: number }>(
+    db,
+    sql`select type, id, deleted, fields, seq from ${records}
+      where owner_id = ${ownerId} and seq > ${seq}
+      order by seq limit (select ${limit}::integer)`,
+    sql`seq`
+  );
+
+/**
+ * One lookup an id. Asked for with `=`, and with statistics older than the
+ * garden, the planner reads the whole garden through another index.
+ */
+export const recordsWithIds = (db: Database, ownerId: string, ids: string[]) =>
+  asOneValue<GardenRecord & { stamps: Stamps }>(
+    db,
+    sql`select next.* from unnest(${idArray(ids)}) as wanted, lateral (
+        select type, id, deleted, fields, stamps from ${records}
+        where owner_id = ${ownerId} and id >= wanted order by id limit 1
+      ) as next where next.id = wanted`
+  );
 
 export async function varietiesNamedBy(
   db: Database,
@@ -49,16 +71,14 @@ export async function loadGarden(
   ownerId: string,
   types?: RecordType[]
 ): Promise<GardenIndex> {
-  const rows = await db
-    .select(RECORD_COLUMNS)
-    .from(records)
-    .where(
-      and(
-        eq(records.ownerId, ownerId),
-        eq(records.deleted, false),
-        types && inArray(records.type, types)
-      )
-    );
-  const live = rows.map(toRecord);
+  const wanted = and(
+    eq(records.ownerId, ownerId),
+    eq(records.deleted, false),
+    types && inArray(records.type, types)
+  );
+  const live = await asOneValue<GardenRecord>(
+    db,
+    sql`select type, id, deleted, fields from ${records} where ${wanted}`
+  );
   return new GardenIndex(live, await varietiesNamedBy(db, live));
 }

@@ -7,7 +7,7 @@ import { amongIds } from '../db/amongIds';
 import type { Database } from '../db/database';
 import { varieties } from '../library/tables';
 import { media } from '../media/tables';
-import { RECORD_COLUMNS, toRecord } from './queries';
+import { recordsWithIds, toRecord } from './queries';
 import { recordLinks, records } from './tables';
 
 /** Answers that were loaded, and the questions still without one. */
@@ -18,6 +18,10 @@ class Answers<Key, Value> {
   ask(key: Key): Value | undefined {
     if (!this.known.has(key)) this.wanted.add(key);
     return this.known.get(key);
+  }
+
+  isAbsent(key: Key): boolean {
+    return this.known.has(key) && this.known.get(key) === undefined;
   }
 
   /** A key that `load` leaves out is known to have no answer. */
@@ -76,6 +80,8 @@ export class StoredGarden implements GardenView {
   }
 
   referrers(id: string): readonly GardenRecord[] {
+    // Nothing that is stored can name a record that is not.
+    if (this.rows.isAbsent(id)) return [];
     const ids = this.referrerIds.ask(id) ?? [];
     return ids.flatMap(each => this.lookUp(each) ?? []);
   }
@@ -94,10 +100,7 @@ export class StoredGarden implements GardenView {
 
     await this.referrerIds.answer(ids => this.loadReferrerIds(ids));
     await this.rows.answer(async ids => {
-      const rows = await db
-        .select({ ...RECORD_COLUMNS, stamps: records.stamps })
-        .from(records)
-        .where(and(owned, amongIds(records.id, ids)));
+      const rows = await recordsWithIds(db, ownerId, ids);
       return rows.map(row => [row.id, [toRecord(row), row.stamps]]);
     });
     await this.counts.answer(async types => {
