@@ -18,7 +18,7 @@ export const checkDigRecord: Rule<'digRecord'> = input => {
   const { fields, changed, isMember } = input;
   // A free account's "Mark as stored" is a dig with only its date.
   const addsDetail = DIG_DETAILS.some(
-    name => changed(name) && fields[name] !== null && fields[name] !== ''
+    name => changed(name) && (fields[name] ?? '') !== ''
   );
   if (addsDetail && !isMember) refuseNonMember('Counts and storage details');
   refuseFutureDay(input, 'dugOn', 'A dig');

@@ -5,7 +5,6 @@ import type { DigRecord } from '../records/record';
 import { find, linkedTo, type Garden } from '../records/view';
 import { seasonsOf, type Season } from '../seasons/seasons';
 import { byCreation } from '../stock/events';
-import type { Work } from './table';
 import { dayCell, inWords, type Cell, type OutputTab } from './workbookCells';
 import { SEASONS_TAB } from './workbookTables';
 
@@ -94,7 +93,7 @@ const COLUMNS: [heading: string, width: number, cell: (line: Line) => Cell][] =
   ];
 
 /** One row per plant per season, and one for a plant that has had none. */
-export function* seasonsTab(garden: Garden, today: Day): Work<OutputTab> {
+export function seasonsTab(garden: Garden, today: Day): OutputTab {
   const rows: Cell[][] = [];
   for (const summary of plantSummaries(garden, today)) {
     const seasons = [...seasonsOf(garden, summary.id)].reverse();
@@ -106,7 +105,6 @@ export function* seasonsTab(garden: Garden, today: Day): Work<OutputTab> {
       const line = { garden, summary, season, digs, holdsStock };
       rows.push(COLUMNS.map(([, , cell]) => cell(line)));
     }
-    yield;
   }
   const columns = COLUMNS.map(([heading, width]) => ({ heading, width }));
   return { name: SEASONS_TAB, columns, rows };

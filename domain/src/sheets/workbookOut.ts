@@ -6,7 +6,6 @@ import { fieldsByName, type GardenRecord } from '../records/record';
 import type { Garden } from '../records/view';
 import { byCreation } from '../stock/events';
 import { seasonsTab } from './seasonsTab';
-import type { Work } from './table';
 import { id, type Cell, type OutputTab } from './workbookCells';
 import { ID_HEADING, WORKBOOK, type WorkbookTab } from './workbookTables';
 
@@ -31,7 +30,7 @@ function nameOf(garden: Garden, linkedId: unknown): string | null {
 const isExported = ({ type, fields }: GardenRecord) =>
   type !== 'stockClaim' || (fields.shippedOn !== null && fields.count > 0);
 
-function* recordsTab(garden: Garden, tab: WorkbookTab): Work<OutputTab> {
+function recordsTab(garden: Garden, tab: WorkbookTab): OutputTab {
   const { type, links, fields } = tab;
   const hasName = type === 'plant' || type === 'seedling';
   const lines: { record: GardenRecord; order: string; cells: Cell[] }[] = [];
@@ -43,9 +42,10 @@ function* recordsTab(garden: Garden, tab: WorkbookTab): Work<OutputTab> {
       ...links.map(([field]) => values[field]),
     ];
     const names = named.map(each => nameOf(garden, each));
-    const cells = fields.map(([field, [, kind]]) =>
-      values[field] === null ? null : kind.write(values[field] as never)
-    );
+    const cells = fields.map(([field, [, kind]]) => {
+      const value = values[field] ?? null;
+      return value === null ? null : kind.write(value as never);
+    });
     const when = values.year ?? values.on ?? values.shippedOn ?? values.sownOn;
     const order = `${sortKey(names[0] ?? '')}\t${when ?? ''}`;
     lines.push({
@@ -57,7 +57,6 @@ function* recordsTab(garden: Garden, tab: WorkbookTab): Work<OutputTab> {
         record.id,
       ],
     });
-    yield;
   }
   lines.sort(
     (a, b) => compareText(a.order, b.order) || byCreation(a.record, b.record)
@@ -76,8 +75,7 @@ function* recordsTab(garden: Garden, tab: WorkbookTab): Work<OutputTab> {
 }
 
 /** A garden as a workbook: its seasons, then a tab for each type of record. */
-export function* workbookOf(garden: Garden, today: Day): Work<OutputTab[]> {
-  const tabs = [yield* seasonsTab(garden, today)];
-  for (const tab of WORKBOOK) tabs.push(yield* recordsTab(garden, tab));
-  return tabs;
-}
+export const workbookOf = (garden: Garden, today: Day): OutputTab[] => [
+  seasonsTab(garden, today),
+  ...WORKBOOK.map(tab => recordsTab(garden, tab)),
+];

@@ -71,6 +71,8 @@ test('text stays text, days stay days, and zero is not blank', async () => {
     '26-100',
     '=A1',
     'Café "Lait", O’Neil <b>',
+    'constructor',
+    '__proto__',
   ];
   const [a, b, c, ...rest] = names.map(() => randomUUID());
   const dig = (plantId, yieldCount) =>

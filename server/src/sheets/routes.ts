@@ -11,7 +11,6 @@ import {
   workbookName,
   XLSX_TYPE,
 } from '@dahlia/domain/sheets/protocol';
-import { workbookOf } from '@dahlia/domain/sheets/workbookOut';
 import multipart from '@fastify/multipart';
 import { z } from 'zod';
 import { userOf } from '../http/access';
@@ -19,9 +18,8 @@ import { memberUntilOf } from '../membership/memberUntil';
 import type { Feature } from '../platform/feature';
 import { flagSchema, readImportForm } from './importForm';
 import { applyImport, previewImport } from './importSheet';
-import { inTurns } from './pace';
 import { latestImport, undoImport } from './undoImport';
-import { loadWholeGarden } from './wholeGarden';
+import { gardenAsText } from './wholeGarden';
 import { writeXlsx } from './xlsx';
 
 const todayQuery = z.object({
@@ -114,9 +112,8 @@ export const sheets: Feature = {
         if (!isMemberAt(memberUntilOf(owner, settings), clock.now().getTime()))
           throw new Refusal('membership_needed', 'Export needs Garden+.');
         const today = dayFrom(request.query.today);
-        const workbook = await loadWholeGarden(db, owner.id)
-          .then(({ garden }) => inTurns(workbookOf(garden, today)))
-          .then(writeXlsx);
+        const pages = await gardenAsText(db, owner.id);
+        const workbook = await writeXlsx({ pages, today });
         return reply
           .type(XLSX_TYPE)
           .header(

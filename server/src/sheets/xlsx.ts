@@ -1,10 +1,10 @@
 import { once } from 'node:events';
 import { Worker } from 'node:worker_threads';
 import type { Table } from '@dahlia/domain/sheets/table';
-import type { OutputTab } from '@dahlia/domain/sheets/workbookCells';
 import { MINUTE_MS } from '../platform/clock';
 import { asLargeJob } from '../platform/largeJobs';
 import { type Excess, tooMany } from './sheetLimits';
+import type { ExportJob } from './writeWorkbook';
 import type { XlsxJob } from './xlsxWorker';
 
 const HEAP_MB = 512;
@@ -47,4 +47,4 @@ const inWorker = <Result>(job: XlsxJob) => asLargeJob(() => run<Result>(job));
 export const readXlsx = (bytes: Uint8Array) =>
   inWorker<Table[] | Excess | null>({ bytes });
 
-export const writeXlsx = (tabs: OutputTab[]) => inWorker<Uint8Array>({ tabs });
+export const writeXlsx = (job: ExportJob) => inWorker<Uint8Array>(job);
