@@ -16,9 +16,9 @@ export const toRecord = ({ type, id, deleted, fields }: GardenRecord) =>
   ({ type, id, deleted, fields }) as GardenRecord;
 
 /**
- * The records changed after a change number, oldest first. The limit is hidden
- * in a subquery, or with statistics older than the garden the planner sorts
- * all of it for every page.
+ * The records changed after a change number, oldest first. Owner and limit are
+ * hidden in subqueries, or with statistics older than the garden the planner
+ * sorts all of it for every page.
  */
 export const changedAfter = (
   db: Database,
@@ -29,22 +29,26 @@ export const changedAfter = (
   asOneValue<GardenRecord & { seq: number }>(
     db,
     sql`select type, id, deleted, fields, seq from ${records}
-      where owner_id = ${ownerId} and seq > ${seq}
+      where owner_id = (select ${ownerId}::uuid) and seq > ${seq}
       order by seq limit (select ${limit}::integer)`,
     sql`seq`
   );
 
 /**
- * One lookup an id. Asked for with `=`, and with statistics older than the
- * garden, the planner reads the whole garden through another index.
+ * One lookup an id, as the first row at or after it in the primary key. Asked
+ * with `=`, or shown the owner, a planner whose statistics are older than the
+ * garden reads all of it through another index.
  */
 export const recordsWithIds = (db: Database, ownerId: string, ids: string[]) =>
   asOneValue<GardenRecord & { stamps: Stamps }>(
     db,
-    sql`select next.* from unnest(${idArray(ids)}) as wanted, lateral (
-        select type, id, deleted, fields, stamps from ${records}
-        where owner_id = ${ownerId} and id >= wanted order by id limit 1
-      ) as next where next.id = wanted`
+    sql`select type, id, deleted, fields, stamps
+      from unnest(${idArray(ids)}) as wanted, lateral (
+        select * from ${records}
+        where (owner_id, id) >= ((select ${ownerId}::uuid), wanted)
+        order by owner_id, id limit 1
+      ) as next
+      where owner_id = ${ownerId} and id = wanted`
   );
 
 export async function varietiesNamedBy(
