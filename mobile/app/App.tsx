@@ -3,7 +3,6 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { AccountPrompts } from '@/components/account/AccountPrompts';
 import { SampleSign } from '@/components/account/SampleSign';
@@ -38,7 +37,6 @@ function OfflineKeeper() {
 }
 
 export function App() {
-  const { t } = useTranslation();
   const scheme = useChosenScheme();
   const theme = useMemo(
     () => ({
@@ -58,10 +56,7 @@ export function App() {
           ref={appNavigation}
           linking={linking}
           theme={theme}
-          documentTitle={{
-            formatter: options =>
-              [options?.title, t('common.appName')].filter(Boolean).join(' · '),
-          }}
+          documentTitle={{ enabled: false }}
         >
           <QueryClientProvider client={queryClient}>
             <OverlayHost>

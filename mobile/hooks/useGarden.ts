@@ -1,15 +1,38 @@
 import type { Garden } from '@dahlia/domain/records/view';
-import { useSyncExternalStore } from 'react';
-import { currentGarden, useGardenState } from '@/stores/garden/gardenState';
-import { useIsOnTop } from './useIsOnTop';
-
-const never = () => () => undefined;
+import { NavigationContext } from '@react-navigation/native';
+import { startTransition, use, useEffect, useState } from 'react';
+import { IsLaterContext } from '@/components/layout/Later';
+import { useGardenState, type GardenState } from '@/stores/garden/gardenState';
 
 /**
- * The garden, as a new object after each change. A covered screen is not drawn
- * again until it comes back, so a save costs only what is in sight.
+ * A part of the garden's state. A covered screen is not drawn again until it
+ * comes back, so a save costs only what is in sight. `pick` must be stable.
  */
-export function useGarden(): Garden {
-  const subscribe = useIsOnTop() ? useGardenState.subscribe : never;
-  return useSyncExternalStore(subscribe, currentGarden);
+export function useGardenPart<Part>(pick: (state: GardenState) => Part): Part {
+  const navigation = use(NavigationContext);
+  const isLater = use(IsLaterContext);
+  const part = pick(useGardenState.getState());
+  // Plain state, where the store's own hook would draw at once: this way a
+  // save and what follows it, such as a sheet closing, are drawn together.
+  const [, setSeen] = useState(part);
+  useEffect(() => {
+    const see = () => setSeen(pick(useGardenState.getState()));
+    const catchUp = () => {
+      if (navigation?.isFocused() === false) return;
+      if (isLater) startTransition(see);
+      else see();
+    };
+    catchUp();
+    const stops = [
+      useGardenState.subscribe(catchUp),
+      navigation?.addListener('focus', catchUp),
+    ];
+    return () => stops.forEach(stop => stop?.());
+  }, [navigation, isLater, pick]);
+  return part;
 }
+
+const gardenOf = ({ garden }: GardenState) => garden;
+
+/** The garden, as a new object after each change. */
+export const useGarden = (): Garden => useGardenPart(gardenOf);

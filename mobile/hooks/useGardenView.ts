@@ -49,10 +49,8 @@ export function useGardenView() {
     [raised, plants]
   );
   const sorted = useMemo(() => sortPlants(plants, sort), [plants, sort]);
-  // A letter shows at once, and the next one may interrupt drawing the tiles.
-  const sought = useDeferredValue(typed);
-  const foundPlants = useFound(sorted, filters, sought);
-  const foundSeedlings = useFound(seedlings, filters, sought);
+  const foundPlants = useFound(sorted, filters, typed);
+  const foundSeedlings = useFound(seedlings, filters, typed);
 
   const entries: readonly GardenEntry[] = useMemo(
     () =>

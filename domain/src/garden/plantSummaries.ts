@@ -4,6 +4,7 @@ import type { Traits } from '../library/variety';
 import type { PlantStatus } from '../records/catalogue';
 import type { Photo, Plant } from '../records/record';
 import { find, linkedTo, type Garden } from '../records/view';
+import { seasonsOf, type Season } from '../seasons/seasons';
 import { stockOf, type Stock } from '../stock/stock';
 import {
   isDroppedPlan,
@@ -77,6 +78,10 @@ export class PlantSummary {
         on ? [{ year, on }] : []
       )
       .sort((a, b) => b.year - a.year || compareText(a.on, b.on))[0]?.on;
+  }
+
+  get seasons(): readonly Season[] {
+    return seasonsOf(this.garden, this.id);
   }
 
   get stock(): Stock {

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, type ComponentType } from 'react';
+import { memo, useEffect, type ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccountGate } from '@/components/account/AccountGate';
 import { Backstage } from '@/components/layout/Backstage';
@@ -10,13 +10,15 @@ import type { AnyRoute } from './registry';
 
 /** Loads a route's screen when it is first shown, and contains its failures. */
 export function lazyScreen(route: AnyRoute): ComponentType {
-  const Loaded =
+  // Remembered, so that covering a screen does not draw it again.
+  const Loaded = memo(
     'screen' in route
       ? (route.screen as ComponentType)
       : loadOnDemand(
           route.load as () => Promise<{ default: ComponentType }>,
           <Loading />
-        );
+        )
+  );
 
   return function LazyScreen(props) {
     const focused = useIsFocused();

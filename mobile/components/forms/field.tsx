@@ -1,10 +1,11 @@
-import type { ComponentType, Ref } from 'react';
+import { memo, type ComponentType, type Ref } from 'react';
 import {
   useController,
   type Control,
   type FieldPathByValue,
   type FieldValues,
 } from 'react-hook-form';
+import useLatestCallback from 'use-latest-callback';
 
 export interface Focusable {
   focus: () => void;
@@ -37,6 +38,8 @@ export function bindField<Props extends FieldProps<unknown, never>>(
   Field: ComponentType<Props>,
   problem?: (value: Props['value']) => string | undefined
 ) {
+  // Submitting a form tells each of its fields, though few have changed.
+  const Remembered: ComponentType<Props> = memo(Field);
   return function BoundField<Values extends FieldValues, Output = Values>({
     control,
     name,
@@ -50,18 +53,19 @@ export function bindField<Props extends FieldProps<unknown, never>>(
       name,
       rules: { validate: problem },
     });
+    const change = useLatestCallback((value: never) => {
+      field.onChange(value);
+      onChange?.(value);
+    });
     const props = {
       ...rest,
       ref: field.ref,
       value: field.value,
       error: fieldState.error?.message ?? (rest as { error?: string }).error,
       onBlur: field.onBlur,
-      onChange(value: never) {
-        field.onChange(value);
-        onChange?.(value);
-      },
+      onChange: change,
     };
     // The compiler cannot see that these rebuild what Omit took apart.
-    return <Field {...(props as unknown as Props)} />;
+    return <Remembered {...(props as unknown as Props)} />;
   };
 }

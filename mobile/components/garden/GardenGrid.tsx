@@ -3,6 +3,7 @@ import type { GardenEntry } from '@dahlia/domain/garden/seedlingPlants';
 import { useNavigation } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useCallback, useLayoutEffect, useRef } from 'react';
+import { StyleSheet } from 'react-native';
 import { List } from '@/components/layout/List';
 import type { GardenView } from '@/hooks/useGardenView';
 import type { Selection } from '@/hooks/useSelection';
@@ -14,6 +15,9 @@ interface Props {
   view: GardenView;
   selection: Selection;
 }
+
+/** By place, so that a screen reader meets tiles in the order shown. */
+const byPlace = (_: GardenEntry, index: number) => String(index);
 
 export function GardenGrid({ view, selection: { ids, toggle } }: Props) {
   const navigation = useNavigation();
@@ -33,30 +37,38 @@ export function GardenGrid({ view, selection: { ids, toggle } }: Props) {
   );
   const tick = useCallback(({ id }: GardenEntry) => toggle(id), [toggle]);
 
+  const renderTile = useCallback(
+    ({ item, width }: { item: GardenEntry; width: number }) => {
+      const canTick = item instanceof PlantSummary;
+      return (
+        <GardenTile
+          entry={item}
+          width={width}
+          showsBloom={sort === 'bloom'}
+          selected={canTick ? ids?.has(item.id) : undefined}
+          onPress={canTick && ids ? tick : open}
+          onLongPress={canTick ? tick : undefined}
+        />
+      );
+    },
+    [ids, open, sort, tick]
+  );
+
   return (
     <List
       ref={list}
       data={view.entries}
-      // By place, so that a screen reader meets tiles in the order shown.
-      keyExtractor={(_, index) => String(index)}
+      keyExtractor={byPlace}
       minItemWidth={156}
       drawDistance={100}
       keyboardDismissMode="on-drag"
-      header={!ids && !typed && <GardenJobRow />}
+      header={<GardenJobRow />}
+      // Hidden, as building it anew would take longer than drawing the tiles.
+      ListHeaderComponentStyle={ids || typed ? styles.hidden : undefined}
       empty={<GardenNoMatches view={view} />}
-      renderItem={({ item, width }) => {
-        const canTick = item instanceof PlantSummary;
-        return (
-          <GardenTile
-            entry={item}
-            width={width}
-            showsBloom={sort === 'bloom'}
-            selected={canTick ? ids?.has(item.id) : undefined}
-            onPress={canTick && ids ? tick : open}
-            onLongPress={canTick ? tick : undefined}
-          />
-        );
-      }}
+      renderItem={renderTile}
     />
   );
 }
+
+const styles = StyleSheet.create({ hidden: { display: 'none' } });

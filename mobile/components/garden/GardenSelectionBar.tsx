@@ -1,5 +1,5 @@
 import type { PlantSummary } from '@dahlia/domain/garden/plantSummaries';
-import { useEffect, useState } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { loadOnDemand } from '@/components/layout/loadOnDemand';
 import { Row } from '@/components/layout/Row';
@@ -29,7 +29,13 @@ export function GardenSelectionBar({ plants, onDone }: Props) {
   );
   const disabled = plants.length === 0;
   const areGone = !disabled && plants.every(plant => !plant.isActive);
-  const sheet = { plants, onClose: () => setOpen(undefined), onSaved: onDone };
+  const onClose = () => setOpen(undefined);
+  const onSaved = () => {
+    onClose();
+    // The save shows first, as ending a selection draws every tile anew.
+    startTransition(onDone);
+  };
+  const sheet = { plants, onClose, onSaved };
 
   return (
     <>

@@ -27,14 +27,11 @@ interface Props {
   onLongPress?: (entry: GardenEntry) => void;
 }
 
-export const GardenTile = memo(function GardenTile({
+const TileFace = memo(function TileFace({
   entry,
   width,
   showsBloom,
-  selected,
-  onPress,
-  onLongPress,
-}: Props) {
+}: Pick<Props, 'entry' | 'width' | 'showsBloom'>) {
   const { t } = useTranslation();
   const plant = entry instanceof PlantSummary ? entry : undefined;
   const bloomOn = showsBloom && plant?.firstBloomOn;
@@ -44,14 +41,7 @@ export const GardenTile = memo(function GardenTile({
   const inStore = plant && describeStore(plant);
 
   return (
-    <Card
-      flush
-      testID="garden-tile"
-      selected={selected}
-      onPress={() => onPress(entry)}
-      onLongPress={onLongPress && (() => onLongPress(entry))}
-      style={styles.card}
-    >
+    <>
       <PlantPicture
         plant={entry}
         size={width - BORDERS}
@@ -79,6 +69,28 @@ export const GardenTile = memo(function GardenTile({
           )}
         </View>
       </View>
+    </>
+  );
+});
+
+export const GardenTile = memo(function GardenTile({
+  entry,
+  width,
+  showsBloom,
+  selected,
+  onPress,
+  onLongPress,
+}: Props) {
+  return (
+    <Card
+      flush
+      testID="garden-tile"
+      selected={selected}
+      onPress={() => onPress(entry)}
+      onLongPress={onLongPress && (() => onLongPress(entry))}
+      style={styles.card}
+    >
+      <TileFace entry={entry} width={width} showsBloom={showsBloom} />
       {selected !== undefined && (
         <View style={styles.check}>
           <CheckMark checked={selected} />

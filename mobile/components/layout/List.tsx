@@ -3,7 +3,13 @@ import {
   type FlashListProps,
   type FlashListRef,
 } from '@shopify/flash-list';
-import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import {
+  useCallback,
+  useState,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useFontScale } from '@/hooks/useFontScale';
 import { useLargeText } from '@/hooks/useLargeText';
@@ -35,6 +41,8 @@ interface Props<Item> extends Passed<Item> {
   ref?: Ref<FlashListRef<Item>>;
 }
 
+const DRAW_DISTANCE = 150;
+
 /** Rows or a grid, drawn only near the screen. It brings its own gutters. */
 export function List<Item>({
   renderItem,
@@ -47,17 +55,25 @@ export function List<Item>({
 }: Props<Item>) {
   const window = useWindowDimensions();
   const fontScale = useFontScale();
-  const [measured, setMeasured] = useState<number>();
+  // Right on a phone, where measuring then has nothing to draw again.
+  const [measured, setMeasured] = useState(Math.min(window.width, size.page));
   const half = space[gap] / 2;
   const gutter = space.lg - half;
-  const room = (measured ?? Math.min(window.width, size.page)) - 2 * gutter;
+  const room = measured - 2 * gutter;
   // Even the narrowest phone shows two columns, unless its text is enlarged.
   const fewest = useLargeText() ? 1 : 2;
   const columns = minItemWidth
     ? Math.max(fewest, Math.floor(room / (minItemWidth * fontScale + 2 * half)))
     : 1;
   const width = Math.floor(room / columns - 2 * half);
-  const cell = { padding: half, flexGrow: 1 };
+  const renderCell = useCallback(
+    ({ item, index }: { item: Item; index: number }) => (
+      <View style={{ padding: half, flexGrow: 1 }}>
+        {renderItem({ item, index, width })}
+      </View>
+    ),
+    [renderItem, half, width]
+  );
   const padded = (part: ReactNode) =>
     part ? <View style={[styles.part, { padding: half }]}>{part}</View> : null;
 
@@ -65,14 +81,13 @@ export function List<Item>({
     <View
       style={styles.fill}
       onLayout={({ nativeEvent }) =>
-        setMeasured(nativeEvent.layout.width || undefined)
+        nativeEvent.layout.width && setMeasured(nativeEvent.layout.width)
       }
     >
       <FlashList
         numColumns={columns}
-        renderItem={({ item, index }) => (
-          <View style={cell}>{renderItem({ item, index, width })}</View>
-        )}
+        renderItem={renderCell}
+        drawDistance={DRAW_DISTANCE}
         ListHeaderComponent={padded(header)}
         ListFooterComponent={padded(footer)}
         ListEmptyComponent={padded(empty)}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
+import { showPageTitle } from '@/services/pageTitle';
 import { size, space } from '@/theme/tokens';
 import { Row } from './Row';
 
@@ -30,7 +31,11 @@ export function ScreenHeader({
   const navigation = useContext(NavigationContext);
   const pushed = navigation?.getState().type === 'stack';
   const goBack = onBack ?? (pushed ? () => navigation.goBack() : undefined);
-  useEffect(() => navigation?.setOptions({ title }), [navigation, title]);
+  // The navigator's `title` option would draw every screen's frame again.
+  useEffect(() => {
+    if (navigation?.isFocused()) showPageTitle(title);
+    return navigation?.addListener('focus', () => showPageTitle(title));
+  }, [navigation, title]);
 
   return (
     <Row gap="none" style={[styles.header, goBack && styles.withBack]}>

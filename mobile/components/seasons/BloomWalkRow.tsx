@@ -1,6 +1,6 @@
 import { daysBetween, yearOf, type Day } from '@dahlia/domain/common/days';
 import type { PlantSummary } from '@dahlia/domain/garden/plantSummaries';
-import { usualDaysToBloom, type Season } from '@dahlia/domain/seasons/seasons';
+import { usualDaysToBloom } from '@dahlia/domain/seasons/seasons';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PlantPicture } from '@/components/garden/PlantPicture';
@@ -12,17 +12,16 @@ import { size } from '@/theme/tokens';
 
 interface Props {
   plant: PlantSummary;
-  seasons: readonly Season[];
   today: Day;
 }
 
 /** The whole card is the target, and ticking it never changes its height. */
 export const BloomWalkRow = memo(function BloomWalkRow({
   plant,
-  seasons,
   today,
 }: Props) {
   const { t } = useTranslation();
+  const { seasons } = plant;
   const year = yearOf(today);
   const season = seasons.find(one => one.year === year);
   const isMarked = !!season?.firstBloomOn;

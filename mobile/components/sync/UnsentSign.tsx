@@ -1,8 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/ui/IconButton';
+import { useGardenPart } from '@/hooks/useGarden';
 import { appNavigation } from '@/services/navigation';
-import { useGardenState } from '@/stores/garden/gardenState';
+import { useGardenState, type GardenState } from '@/stores/garden/gardenState';
 import { usePhotoState } from '@/stores/photos/photoState';
+
+const stuckEdits = ({ failure, unsent }: GardenState) => (failure ? unsent : 0);
 
 /** Shows only when work is stuck, so that an ordinary save does not flicker. */
 export function UnsentSign() {
@@ -11,7 +14,7 @@ export function UnsentSign() {
     useGardenState(state => state.held.length) +
     usePhotoState(state => state.refused.length);
   const waiting =
-    useGardenState(state => (state.failure ? state.unsent : 0)) +
+    useGardenPart(stuckEdits) +
     usePhotoState(state => (state.failure ? state.waiting.length : 0));
   if (held + waiting === 0) return null;
   return (

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Tone } from '@/theme/palette';
 import { usePalette } from '@/theme/styles';
@@ -11,7 +12,11 @@ export interface BadgeProps {
   icon?: IconName;
 }
 
-export function Badge({ label, tone = 'neutral', icon }: BadgeProps) {
+export const Badge = memo(function Badge({
+  label,
+  tone = 'neutral',
+  icon,
+}: BadgeProps) {
   const backgroundColor = usePalette().tones[tone].tint;
   return (
     // The outer row keeps the badge from stretching inside a column.
@@ -24,7 +29,7 @@ export function Badge({ label, tone = 'neutral', icon }: BadgeProps) {
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   fit: { flexDirection: 'row', maxWidth: '100%' },

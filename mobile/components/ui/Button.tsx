@@ -3,6 +3,7 @@ import { inkColor, type Ink } from '@/theme/palette';
 import { themedStyles, usePalette } from '@/theme/styles';
 import { radius, size, space } from '@/theme/tokens';
 import { Icon, type IconName } from './Icon';
+import { memoControl } from './memoControl';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -26,7 +27,7 @@ interface Props extends Omit<TouchableProps, 'children'> {
   grow?: boolean;
 }
 
-export function Button({
+export const Button = memoControl(function Button({
   label,
   variant = 'primary',
   icon,
@@ -63,7 +64,7 @@ export function Button({
       </Text>
     </Touchable>
   );
-}
+});
 
 const useStyles = themedStyles(palette => ({
   button: {

@@ -5,6 +5,7 @@ import type { Tone } from '@/theme/palette';
 import { themedStyles, usePalette } from '@/theme/styles';
 import { radius, size, space } from '@/theme/tokens';
 import { Icon, type IconName } from './Icon';
+import { memoControl } from './memoControl';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -24,7 +25,7 @@ export interface ChipProps extends Pick<
   role?: 'button' | 'radio' | 'checkbox';
 }
 
-export function Chip({
+export const Chip = memoControl(function Chip({
   label,
   count,
   icon,
@@ -64,7 +65,7 @@ export function Chip({
       </View>
     </Touchable>
   );
-}
+});
 
 const useStyles = themedStyles(palette => ({
   target: {

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { useAfterFirstFrame } from '@/hooks/useAfterFirstFrame';
 import { Glyph, type IconName } from '@/theme/icons';
@@ -15,7 +16,12 @@ interface Props {
 }
 
 /** Decoration only: the control or text beside it carries the meaning. */
-export function Icon({ name, size = 20, tone = 'second', color }: Props) {
+export const Icon = memo(function Icon({
+  name,
+  size = 20,
+  tone = 'second',
+  color,
+}: Props) {
   const palette = usePalette();
   const isDrawn = useAfterFirstFrame();
   return (
@@ -32,4 +38,4 @@ export function Icon({ name, size = 20, tone = 'second', color }: Props) {
       )}
     </View>
   );
-}
+});

@@ -2,6 +2,7 @@ import type { Ink } from '@/theme/palette';
 import { themedStyles } from '@/theme/styles';
 import { radius, size } from '@/theme/tokens';
 import { Icon, type IconName } from './Icon';
+import { memoControl } from './memoControl';
 import { Touchable, type TouchableProps } from './Touchable';
 
 interface Props extends Omit<TouchableProps, 'children'> {
@@ -12,7 +13,7 @@ interface Props extends Omit<TouchableProps, 'children'> {
   tone?: Ink;
 }
 
-export function IconButton({
+export const IconButton = memoControl(function IconButton({
   icon,
   label,
   variant = 'quiet',
@@ -31,7 +32,7 @@ export function IconButton({
       <Icon name={icon} size={22} tone={ink} />
     </Touchable>
   );
-}
+});
 
 const useStyles = themedStyles(palette => ({
   button: {

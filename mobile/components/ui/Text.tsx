@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 import { inkColor, type Ink } from '@/theme/palette';
 import { usePalette } from '@/theme/styles';
@@ -13,7 +14,7 @@ interface Props extends TextProps {
   center?: boolean;
 }
 
-export function Text({
+export const Text = memo(function Text({
   variant = 'body',
   tone = 'main',
   heading,
@@ -39,7 +40,7 @@ export function Text({
       {...rest}
     />
   );
-}
+});
 
 const variants = StyleSheet.create(
   Object.fromEntries(

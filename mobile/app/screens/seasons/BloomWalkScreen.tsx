@@ -1,8 +1,11 @@
 import { yearOf } from '@dahlia/domain/common/days';
-import { searchPlants } from '@dahlia/domain/garden/plantSummaries';
+import {
+  searchPlants,
+  type PlantSummary,
+} from '@dahlia/domain/garden/plantSummaries';
 import { bloomWalkOf } from '@dahlia/domain/seasons/bloom';
-import { seasonOf, seasonsOf } from '@dahlia/domain/seasons/seasons';
-import { useMemo, useState } from 'react';
+import { seasonOf } from '@dahlia/domain/seasons/seasons';
+import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '@/app/navigation/params';
 import { List } from '@/components/layout/List';
@@ -28,6 +31,12 @@ export default function BloomWalkScreen({
   const marked = plants.filter(
     ({ id }) => seasonOf(garden, id, yearOf(today))?.firstBloomOn
   ).length;
+  const renderRow = useCallback(
+    ({ item }: { item: PlantSummary }) => (
+      <BloomWalkRow plant={item} today={today} />
+    ),
+    [today]
+  );
   const summary = {
     label: t('seasonSummary.title'),
     onPress: () => navigation.navigate('SeasonSummary'),
@@ -60,13 +69,7 @@ export default function BloomWalkScreen({
       <List
         data={searchPlants(plants, typed)}
         keyExtractor={plant => plant.id}
-        renderItem={({ item }) => (
-          <BloomWalkRow
-            plant={item}
-            seasons={seasonsOf(garden, item.id)}
-            today={today}
-          />
-        )}
+        renderItem={renderRow}
         empty={
           plants.length > 0 ? (
             <SeasonNoMatch />

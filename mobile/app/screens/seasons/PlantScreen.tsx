@@ -1,6 +1,7 @@
 import type { ScreenProps } from '@/app/navigation/params';
 import { ParentageCard } from '@/components/crosses/ParentageCard';
 import { PlantActions } from '@/components/garden/PlantActions';
+import { Later } from '@/components/layout/Later';
 import { Screen } from '@/components/layout/Screen';
 import { SuggestVarietyButton } from '@/components/library/SuggestVarietyButton';
 import { PhotoStrip } from '@/components/photos/PhotoStrip';
@@ -27,10 +28,12 @@ export default function PlantScreen({
       <PlantSeasonSelector seasons={seasons} year={year} onChange={showYear} />
       <PlantSeasonCard plant={plant} year={year} />
       <PhotoStrip plantId={plant.id} year={year} />
-      <PlantStockCard plantId={plant.id} year={year} />
-      <PlantLifeCard seasons={seasons} year={year} onChange={showYear} />
-      <ParentageCard kind="plant" id={plant.id} />
-      <SuggestVarietyButton plant={plant.plant} />
+      <Later>
+        <PlantStockCard plantId={plant.id} year={year} />
+        <PlantLifeCard seasons={seasons} year={year} onChange={showYear} />
+        <ParentageCard kind="plant" id={plant.id} />
+        <SuggestVarietyButton plant={plant.plant} />
+      </Later>
     </Screen>
   );
 }

@@ -1,0 +1,10 @@
+import { createContext, useDeferredValue, type ReactNode } from 'react';
+
+export const IsLaterContext = createContext(false);
+
+/** For what lies below the first screenful: it is drawn after the rest shows. */
+export function Later({ children }: { children: ReactNode }) {
+  return (
+    <IsLaterContext value>{useDeferredValue(children, null)}</IsLaterContext>
+  );
+}
