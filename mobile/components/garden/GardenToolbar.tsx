@@ -7,9 +7,9 @@ import { Row } from '@/components/layout/Row';
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { IconButton } from '@/components/ui/IconButton';
-import { SearchBox } from '@/components/ui/SearchBox';
 import type { GardenView } from '@/hooks/useGardenView';
 import { capitalized } from '@/locales/describe';
+import { GardenSearchBox } from './GardenSearchBox';
 
 const GardenFilterSheet = loadOnDemand(() => import('./GardenFilterSheet'));
 
@@ -36,12 +36,7 @@ export function GardenToolbar({ view, onSelect }: Props) {
   return (
     <>
       <Row>
-        <SearchBox
-          grow
-          label={t('garden.search')}
-          value={view.typed}
-          onChange={view.setTyped}
-        />
+        <GardenSearchBox view={view} />
         <IconButton
           icon="options-outline"
           variant={chosen.length > 0 ? 'primary' : 'secondary'}

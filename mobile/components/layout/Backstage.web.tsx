@@ -28,4 +28,9 @@ const fill: CSSProperties = {
   display: 'flex',
   flexDirection: 'column',
 };
-const invisible: CSSProperties = { ...fill, visibility: 'hidden' };
+const invisible: CSSProperties = {
+  ...fill,
+  visibility: 'hidden',
+  // Spares styling it again, and unlike `display` keeps its lists in place.
+  contentVisibility: 'hidden',
+};

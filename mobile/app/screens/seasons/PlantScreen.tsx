@@ -27,8 +27,8 @@ export default function PlantScreen({
       <PlantHeader plant={plant} seasons={seasons} />
       <PlantSeasonSelector seasons={seasons} year={year} onChange={showYear} />
       <PlantSeasonCard plant={plant} year={year} />
-      <PhotoStrip plantId={plant.id} year={year} />
       <Later>
+        <PhotoStrip plantId={plant.id} year={year} />
         <PlantStockCard plantId={plant.id} year={year} />
         <PlantLifeCard seasons={seasons} year={year} onChange={showYear} />
         <ParentageCard kind="plant" id={plant.id} />
