@@ -10,9 +10,8 @@ import {
   varietyNamed,
 } from './support/garden';
 import { goOffline, goOnline, openSignedIn } from './support/signIn';
+import { button } from './support/storage';
 
-const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
 const shelf = (page: Page, name: string) =>
   page.getByRole('radio', { name: new RegExp(`^${name}`) });
 const tiles = (page: Page) => page.getByTestId('garden-tile');

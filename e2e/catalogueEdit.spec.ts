@@ -6,6 +6,7 @@ import { expectAccessible } from './support/axe';
 import { expect, test } from './support/fixtures';
 import { gardenOnServer, saveChanges } from './support/garden';
 import { goOffline, openSignedIn } from './support/signIn';
+import { button } from './support/storage';
 
 const plantsNamed = (labels: string[]) =>
   labels.map(label => add('plant', randomUUID(), { label }));
@@ -17,8 +18,6 @@ test('plants are reordered by dragging and by buttons, and made public', async (
   server,
   account,
 }) => {
-  const button = (name: string) =>
-    page.getByRole('button', { name, exact: true });
   const order = async () => {
     const garden = await gardenOnServer(server, account);
     const plants = inOwnOrder(plantSummaries(garden, '2026-10-15'));
@@ -26,7 +25,7 @@ test('plants are reordered by dragging and by buttons, and made public', async (
   };
   await saveChanges(account, ...plantsNamed(codes(40)));
   await openSignedIn(page, account, '/garden');
-  await button('Edit My Garden').click();
+  await button(page, 'Edit My Garden').click();
 
   const touch = await page.context().newCDPSession(page);
   const finger = (type, ...touchPoints) =>
@@ -52,31 +51,31 @@ test('plants are reordered by dragging and by buttons, and made public', async (
 
   // Held at the foot, the list scrolls all the way.
   await drag('26-2', 835);
-  await expect(button('Move 26-2, now at place 40')).toBeAttached();
+  await expect(button(page, 'Move 26-2, now at place 40')).toBeAttached();
   await finger('touchEnd');
   await expect.poll(async () => (await order()).at(-1)).toBe('26-2');
 
   await page.getByRole('searchbox').fill('26-30');
   await page.getByRole('button', { name: /^Move 26-30/ }).click();
-  await button('Top').click();
+  await button(page, 'Top').click();
   await expect(page.getByText('Place 1 of 40')).toBeVisible();
-  await button('Down').click();
+  await button(page, 'Down').click();
   await expect
     .poll(async () => (await order()).slice(0, 4))
     .toEqual(['26-3', '26-30', '26-1', '26-4']);
 
-  await button('Clear search').click();
+  await button(page, 'Clear search').click();
   await page.getByRole('switch').click();
   await expect(page.getByRole('alertdialog')).toContainText('Anyone will see');
   expect((await account.get('/me')).showsGarden).toBe(false);
-  await button('Show my garden').click();
+  await button(page, 'Show my garden').click();
   await expect(page.getByRole('switch')).toBeChecked();
   await goOffline(page);
   await page.getByRole('switch').click();
   await expect(page.getByRole('alert')).toBeVisible();
   await expect(page.getByRole('switch')).toBeChecked();
 
-  await button('Back').click();
+  await button(page, 'Back').click();
   await expect(page.getByTestId('garden-tile').first()).toContainText('26-3');
 });
 

@@ -4,9 +4,8 @@ import { expectAccessible } from './support/axe';
 import { expect, test } from './support/fixtures';
 import { addRecord, varietyNamed } from './support/garden';
 import { openSignedIn } from './support/signIn';
+import { button } from './support/storage';
 
-const button = (within, name) =>
-  within.getByRole('button', { name, exact: true });
 const tap = (within, name) => button(within, name).click();
 const field = (within, name) => within.getByRole('textbox', { name });
 const see = (page, text) =>

@@ -6,10 +6,9 @@ import { expectAccessible } from './support/axe';
 import { expect, test } from './support/fixtures';
 import { addRecord, gardenOnServer, saveChanges } from './support/garden';
 import { goOffline, goOnline, openSignedIn } from './support/signIn';
+import { button } from './support/storage';
 import { countTaps } from './support/taps';
 
-const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
 const field = (page: Page, label: string) =>
   page.getByRole('dialog').getByLabel(label, { exact: true });
 const editPlanting = (page: Page) => button(page, /^Edit planting/).click();

@@ -3,6 +3,7 @@ import { addSeedlings } from '@dahlia/domain/breeding/editSeedlings';
 import type { Page } from '@playwright/test';
 import { addRecord, saveChanges } from './garden';
 import type { Account } from './server';
+import { button } from './storage';
 
 /** An open-pollinated cross of 2025, with seedlings from 26-001 on. */
 export async function raiseSeedlings(account: Account, count: number) {
@@ -19,7 +20,7 @@ export async function raiseSeedlings(account: Account, count: number) {
 }
 
 export const tapButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true }).last().click();
+  button(page, name).last().click();
 
 export async function pickParent(page: Page, role: string, name: string) {
   await tapButton(page, new RegExp(`^${role}:`));
