@@ -40,3 +40,14 @@ export function useCountRun<Row extends CountRow>(job: CountJob<Row>) {
 
   return run;
 }
+
+/** The row that the keypad types into. */
+export function useCurrentRow<Row extends CountRow>(
+  run: CountRun<Row>,
+  rows: readonly Row[]
+) {
+  return run.rowOf(
+    rows,
+    useStore(run.store, state => state.key)
+  );
+}

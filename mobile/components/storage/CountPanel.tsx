@@ -9,6 +9,7 @@ import { Stack } from '@/components/layout/Stack';
 import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
+import { useCurrentRow } from '@/hooks/useCountRun';
 import { appNavigation } from '@/services/navigation';
 import type { CountRun, Typed } from '@/stores/countRun';
 import { themedStyles } from '@/theme/styles';
@@ -139,8 +140,15 @@ function Panel<Item extends CountRow>({ run, row, controlsOf }: Props<Item>) {
   );
 }
 
+const RowPanel = memo(Panel) as typeof Panel;
+
 /** The current row's name and number, over the keypad. */
-export const CountPanel = memo(Panel) as typeof Panel;
+export function CountPanel<Item extends CountRow>({
+  rows,
+  ...rest
+}: Omit<Props<Item>, 'row'> & { rows: readonly Item[] }) {
+  return <RowPanel row={useCurrentRow(rest.run, rows)} {...rest} />;
+}
 
 const useStyles = themedStyles(palette => ({
   display: { minHeight: size.field },

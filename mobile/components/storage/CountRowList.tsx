@@ -10,12 +10,16 @@ import {
   type ReactElement,
 } from 'react';
 import { List } from '@/components/layout/List';
+import { useCurrentRow } from '@/hooks/useCountRun';
+import type { CountRun } from '@/stores/countRun';
+import { CountRowCard, type RowWords } from './CountRowCard';
 
-interface Props {
-  rows: readonly CountRow[];
-  /** The row to keep in sight, or -1. */
-  currentIndex: number;
-  draw: (index: number) => ReactElement | undefined;
+interface Props<Row extends CountRow> {
+  run: CountRun<Row>;
+  rows: readonly Row[];
+  /** Those that match the search. */
+  shown: readonly Row[];
+  wordsOf(row: Row): RowWords;
 }
 
 /** Farther than this, rows have not been measured and the list must seek. */
@@ -25,7 +29,9 @@ const SCROLL_AFTER_MS = 150;
 /** No saved text can hold it. */
 const BETWEEN_KEYS = '\0';
 
-const DrawRow = createContext<Props['draw']>(() => undefined);
+const DrawRow = createContext<(index: number) => ReactElement | undefined>(
+  () => undefined
+);
 
 const Cell = ({ index }: { index: number }) => use(DrawRow)(index);
 
@@ -33,13 +39,20 @@ const Cell = ({ index }: { index: number }) => use(DrawRow)(index);
  * The list is laid out again only when rows come or go. A save reaches its row
  * through the context, so it costs the same however long the list is.
  */
-export function CountRowList({ rows, currentIndex, draw }: Props) {
+export function CountRowList<Row extends CountRow>({
+  run,
+  rows,
+  shown,
+  wordsOf,
+}: Props<Row>) {
+  const current = useCurrentRow(run, rows);
+  const currentIndex = current ? shown.indexOf(current) : -1;
   const ref = useRef<FlashListRef<string>>(null);
   const lastIndex = useRef(0);
   const [isLoaded, setIsLoaded] = useState(false);
   const keys = useMemo(
-    () => rows.map(row => row.key).join(BETWEEN_KEYS),
-    [rows]
+    () => shown.map(row => row.key).join(BETWEEN_KEYS),
+    [shown]
   );
   const list = useMemo(
     () => (
@@ -68,6 +81,20 @@ export function CountRowList({ rows, currentIndex, draw }: Props) {
     }, SCROLL_AFTER_MS);
     return () => clearTimeout(timer);
   }, [currentIndex, isLoaded]);
+
+  function draw(index: number) {
+    const row = shown[index];
+    return (
+      row && (
+        <CountRowCard
+          row={row}
+          isCurrent={row === current}
+          run={run}
+          wordsOf={wordsOf}
+        />
+      )
+    );
+  }
 
   return <DrawRow value={draw}>{list}</DrawRow>;
 }

@@ -12,7 +12,7 @@ import { SearchBox } from '@/components/ui/SearchBox';
 import { useKeyboardOpen } from '@/hooks/useKeyboardOpen';
 import type { CountRun, Typed } from '@/stores/countRun';
 import { CountPanel, type RowControls } from './CountPanel';
-import { CountRowCard, type RowWords } from './CountRowCard';
+import type { RowWords } from './CountRowCard';
 import { CountRowList } from './CountRowList';
 
 interface Props<Item extends CountRow> {
@@ -44,7 +44,6 @@ export function CountRunLayout<Item extends CountRow>({
   children,
 }: Props<Item>) {
   const { t } = useTranslation();
-  const key = useStore(run.store, state => state.key);
   const search = useStore(run.store, state => state.search);
   const [isSearching, setIsSearching] = useState(false);
   const isKeyboardOpen = useKeyboardOpen();
@@ -53,23 +52,6 @@ export function CountRunLayout<Item extends CountRow>({
     return typed ? rows.filter(row => matches(row.plant.searchKey)) : rows;
   };
   const shown = matching(search);
-  // With no match, a number must not land on a row that is out of sight.
-  const current = shown.length > 0 ? run.rowOf(rows, key) : undefined;
-
-  function draw(index: number) {
-    const row = shown[index];
-    return (
-      row && (
-        <CountRowCard
-          row={row}
-          isCurrent={row === current}
-          run={run}
-          wordsOf={wordsOf}
-        />
-      )
-    );
-  }
-
   const hasRows = rows.length > 0;
   return (
     <Screen
@@ -118,16 +100,12 @@ export function CountRunLayout<Item extends CountRow>({
       footer={
         !isKeyboardOpen &&
         shown.length > 0 && (
-          <CountPanel run={run} row={current} controlsOf={controlsOf} />
+          <CountPanel run={run} rows={rows} controlsOf={controlsOf} />
         )
       }
     >
       {shown.length > 0 ? (
-        <CountRowList
-          rows={shown}
-          currentIndex={current ? shown.indexOf(current) : -1}
-          draw={draw}
-        />
+        <CountRowList run={run} rows={rows} shown={shown} wordsOf={wordsOf} />
       ) : hasRows ? (
         <NothingHere icon="search" title={t('counting.noMatch')} />
       ) : (
