@@ -93,4 +93,14 @@ test('the commands are the same program, and a workbook goes out and in', async 
   expect(await iris.get('/varieties', { q: 'packed row' })).toMatchObject({
     count: 1,
   });
+
+  await server.stop();
+  await run(['backup', 'backup.tgz']);
+  const elsewhere = { DATA_DIR: 'restored' };
+  await run(['restore', 'backup.tgz'], elsewhere);
+  const restored = await (await serve([], elsewhere)).signIn(email);
+  const { records } = await restored.get('/sync/records');
+  expect(records.filter(({ type }) => type === 'plant')).toHaveLength(
+    added.plant
+  );
 });
