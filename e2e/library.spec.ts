@@ -9,11 +9,12 @@ import { goOffline, openSignedIn } from './support/signIn';
 const button = (page, name) => page.getByRole('button', { name });
 const search = (page, text) => page.getByLabel('Search the Library').fill(text);
 
-test('acceptance 1: a guest searches "cafe", and adding asks them to sign in', async ({
+test('acceptance check 1: a guest searches "cafe", and adding asks them to sign in', async ({
   page,
   server,
 }) => {
   const { count } = await server.guest.get('/varieties', { q: 'cafe' });
+  expect(count).toBeGreaterThan(0);
   await page.goto('/');
   await search(page, 'cafe');
   await expect(page.getByText(new RegExp(`^${count} variet`))).toBeVisible();
@@ -32,7 +33,7 @@ test('acceptance 1: a guest searches "cafe", and adding asks them to sign in', a
   await expectAccessible(page);
 });
 
-test('acceptance 2: with form = ball, the count equals the rows listed', async ({
+test('acceptance check 2: with form = ball, the count equals the rows listed', async ({
   page,
 }) => {
   await page.goto('/library');
@@ -51,25 +52,27 @@ test('acceptance 2: with form = ball, the count equals the rows listed', async (
   expect(count).toBeGreaterThan(50);
 
   const rows = new Set<string>();
+  const drawn = page.getByTestId('variety').filter({ visible: true });
+  async function scrollOn() {
+    for (const row of await drawn.allInnerTexts()) rows.add(row);
+    await page.mouse.wheel(0, 500);
+    return rows.size;
+  }
+  await expect(page.getByRole('dialog')).toBeHidden();
   await page.mouse.move(200, 500);
   await expect
-    .poll(
-      async () => {
-        for (const row of await page.getByTestId('variety').allInnerTexts()) {
-          if (row.includes('Ball')) rows.add(row);
-        }
-        await page.mouse.wheel(0, 500);
-        return rows.size;
-      },
-      { intervals: [150], timeout: 60_000 }
-    )
-    .toBe(count);
+    .poll(scrollOn, { intervals: [150], timeout: 60_000 })
+    .toBeGreaterThanOrEqual(count);
+  // No further page is on its way.
+  await expect(page.getByRole('progressbar')).toHaveCount(0);
+  expect(await scrollOn()).toBe(count);
+  expect([...rows].filter(row => !row.includes('Ball'))).toEqual([]);
   await expect(
     page.getByText(`${count} varieties`, { exact: true })
   ).toBeVisible();
 });
 
-test('acceptance 3: a variety that nobody sells says so', async ({
+test('acceptance check 3: a variety that nobody sells says so', async ({
   page,
   server,
 }) => {

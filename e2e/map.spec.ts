@@ -113,7 +113,7 @@ test('a grower draws a bed, plants it, drags and reshapes', async ({
   await expect.poll(flowers).toEqual([]);
 });
 
-test('check 5: the 51st flower shows the upgrade sheet and is not saved', async ({
+test('acceptance check 5: the 51st flower shows the upgrade sheet and is not saved', async ({
   page,
   server,
   account,
@@ -137,7 +137,7 @@ test('check 5: the 51st flower shows the upgrade sheet and is not saved', async 
   expect(await saved(server, account, 'placement')()).toHaveLength(50);
 });
 
-test('check 7: in Walk mode a drag moves no flower, and a tap opens it', async ({
+test('acceptance check 7: in Walk mode a drag moves no flower, and a tap opens it', async ({
   page,
   server,
   account,

@@ -142,6 +142,7 @@ test('acceptance check 10: a wishlisted variety brings one e-mail over SMTP, and
 
     await seller.post('/listings', { ...OFFER, varietyId });
     await server.sweep('wishlist');
+    await server.services.mail.deliver();
     expect(inbox).toHaveLength(1);
 
     const [listingLink, unsubscribeLink] = inbox[0].match(/http:\S+/g);

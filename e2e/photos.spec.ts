@@ -12,7 +12,7 @@ import { goOffline, openSignedIn } from './support/signIn';
 
 const button = (page, name) => page.getByRole('button', { name, exact: true });
 
-test('acceptance 4: a new plant shows its placeholder until a photo of it is taken', async ({
+test('acceptance check 4: a new plant shows its placeholder until a photo of it is taken', async ({
   page,
   account,
 }) => {
@@ -29,7 +29,9 @@ test('acceptance 4: a new plant shows its placeholder until a photo of it is tak
   await form.getByLabel('Planted', { exact: true }).fill('2026-05-10');
   await form.getByLabel('First bloom', { exact: true }).fill('2026-08-01');
   await button(form, 'Save').click();
-  await expect(page.getByRole('main')).toContainText('Aug 1, 2026');
+  await expect(page.getByRole('main')).toContainText(
+    /May 10, 2026.*Aug 1, 2026/
+  );
   await button(page, 'Back').click();
   await expect(tile.locator('svg')).toBeVisible();
   await expect(tile.locator('img')).toHaveCount(0);

@@ -41,7 +41,7 @@ const filesOnDevice = page =>
       })
   );
 
-test('acceptance 12: in airplane mode a photo is queued, and uploads on reconnect', async ({
+test('acceptance check 12: in airplane mode a photo is queued, and uploads on reconnect', async ({
   page,
   server,
   account,

@@ -2,23 +2,11 @@ import {
   sampleSheet,
   sheetForm,
 } from '@dahlia/server/sheets/testing/sheetCalls';
-import type { Page } from '@playwright/test';
 import readXlsxFile from 'read-excel-file/node';
 import { expect, test } from './support/fixtures';
 import { addRecord, gardenOnServer } from './support/garden';
+import { chooseSheet } from './support/sheets';
 import { openSignedIn } from './support/signIn';
-
-async function choose(page: Page, button: string, contents: string | Buffer) {
-  const chooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: button }).last().click();
-  await (
-    await chooser
-  ).setFiles({
-    name: 'dahlias.csv',
-    mimeType: 'text/csv',
-    buffer: Buffer.from(contents),
-  });
-}
 
 test('a grower previews a sheet, answers its questions, imports it and undoes that', async ({
   page,
@@ -27,12 +15,11 @@ test('a grower previews a sheet, answers its questions, imports it and undoes th
 }) => {
   await server.joinGardenPlus(account);
   await openSignedIn(page, account, '/import');
-  await choose(page, 'Choose a file', Buffer.from([0xff, 0xd8, 0xff, 0]));
+  await chooseSheet(page, Buffer.from([0xff, 0xd8, 0xff, 0]));
   await expect(page.getByText('This file is not a spreadsheet')).toBeVisible();
 
-  await choose(
+  await chooseSheet(
     page,
-    'Choose a file',
     'Name,Planted,Tubers,First bloom\nCornell Bronze,5/6/25,3,\nOld Red,1/6/25,2,soon'
   );
   await expect(page.getByText('"soon" is not a full date')).toBeVisible();
