@@ -1,0 +1,175 @@
+import { PLACE, type Scene } from './scene';
+
+type Words = string | RegExp;
+
+export interface Visit {
+  /** The grower, unless it says otherwise. The buyer has a free, empty garden. */
+  as?: 'guest' | 'buyer' | 'moderator';
+  params?: (scene: Scene) => Record<string, string>;
+  /** Text that proves the screen has drawn its data. */
+  shows: Words;
+  /** Its sheets and further views, in turn. */
+  opens?: { taps: Words[]; shows: Words }[];
+}
+
+const plant = ({ plantId }: Scene) => ({ plantId });
+const listing = ({ listingId }: Scene) => ({ listingId });
+const place = () => ({ place: PLACE });
+const BISHOP = 'Bishop of Llandaff';
+
+/** How to see each route with something on it. A route without an entry fails. */
+export const VISITS: Record<string, Visit | Visit[]> = {
+  Library: {
+    as: 'guest',
+    shows: /\d varieties/,
+    opens: [{ taps: ['Filters'], shows: 'For sale now' }],
+  },
+  Variety: {
+    params: ({ varietyId }) => ({ varietyId }),
+    shows: '$12.50',
+    opens: [{ taps: ['Contribute photo'], shows: 'A moderator looks' }],
+  },
+  Garden: [
+    {
+      shows: 'Stored',
+      opens: [
+        { taps: ['Sort and filter'], shows: 'Sort by' },
+        { taps: ['Select plants', 'Select all'], shows: /\d selected/ },
+      ],
+    },
+    { as: 'buyer', shows: 'Add your first dahlia' },
+    {
+      as: 'guest',
+      shows: 'Keep your dahlias here',
+      opens: [{ taps: ['Sign in'], shows: 'E-mail address' }],
+    },
+  ],
+  AddPlants: {
+    shows: 'Add a name of your own',
+    opens: [{ taps: ['Add a name of your own'], shows: 'Only the name' }],
+  },
+  EditGarden: {
+    shows: 'Drag a handle',
+    opens: [{ taps: ['Save planting list as PDF'], shows: 'Save as PDF' }],
+  },
+  Plant: {
+    params: plant,
+    shows: 'Needs a second stake',
+    opens: [
+      { taps: [/^Edit planting/], shows: 'What and when' },
+      { taps: ['Log a dig'], shows: 'Tubers counted' },
+      { taps: ['Plant actions'], shows: 'Rename or edit' },
+    ],
+  },
+  StartSeason: { shows: /of \d+ selected/ },
+  BloomWalk: { shows: /still to bloom/ },
+  SeasonSummary: { shows: 'First blooms by month' },
+  Camera: { shows: 'Photos are saved at once' },
+  Gallery: { shows: 'August 2026' },
+
+  Crosses: { shows: /×/ },
+  Cross: {
+    params: ({ crossId }) => ({ crossId }),
+    shows: 'Pods and seed',
+    opens: [
+      { taps: ['Add sowing'], shows: 'Date sown' },
+      { taps: ['Add seedlings'], shows: 'First grown' },
+    ],
+  },
+  CrossEditor: {
+    shows: 'Seed parent',
+    opens: [{ taps: [/^Seed parent:/], shows: 'Recently used' }],
+  },
+  Seedlings: { params: () => ({ year: '2026' }), shows: /26-\d/ },
+  Seedling: {
+    params: ({ seedlingId }) => ({ seedlingId }),
+    shows: 'Parentage and crosses',
+    opens: [{ taps: ['Add a dated verdict'], shows: 'Another reason' }],
+  },
+  NewSeedling: { as: 'buyer', shows: '20 of your 20' },
+  JudgingWalk: {
+    shows: /judged today/,
+    opens: [{ taps: ['Watch'], shows: 'Add reason' }],
+  },
+  Pedigree: {
+    params: ({ seedlingId }) => ({ kind: 'seedling', id: seedlingId }),
+    shows: 'Pollen',
+  },
+  BestParents: { shows: /kept of/ },
+
+  Stock: {
+    params: plant,
+    shows: 'History',
+    opens: [{ taps: ['Add entry'], shows: 'What happened' }],
+  },
+  DigLog: {
+    shows: /of \d+ dug/,
+    opens: [{ taps: [/Change$/], shows: 'Packing' }],
+  },
+  Divide: { shows: /of \d+ divided/ },
+  Storage: [
+    { shows: 'By variety' },
+    {
+      as: 'buyer',
+      shows: 'part of Garden+',
+      opens: [{ taps: ['Upgrade to Garden+'], shows: 'Join Garden+' }],
+    },
+  ],
+  StoragePlace: { params: place, shows: 'Check this place' },
+  WinterCheck: { params: place, shows: /of \d+ checked/ },
+  Stocktake: { params: place, shows: /of \d+ counted/ },
+  StorageInsights: { shows: 'Tubers by season' },
+  Cuttings: {
+    shows: 'New round',
+    opens: [
+      { taps: ['2026'], shows: '% rooted' },
+      { taps: [/Round 1/], shows: 'Tubers potted up' },
+    ],
+  },
+  Import: { shows: 'Bring your spreadsheet' },
+  Export: { shows: 'in one workbook' },
+
+  Map: {
+    shows: /1 square/,
+    opens: [
+      { taps: ['Add flower'], shows: 'From my wishlist' },
+      { taps: ['Show as a list'], shows: /\d flowers/ },
+    ],
+  },
+  Wishlist: { shows: 'We e-mail you' },
+
+  Market: { as: 'buyer', shows: BISHOP },
+  Listing: { as: 'buyer', params: listing, shows: 'visible eye' },
+  ListingEditor: { params: listing, shows: 'You receive' },
+  OwnListings: { shows: BISHOP },
+  Checkout: { as: 'buyer', params: listing, shows: 'Total' },
+  Orders: { as: 'buyer', shows: 'Disputed' },
+  Order: [
+    {
+      params: ({ orders }) => ({ orderId: orders.paid }),
+      shows: 'Order confirmed',
+      opens: [{ taps: ['Cancel order'], shows: 'Cancel this order?' }],
+    },
+    {
+      as: 'buyer',
+      params: ({ orders }) => ({ orderId: orders.received }),
+      shows: 'true to name',
+    },
+  ],
+  Storefront: {
+    as: 'guest',
+    params: ({ grower }) => ({ sellerId: grower.user.id }),
+    shows: BISHOP,
+  },
+  Payouts: { shows: 'Waiting to be sent' },
+  BlockedUsers: { as: 'moderator', shows: 'Hillside' },
+
+  Account: {
+    shows: 'Hillside',
+    opens: [{ taps: ['Edit profile'], shows: 'Display name' }],
+  },
+  Membership: { as: 'buyer', shows: 'Join Garden+' },
+  Moderation: { as: 'moderator', shows: 'arrived frozen' },
+  UnsentWork: { shows: 'Everything is sent' },
+  DeleteAccount: { shows: 'Everything goes with it' },
+};
