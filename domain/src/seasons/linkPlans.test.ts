@@ -76,3 +76,28 @@ test('undoing the dig frees the plan again', () => {
   save(...undoOf(garden, dig({ yieldCount: 10 })));
   expect(stock()).toMatchObject({ planned: 0, overPromised: 0 });
 });
+
+test.each([
+  ['divided', { count: 1, unit: 'clump', tubers: 6 }, false],
+  ['divided', { count: 1, unit: 'clump', tubers: 6 }, true],
+  ['received', { count: 6 }, false],
+])(
+  'what is %s on the day of an earlier plan is there for it',
+  (kind, entry, fromStore) => {
+    dig({ form: 'wholeClump' });
+    plan(4, { plantedOn: TODAY, fromStore });
+    const revisions = move({ kind, ...entry });
+    expect(stock()).toMatchObject({ tubers: 2, stored: 2 });
+    expect(stock().history.filter(line => line.short)).toEqual([]);
+    save(...undoOf(garden, revisions));
+    expect(stock()).toMatchObject({ tubers: 0, clumps: 1 });
+  }
+);
+
+test('a division never goes ahead of a recount of its day', () => {
+  dig({ form: 'wholeClump' });
+  plan(4, { plantedOn: TODAY, fromStore: true });
+  move({ kind: 'recount', count: 1 });
+  move({ kind: 'divided', count: 1, unit: 'clump', tubers: 6 });
+  expect(stock().tubers).toBe(7);
+});

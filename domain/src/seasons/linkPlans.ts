@@ -1,5 +1,7 @@
 import { fieldsByName } from '../records/record';
 import { find, linkedTo, type GardenView } from '../records/view';
+import { justBefore } from '../stock/events';
+import { stockOf } from '../stock/stock';
 import { draftEdit } from '../sync/draftEdit';
 import { update, type Change } from '../sync/edit';
 import { canDraw, presetFromStore } from './planting';
@@ -39,7 +41,40 @@ export const plantsStocked = (
     })
   );
 
-/** An action's changes, followed by those of `linkPlans`. */
+/**
+ * Within a day, entries count in the order that they were made. So a clump
+ * divided, or stock received, on the day of a planting saved earlier would come
+ * too late for it. Such a new entry is put just ahead of that planting.
+ */
+function aheadOfPlanting(
+  before: GardenView,
+  after: GardenView,
+  change: Change
+): Change {
+  const move = find(after, 'stockMove', change.id);
+  if (!move || before.lookUp(move.id) || change.fields?.createdAt)
+    return change;
+  const { plantId, on, kind, unit } = move.fields;
+  if (kind !== 'divided' && kind !== 'received') return change;
+  const day = stockOf(after, plantId, on).history.filter(
+    line => line.on === on
+  );
+  const entry = day.pop();
+  if (entry?.key !== move.id || entry.short > 0) return change;
+  // It passes only plantings: a recount would wipe it out.
+  const lastOther = day.map(line => line.kind !== 'planted').lastIndexOf(true);
+  const brought = kind === 'divided' ? 'tuber' : unit;
+  const waiting = day
+    .slice(lastOther + 1)
+    .find(
+      line => line.kind === 'planted' && line.unit === brought && line.short > 0
+    );
+  if (!waiting) return change;
+  const createdAt = justBefore(waiting.record);
+  return { ...change, fields: { ...change.fields, createdAt } };
+}
+
+/** An action's changes, and what lets earlier plans draw on the stock it brings. */
 export function withPlansLinked(
   garden: GardenView,
   changes: Change[],
@@ -48,5 +83,11 @@ export function withPlansLinked(
   const plantIds = [...plantsStocked(garden, changes)];
   if (plantIds.length === 0) return changes;
   const after = draftEdit(garden, { id: '', at, changes });
-  return [...changes, ...plantIds.flatMap(id => linkPlans(garden, after, id))];
+  const links = plantIds.flatMap(id => linkPlans(garden, after, id));
+  const linked =
+    links.length > 0 ? draftEdit(after, { id: '', at, changes: links }) : after;
+  return [
+    ...changes.map(change => aheadOfPlanting(garden, linked, change)),
+    ...links,
+  ];
 }

@@ -60,6 +60,10 @@ export const byCreation = (a: GardenRecord, b: GardenRecord): number =>
   compareText(a.fields.createdAt, b.fields.createdAt) ||
   compareText(a.id, b.id);
 
+/** The `createdAt` that puts an entry just ahead of this one, within their day. */
+export const justBefore = ({ fields }: GardenRecord): string =>
+  new Date(Date.parse(fields.createdAt) - 1).toISOString();
+
 /** The same records give the same order, whichever way they arrived. */
 export const eventsOf = (records: readonly GardenRecord[]): StockEvent[] =>
   records

@@ -3,6 +3,7 @@ import { derivedId } from '../common/ids';
 import type { StockMove } from '../records/record';
 import { find, type GardenView } from '../records/view';
 import { carryOverMoves } from '../stock/carryOver';
+import { justBefore } from '../stock/events';
 import type { DropLine, HistoryLine, MoveLine } from '../stock/history';
 import { countOf, lotsAt, type StockUnit } from '../stock/lots';
 import { stockOf, type Stock } from '../stock/stock';
@@ -77,7 +78,7 @@ export function shortfallRemedy(garden: GardenView, line: HistoryLine): Remedy {
     }
     if (kind === 'moved') return lower(record, short);
   }
-  const { plantId, createdAt } = line.record.fields;
+  const { plantId } = line.record.fields;
   const id = derivedId('shortfall', line.record.id, line.on);
   const receipt = add('stockMove', id, {
     plantId,
@@ -86,7 +87,7 @@ export function shortfallRemedy(garden: GardenView, line: HistoryLine): Remedy {
     unit: unitOf(line),
     count: line.short + (find(garden, 'stockMove', id)?.fields.count ?? 0),
     // Within its day it has to come before the entry that needs it.
-    createdAt: new Date(Date.parse(createdAt) - 1).toISOString(),
+    createdAt: justBefore(line.record),
   });
   return { kind: 'addMissing', count: line.short, changes: [receipt] };
 }
