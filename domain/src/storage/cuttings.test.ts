@@ -58,6 +58,17 @@ test('tubers potted up in the stock history are not taken again by a round', () 
   expect(stock().stored).toBe(3);
 });
 
+test('deleting a round leaves potted the tubers that a later one was cut from', () => {
+  const [first, second, third] = [1, 2, 3].map(() => garden.newId());
+  save(first, { taken: 4, potted: 2 });
+  save(second, { taken: 6 });
+  save(third, { potted: 3 });
+  for (const id of [third, first]) {
+    garden.edit(...removeRound(garden, garden.lookUp(id)));
+  }
+  expect([stock().stored, valuesOfRound(garden, key).potted]).toEqual([3, 2]);
+});
+
 test.each([
   [1, true, 3],
   [2, true, 3],

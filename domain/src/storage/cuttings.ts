@@ -111,8 +111,10 @@ export function saveRound(
   ];
 }
 
+/** Its potting goes too, unless a later round was cut from those tubers. */
 export function removeRound(garden: GardenView, round: CuttingRound): Change[] {
-  const potting = pottingOf(garden, round.id);
+  const isLast = nextRound(garden, round.fields) === round.fields.round + 1;
+  const potting = isLast && pottingOf(garden, round.id);
   return [
     remove(round),
     ...(potting ? [remove(potting)] : []),
