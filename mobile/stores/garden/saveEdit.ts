@@ -14,8 +14,13 @@ import { showToast } from '../toasts';
 import { openGarden } from './openGarden';
 import type { NewEdit } from './replica';
 
+interface BuiltEdit extends NewEdit {
+  /** An undo only puts back what was, so it links no planting to the store. */
+  isUndo?: boolean;
+}
+
 /** As a function, it is built from the garden after every earlier edit. */
-export type EditToSave = NewEdit | ((garden: Garden) => NewEdit);
+export type EditToSave = BuiltEdit | ((garden: Garden) => BuiltEdit);
 
 export interface SavedEdit {
   label: string;
@@ -38,9 +43,11 @@ export async function saveEdit(edit: EditToSave): Promise<SavedEdit | null> {
   if (!open) return null;
   let label = '';
   const build = (garden: Garden): NewEdit => {
-    const built = typeof edit === 'function' ? edit(garden) : edit;
+    const { isUndo, ...built } =
+      typeof edit === 'function' ? edit(garden) : edit;
     label = built.label;
     const changes = built.changes.filter(changesSomething);
+    if (isUndo) return { ...built, changes };
     const now = new Date().toISOString();
     return { ...built, changes: withPlansLinked(garden, changes, now) };
   };
@@ -90,6 +97,7 @@ async function undoEdit(label: string, revisions: Revision[]): Promise<void> {
   const undone = await saveOrSayWhy(garden => ({
     label: t('sync.undoOf', { label }),
     changes: undoOf(garden, revisions),
+    isUndo: true,
   }));
   if (!undone) return;
   showToast(t(undone.revisions.length > 0 ? 'sync.undone' : 'sync.keptSince'));
