@@ -6,7 +6,8 @@ import { useGardenState, type GardenState } from '@/stores/garden/gardenState';
 
 /**
  * A part of the garden's state. A covered screen is not drawn again until it
- * comes back, so a save costs only what is in sight. `pick` must be stable.
+ * comes back, so a save costs only what is in sight. `pick` must be stable,
+ * and give the same value for the same state.
  */
 export function useGardenPart<Part>(pick: (state: GardenState) => Part): Part {
   const navigation = use(NavigationContext);
@@ -14,7 +15,9 @@ export function useGardenPart<Part>(pick: (state: GardenState) => Part): Part {
   const part = pick(useGardenState.getState());
   // Plain state, where the store's own hook would draw at once: this way a
   // save and what follows it, such as a sheet closing, are drawn together.
-  const [, setSeen] = useState(part);
+  const [seen, setSeen] = useState(part);
+  // Or a part that went back to the value last seen would not be drawn again.
+  if (seen !== part) setSeen(part);
   useEffect(() => {
     const see = () => setSeen(pick(useGardenState.getState()));
     const catchUp = () => {
@@ -24,7 +27,10 @@ export function useGardenPart<Part>(pick: (state: GardenState) => Part): Part {
     };
     catchUp();
     const stops = [
-      useGardenState.subscribe(catchUp),
+      // No screen, even a covered one, keeps the garden of an account that left.
+      useGardenState.subscribe(({ phase }, earlier) =>
+        earlier.phase === 'open' && phase !== 'open' ? see() : catchUp()
+      ),
       navigation?.addListener('focus', catchUp),
     ];
     return () => stops.forEach(stop => stop?.());
