@@ -1,8 +1,16 @@
 import type { Garden } from '@dahlia/domain/records/view';
 import { NavigationContext } from '@react-navigation/native';
-import { startTransition, use, useEffect, useState } from 'react';
-import { IsLaterContext } from '@/components/layout/Later';
+import {
+  createContext,
+  startTransition,
+  use,
+  useEffect,
+  useState,
+} from 'react';
 import { useGardenState, type GardenState } from '@/stores/garden/gardenState';
+
+/** True inside `Later`, where a change may wait for more urgent drawing. */
+export const IsLaterContext = createContext(false);
 
 /**
  * A part of the garden's state. A covered screen is not drawn again until it

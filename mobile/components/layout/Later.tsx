@@ -1,6 +1,5 @@
-import { createContext, useDeferredValue, type ReactNode } from 'react';
-
-export const IsLaterContext = createContext(false);
+import { useDeferredValue, type ReactNode } from 'react';
+import { IsLaterContext } from '@/hooks/useGarden';
 
 /** For what lies below the first screenful: it is drawn after the rest shows. */
 export function Later({ children }: { children: ReactNode }) {
