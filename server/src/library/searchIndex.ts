@@ -27,10 +27,12 @@ function changedSince(db: Database, revision: number) {
   const columns = SEARCHED.map(
     name => sql`${varieties[name]} as ${sql.identifier(name)}`
   );
+  // In order, so that rows lie in memory as a search will read them.
   return asOneValue<Searched>(
     db,
     sql`select ${sql.join(columns, sql`, `)} from ${varieties}
-      where ${varieties.revision} > ${revision}`
+      where ${varieties.revision} > ${revision}`,
+    sql`"nameSort"`
   );
 }
 
