@@ -139,3 +139,42 @@ test.each([0, 1])(
     await expectAllToHold(api, grower, phones, before);
   }
 );
+
+test('edits from a clock that is far ahead keep their place when sent again', async () => {
+  const old = await scratchApi({ env });
+  const client = await old.signIn();
+  const grower = { id: client.user.id, client };
+  const phones = [1, 2].map(
+    seed => new SimulatedPhone(old, grower, new Chance(seed))
+  );
+  const [fast, desk] = phones;
+  const ids = [randomUUID(), randomUUID()].sort();
+  const [shared, own] = ids;
+  const set = (id, fields) => garden => [update(garden.lookUp(id), fields)];
+  await save(old, desk, () => ids.map(id => add('plant', id, { label: id })));
+  const file = scratchFile();
+  await backUp(old.services, file);
+
+  fast.clockError = 400 * DAY_MS;
+  await fast.sync();
+  for (const notes of ['Swap', 'Shop', 'Club'])
+    await fast.replica.save(
+      garden => ({ label: '', changes: set(own, { notes })(garden) }),
+      RULES
+    );
+  await save(old, fast, set(shared, { label: 'Second', notes: 'Short' }));
+  await desk.sync();
+  await save(old, desk, set(shared, { label: 'Third' }));
+  fast.clockError = 0;
+  await fast.restart();
+  await save(old, fast, set(shared, { notes: 'Tall' }));
+  await desk.sync();
+  const before = recordsOf(desk.replica.garden);
+  expect(before).toMatchObject([
+    { fields: { label: 'Third', notes: 'Tall' } },
+    { fields: { notes: 'Club' } },
+  ]);
+
+  const api = await loseTheServer(file, grower, phones);
+  await expectAllToHold(api, grower, phones, before);
+});

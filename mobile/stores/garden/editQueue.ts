@@ -1,7 +1,7 @@
 import type { Problem } from '@dahlia/domain/common/refusal';
 import type { Variety } from '@dahlia/domain/library/variety';
 import type { Edit } from '@dahlia/domain/sync/edit';
-import { stampOf } from '@dahlia/domain/sync/stamps';
+import { datedBy, stampOf } from '@dahlia/domain/sync/stamps';
 import type { KeyValueStore } from './ports';
 
 const KEEP_SENT_MS = 30 * 86_400_000;
@@ -74,13 +74,21 @@ export class EditQueue {
   }
 
   /** Sets aside edits that the server holds, in case it is ever restored. */
-  async settle(entries: QueuedEdit[], now: number): Promise<void> {
-    const [first] = entries;
-    if (!first) return;
+  async settle(
+    entries: QueuedEdit[],
+    now: number,
+    latestEditAt: number
+  ): Promise<void> {
+    if (entries.length === 0) return;
+    // A millisecond apart, so that they keep their order.
+    const firstBy = latestEditAt - (entries.length - 1);
     await this.store.write(
-      entries.map(entry => [
+      entries.map((entry, index) => [
         `${this.prefix}sent/${now}/${entry.edit.id}`,
-        JSON.stringify(entry),
+        JSON.stringify({
+          ...entry,
+          edit: datedBy(entry.edit, firstBy + index),
+        }),
       ])
     );
     await this.discard(entries);

@@ -124,7 +124,11 @@ export class Replica {
       if (pulled.cursor === this.cursor && accepted.length === 0) return;
       const arrivals = await this.confirmed.save(pulled);
       try {
-        await this.queue.settle(accepted, this.ports.now());
+        await this.queue.settle(
+          accepted,
+          this.ports.now(),
+          pulled.latestEditAt
+        );
       } finally {
         this.rebuild(arrivals, !wasFilled);
         this.ports.onStored();
