@@ -8,6 +8,7 @@ import {
   users,
 } from '../accounts/tables';
 import { appleNonces } from '../apple/tables';
+import type { Database } from '../db/database';
 import { queuedMail } from '../mail/tables';
 import { distrustOpenOrders } from '../market/catchUp';
 import { askForAudit } from '../market/strayPayments';
@@ -22,6 +23,15 @@ export interface Aftermath {
   openOrders: number;
   /** Addresses of deleted accounts that came back for their open orders. */
   revived: string[];
+}
+
+/** Leaves out any that an earlier restore revived, which may be in use again. */
+export async function goneAccountIds(db: Database): Promise<string[]> {
+  const gone = await db
+    .select()
+    .from(deletedAccounts)
+    .except(db.select({ id: users.id }).from(users));
+  return gone.map(({ id }) => id);
 }
 
 async function deleteAgain(services: Services, ids: string[]) {

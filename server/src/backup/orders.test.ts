@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { add } from '@dahlia/domain/sync/edit';
 import { expect, test } from 'vitest';
+import { settleDue } from '../market/settle';
 import { DAY_MS, MINUTE_MS } from '../platform/clock';
 import { saveChanges } from '../testing/testEdits';
 import {
@@ -226,4 +227,24 @@ test('a charge that was refunded by hand is never paid out', async () => {
     transfers: [],
     refunds: [{ id: 're_1' }],
   });
+});
+
+test('an account that came back for its orders outlives the next restore', async () => {
+  const shop = await openShop();
+  const { api, buyer } = shop;
+  const { id } = buyer.user;
+  const bought = await shop.buy();
+  await shop.backUp();
+  await shop.take(bought, 'cancel');
+  await settleDue(api.services);
+  expect((await buyer.delete('/me')).statusCode).toBeLessThan(300);
+  await shop.restore();
+  expect(buyer.user.id).toBe(id);
+
+  await settleDue(api.services);
+  await saveChanges(buyer, add('plant', randomUUID(), { label: 'Since' }));
+  const file = scratchFile();
+  await backUp(api.services, file);
+  const { contents } = await restore(api.services, file, { replace: true });
+  expect(contents.accounts).toBe(3);
 });

@@ -1,10 +1,9 @@
-import { deletedAccounts } from '../accounts/tables';
 import type { Database } from '../db/database';
 import { othersAreConnected } from '../db/postgres';
 import type { Services } from '../platform/services';
 import { SetupError } from '../platform/setupError';
 import { saveSigningKey } from '../platform/signingKey';
-import { type Aftermath, settleIn } from './aftermath';
+import { type Aftermath, goneAccountIds, settleIn } from './aftermath';
 import { readArchive } from './archive';
 import { type Contents, contentsOf, inWords } from './contents';
 import {
@@ -125,12 +124,12 @@ export async function restore(
 
   const { local, ...report } = await services.db
     .transaction(async tx => {
-      const deleted = await tx.select().from(deletedAccounts);
+      const goneIds = await goneAccountIds(tx);
       const local = await rebuild(tx, services, file, checked);
       const aftermath = await settleIn(
         { ...services, db: tx },
         new Date(createdAt),
-        deleted.map(({ id }) => id)
+        goneIds
       );
       return { local, ...aftermath, contents: await contentsOf(tx) };
     })
