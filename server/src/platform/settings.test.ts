@@ -41,3 +41,15 @@ test.each([
   expect(read).toThrow(`${name} must`);
   expect(read).not.toThrow(value);
 });
+
+test('a live Stripe key is sent to no other address', () => {
+  const read = STRIPE_SECRET_KEY => () =>
+    readSettings({
+      ...PRODUCTION,
+      STRIPE_SECRET_KEY,
+      STRIPE_WEBHOOK_SECRET: 'whsec_example',
+      STRIPE_API_URL: 'https://mock.example',
+    });
+  expect(read('sk_live_example')).toThrow(/STRIPE_API_URL.*test key/);
+  expect(read('sk_test_example')).not.toThrow();
+});

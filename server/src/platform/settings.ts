@@ -114,6 +114,12 @@ function modeProblems(settings: Settings): string[] {
   return problems;
 }
 
+/** A live key goes to Stripe alone, so no mock's word can pass for a payment. */
+const stripeProblems = ({ STRIPE_API_URL, STRIPE_SECRET_KEY }: Settings) =>
+  STRIPE_API_URL && STRIPE_SECRET_KEY && !/^[sr]k_test_/.test(STRIPE_SECRET_KEY)
+    ? ['STRIPE_API_URL works only with a test key, which starts with sk_test_']
+    : [];
+
 const refuse = (problems: string[]) =>
   new SetupError(problems.map(problem => `${problem}.`).join('\n'));
 
@@ -137,7 +143,11 @@ export function readSettings(
     HOST: data.HOST ?? (lan ? '0.0.0.0' : '127.0.0.1'),
     DATA_DIR: path.resolve(data.DATA_DIR),
   };
-  const problems = [...modeProblems(settings), ...bucketProblems(settings)];
+  const problems = [
+    ...modeProblems(settings),
+    ...bucketProblems(settings),
+    ...stripeProblems(settings),
+  ];
   if (problems.length > 0) throw refuse(problems);
   return settings;
 }
