@@ -107,7 +107,11 @@ async function growWithHistory(
   return plantId;
 }
 
-export async function trade(server: TestServer, seller: Account, subject: object) {
+export async function trade(
+  server: TestServer,
+  seller: Account,
+  subject: object
+) {
   const [buyer, moderator] = [await server.signIn(), await server.signIn()];
   await buyer.patch('/me', { displayName: 'Allotment Nine', state: 'OR' });
   await server.services.db

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import type { Judgment } from '@dahlia/domain/breeding/verdicts';
 import type { VerdictValue } from '@dahlia/domain/records/breeding';
 import { useTranslation } from 'react-i18next';
@@ -17,7 +18,10 @@ interface Props {
 }
 
 /** Keep, watch and cull, large enough for a gloved thumb. */
-export function VerdictButtons({ value, onPress }: Props) {
+export const VerdictButtons = memo(function VerdictButtons({
+  value,
+  onPress,
+}: Props) {
   const { t } = useTranslation();
   const { tones } = usePalette();
   return (
@@ -43,7 +47,7 @@ export function VerdictButtons({ value, onPress }: Props) {
       })}
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: {

@@ -4,6 +4,7 @@ import type { Garden } from '@dahlia/domain/records/view';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { Row } from '@/components/layout/Row';
 import { Stack } from '@/components/layout/Stack';
 import { Button } from '@/components/ui/Button';
@@ -22,6 +23,7 @@ export function WalkFooter({ garden, walk }: Props) {
   const { t } = useTranslation();
   const [isExplaining, setExplaining] = useState(false);
   const { current, last } = walk;
+  const give = useLatestCallback(walk.give);
   const judged = findSeedling(garden, last?.id);
   return (
     <Stack gap="xs">
@@ -50,9 +52,7 @@ export function WalkFooter({ garden, walk }: Props) {
           />
         </Row>
       )}
-      {current && (
-        <VerdictButtons value={current.verdict} onPress={walk.give} />
-      )}
+      {current && <VerdictButtons value={current.verdict} onPress={give} />}
       {isExplaining && judged && (
         <VerdictSheet
           seedling={judged}

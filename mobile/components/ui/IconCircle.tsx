@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Tone } from '@/theme/palette';
 import { usePalette } from '@/theme/styles';
@@ -10,7 +11,11 @@ interface Props {
   size?: number;
 }
 
-export function IconCircle({ name, tone = 'action', size = 36 }: Props) {
+export const IconCircle = memo(function IconCircle({
+  name,
+  tone = 'action',
+  size = 36,
+}: Props) {
   const backgroundColor = usePalette().tones[tone].tint;
   return (
     <View
@@ -19,7 +24,7 @@ export function IconCircle({ name, tone = 'action', size = 36 }: Props) {
       <Icon name={name} tone={tone} size={2 * Math.round(size / 4)} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   circle: {

@@ -3,13 +3,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import type { ScreenProps } from '@/app/navigation/params';
-import { ChoiceField } from '@/components/forms/ChoiceField';
 import { Screen } from '@/components/layout/Screen';
 import { Stack } from '@/components/layout/Stack';
 import { SeedlingPortrait } from '@/components/seedlings/SeedlingPortrait';
 import { tallyBadges } from '@/components/seedlings/verdictBadge';
 import { WalkFooter } from '@/components/seedlings/WalkFooter';
 import { WalkJumpSheet } from '@/components/seedlings/WalkJumpSheet';
+import { WalkYears } from '@/components/seedlings/WalkYears';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { NothingHere } from '@/components/ui/NothingHere';
@@ -80,14 +80,7 @@ export default function JudgingWalkScreen({
             label={progress}
           />
           {years.length > 1 && (
-            <ChoiceField
-              hideLabel
-              scroll
-              label={t('judging.year')}
-              value={year}
-              onChange={walk.setYear}
-              options={years.map(value => ({ value, label: String(value) }))}
-            />
+            <WalkYears years={years} year={year} onChange={walk.setYear} />
           )}
         </Stack>
       }
