@@ -27,7 +27,7 @@ function hashOfInputs(): string {
     ...filesUnder('domain/src'),
     'package-lock.json',
     'scripts/buildServiceWorker.js',
-    'scripts/compressWeb.js',
+    'scripts/readyWebFiles.js',
   ];
   for (const file of files.sort())
     hash.update(`\0${file}\0`).update(readFileSync(file));

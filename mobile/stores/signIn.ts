@@ -16,7 +16,7 @@ import { openPrompt } from './prompts';
 
 const USER_KEY = 'signIn/user';
 /** A token lasts 90 days, so opening the app every 60 keeps it alive. */
-const RENEW_WITHIN_MS = 60 * DAY_MS;
+const RENEW_WITHIN_DAYS = 60;
 
 interface SignInState {
   /** False until the device has been read. */
@@ -95,7 +95,7 @@ export async function refreshSession(): Promise<void> {
   const { session } = useSignIn.getState();
   if (!session) return;
   const { exp = 0 } = jwtDecode(session.token);
-  if (exp * 1000 - Date.now() > RENEW_WITHIN_MS) {
+  if (exp * 1000 - Date.now() > RENEW_WITHIN_DAYS * DAY_MS) {
     return keepUser(await accountService.me());
   }
   const renewed = await accountService.renew();

@@ -1,5 +1,5 @@
 import { createContext, useContext } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type TextStyle, type ViewStyle } from 'react-native';
 import { palettes, type Palette, type Scheme } from './palette';
 
 export const SchemeContext = createContext<Scheme>('light');
@@ -18,4 +18,16 @@ export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   return function useStyles() {
     return stylesFor(useScheme());
   };
+}
+
+/** Makes each style once, on first use. The web turns these into classes. */
+export function stylesOnDemand<
+  Choices extends unknown[],
+  const Style extends ViewStyle | TextStyle,
+>(build: (...choices: Choices) => Style): (...choices: Choices) => Style {
+  const built: Record<string, Style> = {};
+  return (...choices) =>
+    (built[choices.join()] ??= StyleSheet.create({
+      style: build(...choices),
+    }).style);
 }

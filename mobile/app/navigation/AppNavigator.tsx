@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createStackNavigator } from '@react-navigation/stack';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
+import { Box } from '@/components/layout/Box';
 import { useIsWide } from '@/hooks/useIsWide';
 import { lazyScreen } from './lazyScreen';
 import { stackRoutes, tabRoutes } from './registry';
@@ -44,10 +45,10 @@ export function AppNavigator() {
         detachPreviousScreen,
       }}
       layout={({ children }) => (
-        <View style={styles.columns}>
+        <Box style={styles.columns}>
           {wide && <Sidebar />}
-          <View style={styles.fill}>{children}</View>
-        </View>
+          <Box style={styles.fill}>{children}</Box>
+        </Box>
       )}
     >
       <Stack.Screen name="Tabs" component={Tabs} />

@@ -1,6 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Box } from '@/components/layout/Box';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -22,7 +23,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
       onLayout={onLayout}
       style={[styles.bar, { paddingBottom: insets.bottom }]}
     >
-      <View role="tablist" style={styles.tabs}>
+      <Box role="tablist" style={styles.tabs}>
         {TAB_ITEMS.map(({ name, icon, chosenIcon }) => {
           const chosen = name === current;
           const ink = chosen ? 'action' : 'faint';
@@ -34,9 +35,9 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               onPress={() => navigation.navigate(name)}
               style={styles.tab}
             >
-              <View style={[styles.pill, chosen && styles.chosenPill]}>
+              <Box style={[styles.pill, chosen && styles.chosenPill]}>
                 <Icon name={chosen ? chosenIcon : icon} size={22} tone={ink} />
-              </View>
+              </Box>
               <Text
                 variant="caption"
                 tone={ink}
@@ -49,7 +50,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             </Touchable>
           );
         })}
-      </View>
+      </Box>
     </View>
   );
 }

@@ -1,5 +1,6 @@
 import { t } from 'i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Box } from '@/components/layout/Box';
 import { Rect, Svg } from '@/components/ui/svg';
 import { Row } from '@/components/layout/Row';
 import { Stack } from '@/components/layout/Stack';
@@ -46,7 +47,7 @@ export function BarChart({ bars, tone = 'action', max }: Props) {
                 (value === null ? t('common.blank') : formatCount(value))}
             </Text>
           </Row>
-          <View aria-hidden>
+          <Box aria-hidden>
             <Svg width="100%" height={HEIGHT}>
               <Rect {...SHAPE} width="100%" fill={palette.inset} />
               {!!value && (
@@ -57,7 +58,7 @@ export function BarChart({ bars, tone = 'action', max }: Props) {
                 />
               )}
             </Svg>
-          </View>
+          </Box>
           {!!detail && (
             <Text variant="caption" tone="faint">
               {detail}

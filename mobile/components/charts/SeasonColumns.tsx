@@ -1,4 +1,5 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Box } from '@/components/layout/Box';
 import { Line, Rect, Svg } from '@/components/ui/svg';
 import { Text } from '@/components/ui/Text';
 import { usePalette } from '@/theme/styles';
@@ -29,7 +30,7 @@ export function SeasonColumns({ columns, chosen }: Props) {
   const palette = usePalette();
   const most = Math.max(1, ...columns.map(column => column.value ?? 0));
   return (
-    <View role="list" style={styles.chart}>
+    <Box role="list" style={styles.chart}>
       {columns.map(({ year, value, figure, note }) => {
         const height =
           value === null ? UNKNOWN : Math.max(LEAST, (TALLEST * value) / most);
@@ -38,8 +39,8 @@ export function SeasonColumns({ columns, chosen }: Props) {
             ? { fill: 'none', stroke: palette.fieldBorder, strokeDasharray: 3 }
             : { fill: year === chosen ? palette.gold : palette.action };
         return (
-          <View key={year} accessible role="listitem" style={styles.column}>
-            <View style={{ height: TALLEST - height }} />
+          <Box key={year} accessible role="listitem" style={styles.column}>
+            <Box style={{ height: TALLEST - height }} />
             <Text variant="label" numberOfLines={1} center>
               {figure}
             </Text>
@@ -67,10 +68,10 @@ export function SeasonColumns({ columns, chosen }: Props) {
                 {note}
               </Text>
             )}
-          </View>
+          </Box>
         );
       })}
-    </View>
+    </Box>
   );
 }
 

@@ -1,6 +1,7 @@
 import { daysBetween, type Day } from '@dahlia/domain/common/days';
 import type { Season } from '@dahlia/domain/seasons/seasons';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Box } from '@/components/layout/Box';
 import { Circle, Line, Rect, Svg } from '@/components/ui/svg';
 import { Text } from '@/components/ui/Text';
 import { formatMonth } from '@/locales/format';
@@ -63,13 +64,13 @@ export function TimelineKey({ kind }: { kind: Milestone }) {
 
 export function TimelineMonths({ span }: { span: MonthSpan }) {
   return (
-    <View style={styles.months}>
+    <Box style={styles.months}>
       {monthsOf(span).map((month, index) => (
         <Text key={index} variant="caption" tone="faint" style={styles.month}>
           {formatMonth(`2000-${String(month + 1).padStart(2, '0')}-01`)[0]}
         </Text>
       ))}
-    </View>
+    </Box>
   );
 }
 
@@ -89,7 +90,7 @@ export function SeasonTimeline({ season, span }: Props) {
       : [];
   });
   return (
-    <View style={styles.track}>
+    <Box style={styles.track}>
       <Svg width="100%" height={HEIGHT} style={styles.drawing}>
         {monthsOf(span).map((_, index) => (
           <Rect
@@ -117,7 +118,7 @@ export function SeasonTimeline({ season, span }: Props) {
           <Mark key={mark.kind} {...mark} y={MIDDLE} />
         ))}
       </Svg>
-    </View>
+    </Box>
   );
 }
 

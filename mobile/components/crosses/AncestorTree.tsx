@@ -1,7 +1,8 @@
 import type { Parent } from '@dahlia/domain/breeding/parents';
 import type { PedigreeNode } from '@dahlia/domain/breeding/pedigree';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
+import { Box } from '@/components/layout/Box';
 import { Path, Svg } from '@/components/ui/svg';
 import { Stack } from '@/components/layout/Stack';
 import { IconButton } from '@/components/ui/IconButton';
@@ -68,9 +69,9 @@ export function AncestorTree({ nodes, onFurther }: Props) {
     );
     if (!parent) {
       return (
-        <View key={path} style={[styles.node, styles.unknown, place]}>
+        <Box key={path} style={[styles.node, styles.unknown, place]}>
           {content}
-        </View>
+        </Box>
       );
     }
     const role = t(isSeed ? 'crosses.seedParent' : 'crosses.pollenParent');
@@ -109,7 +110,7 @@ export function AncestorTree({ nodes, onFurther }: Props) {
       style={styles.scroller}
       contentContainerStyle={styles.gutters}
     >
-      <View style={canvas}>
+      <Box style={canvas}>
         <Svg {...canvas} aria-hidden>
           <Path
             d={nodes.map(lineTo).join('')}
@@ -120,7 +121,7 @@ export function AncestorTree({ nodes, onFurther }: Props) {
           />
         </Svg>
         {nodes.flatMap(renderNode)}
-      </View>
+      </Box>
     </ScrollView>
   );
 }

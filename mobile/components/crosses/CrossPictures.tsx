@@ -1,5 +1,5 @@
 import type { Parents } from '@dahlia/domain/breeding/parents';
-import { View } from 'react-native';
+import { Box } from '@/components/layout/Box';
 import { IconCircle } from '@/components/ui/IconCircle';
 import { themedStyles } from '@/theme/styles';
 import { radius, size } from '@/theme/tokens';
@@ -10,12 +10,12 @@ export function CrossPictures({ seed, pollen }: Parents) {
   const styles = useStyles();
   if (!seed) return <IconCircle name="mail-outline" tone="gold" size={SIDE} />;
   return (
-    <View style={styles.pair}>
+    <Box style={styles.pair}>
       <ParentPicture parent={seed} size={48} />
-      <View style={styles.second}>
+      <Box style={styles.second}>
         <ParentPicture parent={pollen} size={40} />
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 

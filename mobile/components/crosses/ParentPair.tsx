@@ -7,12 +7,14 @@ import {
 import type { Cross } from '@dahlia/domain/records/record';
 import type { Garden } from '@dahlia/domain/records/view';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Box } from '@/components/layout/Box';
 import { Row } from '@/components/layout/Row';
 import { Stack } from '@/components/layout/Stack';
 import { Badge } from '@/components/ui/Badge';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useLargeText } from '@/hooks/useLargeText';
 import { useOpenParent } from '@/hooks/useOpenParent';
 import { capitalized } from '@/locales/describe';
 import { space } from '@/theme/tokens';
@@ -28,10 +30,12 @@ interface Props {
 export function ParentPair({ garden, cross, pictureSize }: Props) {
   const { t } = useTranslation();
   const open = useOpenParent();
+  const isStacked = useLargeText();
   const parents = parentsOf(garden, cross);
   const names = parentNames(garden, cross);
   if (!parents.seed) return <Text variant="cardTitle">{names.seed}</Text>;
 
+  const place = [styles.side, isStacked && styles.stacked];
   function side(role: string, name: string, parent?: Parent) {
     const content = (
       <>
@@ -45,21 +49,25 @@ export function ParentPair({ garden, cross, pictureSize }: Props) {
       </>
     );
     return parent ? (
-      <Touchable style={styles.side} onPress={() => open(parent)}>
+      <Touchable style={place} onPress={() => open(parent)}>
         {content}
       </Touchable>
     ) : (
-      <View style={styles.side}>{content}</View>
+      <Box style={place}>{content}</Box>
     );
   }
 
   return (
-    <Row align="flex-start" gap="none">
+    <Row align="flex-start" gap="none" wrap={isStacked}>
       {side(t('crosses.seedParent'), names.seed, parents.seed)}
       <Stack
         gap="none"
         align="center"
-        style={[styles.times, { minHeight: pictureSize }]}
+        style={
+          isStacked
+            ? styles.stacked
+            : [styles.times, { minHeight: pictureSize }]
+        }
       >
         <Text variant="pageTitle" tone="gold">
           ×
@@ -75,5 +83,6 @@ export function ParentPair({ garden, cross, pictureSize }: Props) {
 
 const styles = StyleSheet.create({
   side: { flex: 1, alignItems: 'center', gap: space.xs },
+  stacked: { flexBasis: '100%' },
   times: { justifyContent: 'center' },
 });

@@ -1,8 +1,7 @@
 import type { CuttingRound } from '@dahlia/domain/records/record';
 import { rootingRate } from '@dahlia/domain/storage/cuttings';
 import { useTranslation } from 'react-i18next';
-import { Row } from '@/components/layout/Row';
-import { Stack } from '@/components/layout/Stack';
+import { Beside } from '@/components/layout/Beside';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Stepper } from '@/components/ui/Stepper';
@@ -22,20 +21,21 @@ export function CuttingRoundCard({ name, round, onPress }: Props) {
   const { fields } = round;
   return (
     <Card onPress={onPress}>
-      <Row>
-        <Stack gap="none" grow>
-          <Text variant="cardTitle">{name}</Text>
-          <Text variant="small" tone="faint">
-            {t('cuttings.round', { round: fields.round })}
-          </Text>
-        </Stack>
-        {fields.rooted > 0 && (
-          <Badge
-            tone="good"
-            label={t('cuttings.rootedShare', { rate: rootingRate([round]) })}
-          />
-        )}
-      </Row>
+      <Beside
+        aside={
+          fields.rooted > 0 && (
+            <Badge
+              tone="good"
+              label={t('cuttings.rootedShare', { rate: rootingRate([round]) })}
+            />
+          )
+        }
+      >
+        <Text variant="cardTitle">{name}</Text>
+        <Text variant="small" tone="faint">
+          {t('cuttings.round', { round: fields.round })}
+        </Text>
+      </Beside>
       <Stepper
         current={STAGES.filter(stage => fields[stage] > 0).length}
         steps={STAGES.map(stage => ({

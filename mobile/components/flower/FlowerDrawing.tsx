@@ -1,7 +1,7 @@
 import type { Form } from '@dahlia/domain/library/variety';
 import { dequal } from 'dequal';
 import { memo } from 'react';
-import { View } from 'react-native';
+import { Box } from '@/components/layout/Box';
 import { G, Path, Svg } from '@/components/ui/svg';
 import { flowerTurn } from './geometry';
 import { RADIUS } from './outlines';
@@ -26,7 +26,7 @@ export const FlowerDrawing = memo(function FlowerDrawing({
   seed = '',
 }: FlowerDrawingProps) {
   return (
-    <View aria-hidden testID="flower-drawing">
+    <Box aria-hidden testID="flower-drawing">
       <Svg width={size} height={size} viewBox={VIEW_BOX}>
         <G
           transform={`rotate(${flowerTurn(form, seed)})`}
@@ -37,6 +37,6 @@ export const FlowerDrawing = memo(function FlowerDrawing({
           ))}
         </G>
       </Svg>
-    </View>
+    </Box>
   );
 }, dequal);

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Box } from '@/components/layout/Box';
 import { Row } from '@/components/layout/Row';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
@@ -30,7 +31,7 @@ export function FieldFrame({
 }: Props) {
   const flexBasis = SHARED_WIDTH * useFontScale();
   return (
-    <View style={[styles.field, grow && [styles.grow, { flexBasis }]]}>
+    <Box style={[styles.field, grow && [styles.grow, { flexBasis }]]}>
       {!hideLabel && (
         <Text variant="label" tone="second">
           {label}
@@ -45,9 +46,9 @@ export function FieldFrame({
           gap="xs"
           align="flex-start"
         >
-          <View style={styles.icon}>
+          <Box style={styles.icon}>
             <Icon name="alert-circle" size={16} tone="bad" />
-          </View>
+          </Box>
           <Text variant="small" tone="bad">
             {error}
           </Text>
@@ -60,7 +61,7 @@ export function FieldFrame({
         )
       )}
       {below}
-    </View>
+    </Box>
   );
 }
 

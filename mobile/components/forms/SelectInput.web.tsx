@@ -1,5 +1,6 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Box } from '@/components/layout/Box';
 import { Icon } from '@/components/ui/Icon';
 import { InputOutline } from '@/components/ui/InputBox';
 import { useFocusHandle } from '@/hooks/useFocusHandle';
@@ -43,9 +44,9 @@ export function SelectInput({
           </option>
         ))}
       </select>
-      <View style={styles.arrow}>
+      <Box style={styles.arrow}>
         <Icon name="chevron-down" size={18} tone="faint" />
-      </View>
+      </Box>
     </InputOutline>
   );
 }

@@ -1,4 +1,5 @@
 import { Platform, Switch, View } from 'react-native';
+import { Box } from '@/components/layout/Box';
 import { Stack } from '@/components/layout/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -43,19 +44,19 @@ export function SwitchField({
             </Text>
           )}
         </Stack>
-        <View aria-hidden style={styles.picture}>
+        <Box aria-hidden style={styles.picture}>
           {Platform.OS === 'web' ? (
             // The web's Switch would nest a second control inside the row.
-            <View style={[styles.track, value && styles.on]}>
-              <View style={styles.thumb} />
-            </View>
+            <Box style={[styles.track, value && styles.on]}>
+              <Box style={styles.thumb} />
+            </Box>
           ) : (
             <Switch
               value={value}
               trackColor={{ true: palette.action, false: palette.fieldBorder }}
             />
           )}
-        </View>
+        </Box>
       </Touchable>
     </FieldFrame>
   );

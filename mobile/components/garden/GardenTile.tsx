@@ -2,7 +2,8 @@ import { PlantSummary } from '@dahlia/domain/garden/plantSummaries';
 import type { GardenEntry } from '@dahlia/domain/garden/seedlingPlants';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Box } from '@/components/layout/Box';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { CheckMark } from '@/components/ui/CheckMark';
@@ -47,7 +48,7 @@ const TileFace = memo(function TileFace({
         size={width - BORDERS}
         height={Math.round(width * 0.78)}
       />
-      <View style={styles.words}>
+      <Box style={styles.words}>
         <Text variant="cardTitle" numberOfLines={2}>
           {entry.name}
         </Text>
@@ -56,7 +57,7 @@ const TileFace = memo(function TileFace({
             {detail}
           </Text>
         )}
-        <View style={styles.badges}>
+        <Box style={styles.badges}>
           {entry instanceof PlantSummary ? (
             <Badge {...statusBadge(entry.status)} />
           ) : (
@@ -67,8 +68,8 @@ const TileFace = memo(function TileFace({
               {inStore}
             </Text>
           )}
-        </View>
-      </View>
+        </Box>
+      </Box>
     </>
   );
 });
@@ -92,9 +93,9 @@ export const GardenTile = memo(function GardenTile({
     >
       <TileFace entry={entry} width={width} showsBloom={showsBloom} />
       {selected !== undefined && (
-        <View style={styles.check}>
+        <Box style={styles.check}>
           <CheckMark checked={selected} />
-        </View>
+        </Box>
       )}
     </Card>
   );

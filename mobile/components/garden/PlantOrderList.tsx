@@ -1,7 +1,8 @@
 import type { PlantSummary } from '@dahlia/domain/garden/plantSummaries';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef, type ReactNode } from 'react';
-import { Animated, StyleSheet, View } from 'react-native';
+import { Animated, StyleSheet } from 'react-native';
+import { Box } from '@/components/layout/Box';
 import { List } from '@/components/layout/List';
 import { useFontScale } from '@/hooks/useFontScale';
 import { useRowDrag } from '@/hooks/useRowDrag';
@@ -75,7 +76,7 @@ export function PlantOrderList({
   });
 
   return (
-    <View style={styles.fill}>
+    <Box style={styles.fill}>
       <List
         {...parts}
         ref={list}
@@ -83,7 +84,7 @@ export function PlantOrderList({
         data={data}
         keyExtractor={plant => plant.id}
         renderItem={({ item, index }) => (
-          <View style={item === held && styles.hollow}>
+          <Box style={item === held && styles.hollow}>
             <PlantOrderRow
               plant={item}
               place={(isWhole ? index : ordered.indexOf(item)) + 1}
@@ -93,7 +94,7 @@ export function PlantOrderList({
               onPress={() => onSelect(item)}
               onRemove={() => onRemove(item)}
             />
-          </View>
+          </Box>
         )}
       />
       {move && held && (
@@ -109,7 +110,7 @@ export function PlantOrderList({
           />
         </Animated.View>
       )}
-    </View>
+    </Box>
   );
 }
 

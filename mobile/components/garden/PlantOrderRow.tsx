@@ -1,6 +1,7 @@
 import type { PlantSummary } from '@dahlia/domain/garden/plantSummaries';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
+import { Box } from '@/components/layout/Box';
 import { Stack } from '@/components/layout/Stack';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
@@ -49,9 +50,9 @@ export function PlantOrderRow({
         onPress={onPress}
         style={styles.main}
       >
-        <View style={styles.picture}>
+        <Box style={styles.picture}>
           <PlantPicture plant={plant} size={size.target} />
-        </View>
+        </Box>
         <Stack gap="none" grow>
           <Text variant="cardTitle" numberOfLines={1}>
             {name}

@@ -2,7 +2,12 @@ import { useEffect, useRef, type CSSProperties } from 'react';
 import type { BackstageProps } from './Backstage';
 
 /** Keeps covered content from the keyboard and readers, then refocuses it. */
-export function Backstage({ hidden, unseen, children }: BackstageProps) {
+export function Backstage({
+  hidden,
+  unseen,
+  closed,
+  children,
+}: BackstageProps) {
   const lastFocused = useRef<HTMLElement>(null);
   useEffect(() => {
     if (!hidden && !unseen) lastFocused.current?.focus({ preventScroll: true });
@@ -15,7 +20,7 @@ export function Backstage({ hidden, unseen, children }: BackstageProps) {
       onFocus={event => {
         lastFocused.current = event.target;
       }}
-      style={hidden && unseen ? invisible : fill}
+      style={closed || (hidden && unseen) ? invisible : fill}
     >
       {children}
     </div>

@@ -14,6 +14,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useFontScale } from '@/hooks/useFontScale';
 import { useLargeText } from '@/hooks/useLargeText';
 import { size, space, type Space } from '@/theme/tokens';
+import { Box } from './Box';
 
 type Passed<Item> = Omit<
   FlashListProps<Item>,
@@ -68,14 +69,14 @@ export function List<Item>({
   const width = Math.floor(room / columns - 2 * half);
   const renderCell = useCallback(
     ({ item, index }: { item: Item; index: number }) => (
-      <View style={{ padding: half, flexGrow: 1 }}>
+      <Box style={{ padding: half, flexGrow: 1 }}>
         {renderItem({ item, index, width })}
-      </View>
+      </Box>
     ),
     [renderItem, half, width]
   );
   const padded = (part: ReactNode) =>
-    part ? <View style={[styles.part, { padding: half }]}>{part}</View> : null;
+    part ? <Box style={[styles.part, { padding: half }]}>{part}</Box> : null;
 
   return (
     <View

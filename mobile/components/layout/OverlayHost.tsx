@@ -1,5 +1,5 @@
-import { useEffect, type ReactNode } from 'react';
-import { Keyboard, View } from 'react-native';
+import { useDeferredValue, useEffect, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
 import { QuestionDialog } from '@/components/ui/QuestionDialog';
 import { ToastBar } from '@/components/ui/ToastBar';
 import { onDismissKey } from '@/services/dismissKey';
@@ -7,11 +7,16 @@ import { useOverlays } from '@/stores/overlays';
 import { useQuestions } from '@/stores/questions';
 import { themedStyles } from '@/theme/styles';
 import { Backstage } from './Backstage';
+import { Box } from './Box';
 
 /** Stacks sheets over the app, a question over those, and toasts over all. */
 export function OverlayHost({ children }: { children: ReactNode }) {
   const styles = useStyles();
   const overlays = useOverlays();
+  // Taking a sheet apart and waking the page are slow, so what Save did shows first.
+  const closing = useDeferredValue(overlays).filter(
+    ({ id }) => !overlays.some(open => open.id === id)
+  );
   const question = useQuestions(all => all[0]);
   const topId = question?.id ?? overlays.at(-1)?.id;
   const covered = topId !== undefined;
@@ -30,16 +35,20 @@ export function OverlayHost({ children }: { children: ReactNode }) {
   }, [question]);
 
   return (
-    <View style={styles.page}>
-      <Backstage hidden={covered}>{children}</Backstage>
-      {overlays.map(({ id, content }) => (
-        <Backstage key={id} hidden={id !== topId}>
-          {content}
+    <Box style={styles.page}>
+      <Backstage hidden={covered || closing.length > 0}>{children}</Backstage>
+      {[...overlays, ...closing].map((sheet, at) => (
+        <Backstage
+          key={sheet.id}
+          hidden={sheet.id !== topId}
+          closed={at >= overlays.length}
+        >
+          {sheet.content}
         </Backstage>
       ))}
       {question && <QuestionDialog key={question.id} question={question} />}
       <ToastBar overSheet={covered} />
-    </View>
+    </Box>
   );
 }
 

@@ -1,7 +1,9 @@
-import { View, type ViewProps, type ViewStyle } from 'react-native';
+import type { ViewStyle } from 'react-native';
+import { stylesOnDemand } from '@/theme/styles';
 import { space, type Space } from '@/theme/tokens';
+import { Box, type BoxProps } from './Box';
 
-interface Props extends ViewProps {
+interface Props extends BoxProps {
   gap?: Space;
   align?: ViewStyle['alignItems'];
   justify?: ViewStyle['justifyContent'];
@@ -16,12 +18,20 @@ export function Row({
   style,
   ...rest
 }: Props) {
-  const layout: ViewStyle = {
+  return <Box style={[layout(gap, align, justify, wrap), style]} {...rest} />;
+}
+
+const layout = stylesOnDemand(
+  (
+    gap: Space,
+    alignItems: Props['align'],
+    justifyContent: Props['justify'],
+    wrap?: boolean
+  ) => ({
     flexDirection: 'row',
     flexWrap: wrap ? 'wrap' : 'nowrap',
-    alignItems: align,
-    justifyContent: justify,
+    alignItems,
+    justifyContent,
     gap: space[gap],
-  };
-  return <View style={[layout, style]} {...rest} />;
-}
+  })
+);

@@ -7,6 +7,7 @@ import { useKeyboardOpen } from '@/hooks/useKeyboardOpen';
 import { useToastClearance } from '@/hooks/useToastClearance';
 import { themedStyles } from '@/theme/styles';
 import { size, space } from '@/theme/tokens';
+import { Box } from './Box';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
 interface Props extends ScreenHeaderProps {
@@ -51,10 +52,10 @@ export function Screen({
       behavior="padding"
       style={[styles.page, safeArea]}
     >
-      <View style={column}>
+      <Box style={column}>
         <ScreenHeader {...header} />
-        {!!toolbar && <View style={styles.toolbar}>{toolbar}</View>}
-      </View>
+        {!!toolbar && <Box style={styles.toolbar}>{toolbar}</Box>}
+      </Box>
       {scroll ? (
         <ScrollView
           // So that the arrow keys scroll a page with nothing to tap on it.
@@ -70,14 +71,14 @@ export function Screen({
           {children}
         </ScrollView>
       ) : (
-        <View style={[column, styles.fill]}>{children}</View>
+        <Box style={[column, styles.fill]}>{children}</Box>
       )}
       {footer ? (
         <Footer bottom={bottom}>
-          <View style={[column, styles.footerContent]}>{footer}</View>
+          <Box style={[column, styles.footerContent]}>{footer}</Box>
         </Footer>
       ) : (
-        <View style={{ height: bottom }} />
+        <Box style={{ height: bottom }} />
       )}
     </KeyboardAvoidingView>
   );

@@ -1,11 +1,13 @@
 import { NavigationContext } from '@react-navigation/native';
 import { createContext, useContext, useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
+import { useLargeText } from '@/hooks/useLargeText';
 import { showPageTitle } from '@/services/pageTitle';
 import { size, space } from '@/theme/tokens';
+import { Box } from './Box';
 import { Row } from './Row';
 
 /** A small sign that every header shows before its actions. */
@@ -29,6 +31,7 @@ export function ScreenHeader({
   const { t } = useTranslation();
   const sign = useContext(HeaderSignContext);
   const navigation = useContext(NavigationContext);
+  const isLargeText = useLargeText();
   const pushed = navigation?.getState().type === 'stack';
   const goBack = onBack ?? (pushed ? () => navigation.goBack() : undefined);
   // The navigator's `title` option would draw every screen's frame again.
@@ -38,7 +41,11 @@ export function ScreenHeader({
   }, [navigation, title]);
 
   return (
-    <Row gap="none" style={[styles.header, goBack && styles.withBack]}>
+    <Row
+      gap="none"
+      wrap={isLargeText}
+      style={[styles.header, goBack && styles.withBack]}
+    >
       {goBack && (
         <IconButton
           icon="chevron-back"
@@ -46,7 +53,7 @@ export function ScreenHeader({
           onPress={goBack}
         />
       )}
-      <View style={styles.titles}>
+      <Box style={[styles.titles, isLargeText && styles.roomy]}>
         <Text
           variant={goBack ? 'title' : 'pageTitle'}
           heading={1}
@@ -65,7 +72,7 @@ export function ScreenHeader({
             {subtitle}
           </Text>
         )}
-      </View>
+      </Box>
       {sign}
       <Row gap="xs">{actions}</Row>
     </Row>
@@ -81,4 +88,5 @@ const styles = StyleSheet.create({
   },
   withBack: { paddingLeft: space.xs },
   titles: { flex: 1, marginRight: space.sm },
+  roomy: { flexBasis: 128 },
 });

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { Text } from '@/components/ui/Text';
-import { Row } from './Row';
-import { Stack } from './Stack';
+import { Beside } from './Beside';
 
 interface Props {
   title: string;
@@ -12,18 +11,15 @@ interface Props {
 
 export function SectionHeading({ title, detail, action }: Props) {
   return (
-    <Row>
-      <Stack gap="none" grow>
-        <Text variant="section" heading={2}>
-          {title}
+    <Beside aside={action}>
+      <Text variant="section" heading={2}>
+        {title}
+      </Text>
+      {!!detail && (
+        <Text variant="small" tone="faint">
+          {detail}
         </Text>
-        {!!detail && (
-          <Text variant="small" tone="faint">
-            {detail}
-          </Text>
-        )}
-      </Stack>
-      {action}
-    </Row>
+      )}
+    </Beside>
   );
 }

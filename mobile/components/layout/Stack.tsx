@@ -1,7 +1,9 @@
-import { View, type ViewProps, type ViewStyle } from 'react-native';
+import type { ViewStyle } from 'react-native';
+import { stylesOnDemand } from '@/theme/styles';
 import { space, type Space } from '@/theme/tokens';
+import { Box, type BoxProps } from './Box';
 
-interface Props extends ViewProps {
+interface Props extends BoxProps {
   gap?: Space;
   align?: ViewStyle['alignItems'];
   /** Takes the room left over in its parent. */
@@ -9,6 +11,13 @@ interface Props extends ViewProps {
 }
 
 export function Stack({ gap = 'md', align, grow, style, ...rest }: Props) {
-  const layout: ViewStyle = { gap: space[gap], alignItems: align };
-  return <View style={[layout, grow && { flex: 1 }, style]} {...rest} />;
+  return <Box style={[layout(gap, align, grow), style]} {...rest} />;
 }
+
+const layout = stylesOnDemand(
+  (gap: Space, alignItems: Props['align'], grow?: boolean) => ({
+    gap: space[gap],
+    alignItems,
+    ...(grow && { flex: 1 }),
+  })
+);

@@ -19,6 +19,7 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, Platform, View } from 'react-native';
 import { bloomColor } from '@/components/flower/coloring';
+import { Box } from '@/components/layout/Box';
 import { loadOnDemand } from '@/components/layout/loadOnDemand';
 import { Loading } from '@/components/ui/Loading';
 import type { BedSketch } from '@/hooks/useBedSketch';
@@ -155,7 +156,7 @@ function SizedBoard(props: Props & { size: Size }) {
         style={[styles.layer, styles.touchable]}
         {...touchProps}
       >
-        <View style={[styles.layer, styles.untouchable]}>
+        <Box style={[styles.layer, styles.untouchable]}>
           {isOnTop && <MapCanvas {...scene} corners={sketch?.points} />}
           <MapLabels {...scene} />
           {held && (
@@ -169,7 +170,7 @@ function SizedBoard(props: Props & { size: Size }) {
               ]}
             />
           )}
-        </View>
+        </Box>
       </View>
       <MapZoom
         meters={gridStep(view)}

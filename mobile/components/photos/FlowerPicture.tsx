@@ -1,9 +1,10 @@
 import type { Traits } from '@dahlia/domain/library/variety';
 import type { Photo } from '@dahlia/domain/records/record';
 import { use } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { bloomBackdrop } from '@/components/flower/coloring';
 import { FlowerDrawing } from '@/components/flower/FlowerDrawing';
+import { Box } from '@/components/layout/Box';
 import { useAfterFirstFrame } from '@/hooks/useAfterFirstFrame';
 import { SchemeContext } from '@/theme/styles';
 import { Picture } from './Picture';
@@ -53,9 +54,9 @@ export function FlowerPicture({
       style={{ backgroundColor }}
     />
   ) : (
-    <View style={[styles.tile, { width: size, height, backgroundColor }]}>
+    <Box style={[styles.tile, { width: size, height, backgroundColor }]}>
       {drawing}
-    </View>
+    </Box>
   );
 }
 

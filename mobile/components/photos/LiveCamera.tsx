@@ -1,7 +1,8 @@
 import { CameraView, type CameraType } from 'expo-camera';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { Box } from '@/components/layout/Box';
 import { Row } from '@/components/layout/Row';
 import { Touchable } from '@/components/ui/Touchable';
 import { useCameraAccess } from '@/hooks/useCameraAccess';
@@ -76,8 +77,8 @@ export default function LiveCamera({ onPictures, most }: Props) {
     );
   }
   return (
-    <View style={styles.stage}>
-      <View style={styles.preview}>
+    <Box style={styles.stage}>
+      <Box style={styles.preview}>
         {access === 'granted' && isOnTop && (
           <CameraView
             ref={camera}
@@ -87,7 +88,7 @@ export default function LiveCamera({ onPictures, most }: Props) {
             onMountError={markBroken}
           />
         )}
-      </View>
+      </Box>
       <Row justify="space-evenly" style={styles.controls}>
         <StageButton
           icon="images-outline"
@@ -102,9 +103,9 @@ export default function LiveCamera({ onPictures, most }: Props) {
           onPress={shoot}
           style={styles.shutter}
         >
-          <View style={styles.shutterFace}>
+          <Box style={styles.shutterFace}>
             {isBusy && <ActivityIndicator aria-hidden color={stage.ground} />}
-          </View>
+          </Box>
         </Touchable>
         <StageButton
           icon="camera-reverse-outline"
@@ -112,7 +113,7 @@ export default function LiveCamera({ onPictures, most }: Props) {
           onPress={() => setFacing(facing === 'back' ? 'front' : 'back')}
         />
       </Row>
-    </View>
+    </Box>
   );
 }
 

@@ -1,6 +1,7 @@
 import type { Photo } from '@dahlia/domain/records/record';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Box } from '@/components/layout/Box';
 import { Badge } from '@/components/ui/Badge';
 import { CheckMark } from '@/components/ui/CheckMark';
 import { Touchable } from '@/components/ui/Touchable';
@@ -36,18 +37,18 @@ export function PhotoTile({ photo, name, size, checked, ...presses }: Props) {
     >
       <Picture photoId={photo.id} mediaId={mediaId} size={size} />
       {!!state && (
-        <View style={styles.state}>
+        <Box style={styles.state}>
           <Badge
             label={state}
             tone={isRefused ? 'bad' : 'neutral'}
             icon={isRefused ? 'alert-circle-outline' : 'cloud-upload-outline'}
           />
-        </View>
+        </Box>
       )}
       {checked !== undefined && (
-        <View style={styles.check}>
+        <Box style={styles.check}>
           <CheckMark checked={checked} />
-        </View>
+        </Box>
       )}
     </Touchable>
   );

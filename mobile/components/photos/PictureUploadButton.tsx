@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
+import { Box } from '@/components/layout/Box';
 import { Stack } from '@/components/layout/Stack';
 import { ActionSheet } from '@/components/ui/ActionSheet';
 import { Button, type ButtonVariant } from '@/components/ui/Button';
@@ -74,7 +75,7 @@ export function PictureUploadButton({
         ]}
       />
       <Sheet open={step === 'camera'} onClose={close} title={title}>
-        <View style={{ height: height * 0.62 }}>
+        <Box style={{ height: height * 0.62 }}>
           <CameraPanel
             most={most}
             onPictures={shots => {
@@ -82,7 +83,7 @@ export function PictureUploadButton({
               return send(shots);
             }}
           />
-        </View>
+        </Box>
       </Sheet>
     </Stack>
   );

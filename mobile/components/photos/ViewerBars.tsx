@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Box } from '@/components/layout/Box';
 import { Row } from '@/components/layout/Row';
 import { Stack } from '@/components/layout/Stack';
 import { Text } from '@/components/ui/Text';
@@ -62,7 +63,7 @@ export function ViewerFooter({ isMissing, children }: FooterProps) {
   const paddingBottom = useSafeAreaInsets().bottom + space.md;
   if (!isMissing && !children) return null;
   return (
-    <View style={[styles.bar, { paddingBottom }]}>
+    <Box style={[styles.bar, { paddingBottom }]}>
       {isMissing && (
         <Text variant="small" center style={styles.detail}>
           {t('photos.viewer.missing')}
@@ -71,7 +72,7 @@ export function ViewerFooter({ isMissing, children }: FooterProps) {
       <Row wrap justify="center">
         {children}
       </Row>
-    </View>
+    </Box>
   );
 }
 

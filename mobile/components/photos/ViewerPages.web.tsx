@@ -1,6 +1,7 @@
 import { useEffect, useId, useLayoutEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Box } from '@/components/layout/Box';
 import { putOverlay, removeOverlay } from '@/stores/overlays';
 import { space, stage } from '@/theme/tokens';
 import { Bitmap } from './Bitmap';
@@ -51,9 +52,9 @@ function Pages(props: ViewerPagesProps) {
         if (Math.abs(moved) > SWIPE) turn(moved < 0 ? 1 : -1);
       }}
     >
-      <View style={styles.ground}>
+      <Box style={styles.ground}>
         {header}
-        <View style={styles.page}>
+        <Box style={styles.page}>
           {!!uris[1] && <Bitmap uri={uris[1]} label={label} fit="contain" />}
           {count > 1 && (
             <>
@@ -71,9 +72,9 @@ function Pages(props: ViewerPagesProps) {
               />
             </>
           )}
-        </View>
+        </Box>
         {footer}
-      </View>
+      </Box>
     </div>
   );
 }

@@ -1,6 +1,5 @@
 import { usualDaysToBloom, type Season } from '@dahlia/domain/seasons/seasons';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import {
   MILESTONES,
   SeasonTimeline,
@@ -8,6 +7,7 @@ import {
   TimelineKey,
   TimelineMonths,
 } from '@/components/charts/SeasonTimeline';
+import { Box } from '@/components/layout/Box';
 import { Row } from '@/components/layout/Row';
 import { DetailsCard } from '@/components/ui/DetailsCard';
 import { Text } from '@/components/ui/Text';
@@ -33,7 +33,7 @@ export function PlantLifeCard({ seasons, year, onChange }: Props) {
   if (!seasons.some(season => MILESTONES.some(key => season[key]))) return null;
   const span = spanOf(seasons);
   const usual = usualDaysToBloom(seasons);
-  const yearColumn = { width: 38 * fontScale };
+  const yearColumn = { width: 42 * fontScale };
   const daysColumn = { width: 56 * fontScale, textAlign: 'right' } as const;
   const inWords = (season: Season) =>
     dotted(
@@ -47,14 +47,14 @@ export function PlantLifeCard({ seasons, year, onChange }: Props) {
 
   return (
     <DetailsCard title={t('plant.life')} icon="analytics-outline">
-      <View>
-        <View aria-hidden style={styles.row}>
-          <View style={yearColumn} />
+      <Box>
+        <Box aria-hidden style={styles.row}>
+          <Box style={yearColumn} />
           <TimelineMonths span={span} />
           <Text variant="caption" tone="faint" style={daysColumn}>
             {t('planting.toBloom')}
           </Text>
-        </View>
+        </Box>
         {seasons.map(season => (
           <Touchable
             key={season.year}
@@ -71,7 +71,7 @@ export function PlantLifeCard({ seasons, year, onChange }: Props) {
             </Text>
           </Touchable>
         ))}
-      </View>
+      </Box>
       <Row aria-hidden wrap gap="lg">
         {MILESTONES.map(key => (
           <Row key={key} gap="xs">

@@ -1,8 +1,9 @@
 import { firstSupplierOf } from '@dahlia/domain/seasons/sources';
 import { overdrawOfPick } from '@dahlia/domain/seasons/startSeason';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { CountField } from '@/components/forms/CountField';
+import { Box } from '@/components/layout/Box';
 import { Row } from '@/components/layout/Row';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListCard } from '@/components/ui/ListCard';
@@ -61,7 +62,7 @@ export function StartSeasonRow({ row, onChoose, onOpenForm }: Props) {
       action={
         <Row gap="none">
           {row.isTicked && !plan && (
-            <View style={styles.count}>
+            <Box style={styles.count}>
               <CountField
                 key={plant.id}
                 hideLabel
@@ -70,7 +71,7 @@ export function StartSeasonRow({ row, onChoose, onOpenForm }: Props) {
                 value={row.count}
                 onChange={count => onChoose({ count })}
               />
-            </View>
+            </Box>
           )}
           <IconButton
             icon="create-outline"

@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
+import { Box } from '@/components/layout/Box';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -37,15 +38,15 @@ export function CountKeypad({ run, extras, next }: Props) {
   const isTall = useWindowDimensions().height >= TALL_SCREEN;
   const height = 4 * (isTall ? KEY_HEIGHT : size.target) + 3 * space.xs;
   return (
-    <View style={[styles.row, { height }]}>
+    <Box style={[styles.row, { height }]}>
       <DigitKeys run={run} />
-      <View style={styles.side}>
+      <Box style={styles.side}>
         {extras.map((key, at) => (
           <WordKey key={at} {...key} />
         ))}
         <WordKey {...next} span={4 - extras.length} />
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 
@@ -90,13 +91,13 @@ const DigitKeys = memo(function DigitKeys({ run }: { run: Digits }) {
     </Touchable>
   );
   return (
-    <View role="group" aria-label={t('counting.keypad')} style={styles.digits}>
+    <Box role="group" aria-label={t('counting.keypad')} style={styles.digits}>
       {['123', '456', '789'].map(digits => (
-        <View key={digits} style={[styles.row, styles.fill]}>
+        <Box key={digits} style={[styles.row, styles.fill]}>
           {[...digits].map(digitKey)}
-        </View>
+        </Box>
       ))}
-      <View style={[styles.row, styles.fill]}>
+      <Box style={[styles.row, styles.fill]}>
         <Touchable
           aria-label={t('counting.undoLast')}
           onPress={() => run.undo()}
@@ -115,8 +116,8 @@ const DigitKeys = memo(function DigitKeys({ run }: { run: Digits }) {
         >
           <Icon name="backspace-outline" size={26} />
         </Touchable>
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 });
 

@@ -1,7 +1,8 @@
 import type { CountRow } from '@dahlia/domain/storage/countRows';
 import { memo } from 'react';
-import { Keyboard, View } from 'react-native';
+import { Keyboard } from 'react-native';
 import { PlantPicture } from '@/components/garden/PlantPicture';
+import { Box } from '@/components/layout/Box';
 import { Stack } from '@/components/layout/Stack';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
@@ -40,11 +41,11 @@ function RowCard<Row extends CountRow>({
       }}
       style={[styles.card, isCurrent && styles.current]}
     >
-      <View style={styles.picture}>
+      <Box style={styles.picture}>
         <PlantPicture plant={row.plant} size={40} />
-      </View>
+      </Box>
       <Stack gap="none" grow>
-        <View style={styles.line}>
+        <Box style={styles.line}>
           <Text variant="cardTitle" numberOfLines={2}>
             {row.plant.name}
           </Text>
@@ -53,7 +54,7 @@ function RowCard<Row extends CountRow>({
               {value}
             </Text>
           )}
-        </View>
+        </Box>
         <Text variant="caption" tone="second" numberOfLines={2}>
           {detail}
         </Text>

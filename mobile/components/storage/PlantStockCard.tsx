@@ -3,8 +3,8 @@ import { needsLookingAt } from '@dahlia/domain/storage/remedies';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Beside } from '@/components/layout/Beside';
 import { Row } from '@/components/layout/Row';
-import { Stack } from '@/components/layout/Stack';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { DetailPairs, DetailsCard } from '@/components/ui/DetailsCard';
@@ -54,7 +54,17 @@ export function PlantStockCard({ plantId, year }: Props) {
           onPress={() => navigation.navigate('Stock', { plantId })}
           style={styles.count}
         >
-          <Stack gap="xs" grow>
+          <Beside
+            gap="xs"
+            aside={
+              <Row gap="none">
+                <Text variant="label" tone="action">
+                  {t('stock.explain')}
+                </Text>
+                <Icon name="chevron-forward" size={18} tone="action" />
+              </Row>
+            }
+          >
             <Text variant="pageTitle">
               {describeAmount({ tubers: stock.stored, clumps: stock.clumps })}
             </Text>
@@ -66,13 +76,7 @@ export function PlantStockCard({ plantId, year }: Props) {
             {needsLookingAt(stock) && (
               <Badge tone="watch" label={t('stock.problems.badge')} />
             )}
-          </Stack>
-          <Row gap="none">
-            <Text variant="label" tone="action">
-              {t('stock.explain')}
-            </Text>
-            <Icon name="chevron-forward" size={18} tone="action" />
-          </Row>
+          </Beside>
         </Touchable>
       )}
       {hasCount && season && (
@@ -125,9 +129,6 @@ export function PlantStockCard({ plantId, year }: Props) {
 
 const useStyles = themedStyles(palette => ({
   count: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.sm,
     padding: space.md,
     borderRadius: radius.field,
     backgroundColor: palette.inset,

@@ -1,7 +1,8 @@
 import type { HistoryLine } from '@dahlia/domain/stock/history';
 import type { Amount } from '@dahlia/domain/stock/lots';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Box } from '@/components/layout/Box';
 import { Stack } from '@/components/layout/Stack';
 import { Badge } from '@/components/ui/Badge';
 import { IconCircle } from '@/components/ui/IconCircle';
@@ -64,7 +65,7 @@ export function StockHistoryRow({ line, onPress }: Props) {
           />
         )}
       </Stack>
-      <View
+      <Box
         accessible
         role="img"
         aria-label={t('stock.running', { amount: describeAmount(line.after) })}
@@ -81,7 +82,7 @@ export function StockHistoryRow({ line, onPress }: Props) {
             {signed(line.change)}
           </Text>
         )}
-      </View>
+      </Box>
     </>
   );
   return onPress ? (
@@ -89,7 +90,7 @@ export function StockHistoryRow({ line, onPress }: Props) {
       {content}
     </Touchable>
   ) : (
-    <View style={styles.row}>{content}</View>
+    <Box style={styles.row}>{content}</Box>
   );
 }
 

@@ -1,4 +1,5 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Box } from '@/components/layout/Box';
 import { space } from '@/theme/tokens';
 import { MenuRow, type MenuRowProps } from './MenuRow';
 import { Sheet } from './Sheet';
@@ -17,7 +18,7 @@ interface Props {
 export function ActionSheet({ actions, ...sheet }: Props) {
   return (
     <Sheet {...sheet}>
-      <View style={styles.rows}>
+      <Box style={styles.rows}>
         {actions
           .filter(action => !!action)
           .map(action => (
@@ -31,7 +32,7 @@ export function ActionSheet({ actions, ...sheet }: Props) {
               }}
             />
           ))}
-      </View>
+      </Box>
     </Sheet>
   );
 }

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { Box } from '@/components/layout/Box';
 import { themedStyles } from '@/theme/styles';
 import { radius } from '@/theme/tokens';
 import { Icon } from './Icon';
@@ -7,9 +7,9 @@ import { Icon } from './Icon';
 export function CheckMark({ checked }: { checked: boolean }) {
   const styles = useStyles();
   return (
-    <View style={[styles.box, checked && styles.checked]}>
+    <Box style={[styles.box, checked && styles.checked]}>
       {checked && <Icon name="checkmark-sharp" size={18} tone="onAction" />}
-    </View>
+    </Box>
   );
 }
 

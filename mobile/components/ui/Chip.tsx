@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Box } from '@/components/layout/Box';
 import { formatCount } from '@/locales/format';
 import type { Tone } from '@/theme/palette';
 import { themedStyles, usePalette } from '@/theme/styles';
@@ -46,7 +46,7 @@ export const Chip = memoControl(function Chip({
       style={styles.target}
       {...rest}
     >
-      <View
+      <Box
         style={[
           styles.chip,
           selected && { backgroundColor: fill, borderColor: fill },
@@ -58,11 +58,15 @@ export const Chip = memoControl(function Chip({
           {label}
         </Text>
         {count !== undefined && (
-          <Text variant="small" tone={selected ? ink : 'faint'}>
+          <Text
+            variant="small"
+            tone={selected ? ink : 'faint'}
+            style={styles.count}
+          >
             {formatCount(count)}
           </Text>
         )}
-      </View>
+      </Box>
     </Touchable>
   );
 });
@@ -75,6 +79,7 @@ const useStyles = themedStyles(palette => ({
     borderRadius: radius.chip,
     outlineOffset: -1,
   },
+  count: { flexShrink: 0 },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

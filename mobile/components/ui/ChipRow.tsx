@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Box } from '@/components/layout/Box';
 import { space } from '@/theme/tokens';
 
 interface Props {
@@ -13,13 +14,13 @@ interface Props {
 
 export function ChipRow({ children, wrap, label, role = 'group' }: Props) {
   const chips = (
-    <View
+    <Box
       role={role}
       aria-label={label}
       style={[styles.row, wrap && styles.wrap]}
     >
       {children}
-    </View>
+    </Box>
   );
   if (wrap) return chips;
   return (

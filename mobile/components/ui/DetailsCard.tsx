@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Box } from '@/components/layout/Box';
 import { Row } from '@/components/layout/Row';
 import { useFontScale } from '@/hooks/useFontScale';
 import { space } from '@/theme/tokens';
@@ -33,7 +34,7 @@ export function DetailPairs({
       {details
         .filter(detail => !!detail)
         .map(({ label, value, wide }) => (
-          <View
+          <Box
             key={label}
             style={[styles.pair, { minWidth }, wide && styles.wide]}
           >
@@ -47,7 +48,7 @@ export function DetailPairs({
             ) : (
               <Text>{value}</Text>
             )}
-          </View>
+          </Box>
         ))}
     </Row>
   );

@@ -1,8 +1,8 @@
-import { View } from 'react-native';
+import { Box } from '@/components/layout/Box';
 import { themedStyles } from '@/theme/styles';
 
 export function Divider() {
-  return <View style={useStyles().line} />;
+  return <Box style={useStyles().line} />;
 }
 
 const useStyles = themedStyles(palette => ({

@@ -1,9 +1,9 @@
 import { memo } from 'react';
-import { View } from 'react-native';
 import { useAfterFirstFrame } from '@/hooks/useAfterFirstFrame';
-import { Glyph, type IconName } from '@/theme/icons';
+import type { IconName } from '@/theme/icons';
 import { inkColor, type Ink } from '@/theme/palette';
 import { usePalette } from '@/theme/styles';
+import { Glyph } from './Glyph';
 
 export type { IconName };
 
@@ -25,17 +25,10 @@ export const Icon = memo(function Icon({
   const palette = usePalette();
   const isDrawn = useAfterFirstFrame();
   return (
-    <View
-      aria-hidden
-      style={{ width: size, height: size, justifyContent: 'center' }}
-    >
-      {isDrawn && (
-        <Glyph
-          name={name}
-          size={size}
-          color={color ?? inkColor(palette, tone)}
-        />
-      )}
-    </View>
+    <Glyph
+      name={isDrawn ? name : undefined}
+      size={size}
+      color={color ?? inkColor(palette, tone)}
+    />
   );
 });

@@ -1,5 +1,6 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Box } from '@/components/layout/Box';
 import type { Tone } from '@/theme/palette';
 import { usePalette } from '@/theme/styles';
 import { radius } from '@/theme/tokens';
@@ -18,11 +19,11 @@ export const IconCircle = memo(function IconCircle({
 }: Props) {
   const backgroundColor = usePalette().tones[tone].tint;
   return (
-    <View
+    <Box
       style={[styles.circle, { width: size, height: size, backgroundColor }]}
     >
       <Icon name={name} tone={tone} size={2 * Math.round(size / 4)} />
-    </View>
+    </Box>
   );
 });
 

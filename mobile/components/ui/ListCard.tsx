@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Box } from '@/components/layout/Box';
 import { Row } from '@/components/layout/Row';
 import { Stack } from '@/components/layout/Stack';
+import { useLargeText } from '@/hooks/useLargeText';
 import { themedStyles } from '@/theme/styles';
 import { radius, space } from '@/theme/tokens';
 import { Badge, type BadgeProps } from './Badge';
@@ -49,14 +50,17 @@ export function ListCard({
   testID,
 }: Props) {
   const styles = useStyles();
+  const isStacked = useLargeText();
   const selectable = selected !== undefined;
   const shownBadges = badges.filter(badge => !!badge);
   const shownFacts = facts.filter(fact => !!fact);
 
+  const main = [styles.main, isStacked && styles.wholeLine];
+
   const content = (
     <>
       {selectable && <CheckMark checked={selected} />}
-      {!!picture && <View style={styles.picture}>{picture}</View>}
+      {!!picture && <Box style={styles.picture}>{picture}</Box>}
       <Stack gap="xs" grow>
         <Row wrap gap="xs">
           <Text variant="cardTitle" numberOfLines={3} style={styles.title}>
@@ -84,33 +88,41 @@ export function ListCard({
           </Row>
         )}
         {children}
+        {isStacked && trailing}
       </Stack>
-      {trailing}
+      {!isStacked && trailing}
     </>
   );
 
   return (
-    <Card flush selected={selected} testID={testID} style={styles.card}>
+    <Card
+      flush
+      selected={selected}
+      testID={testID}
+      style={[styles.card, isStacked && styles.wrapped]}
+    >
       {onPress ? (
         <Touchable
           role={selectable ? 'checkbox' : 'button'}
           aria-checked={selected}
           onPress={onPress}
           onLongPress={onLongPress}
-          style={styles.main}
+          style={main}
         >
           {content}
         </Touchable>
       ) : (
-        <View style={styles.main}>{content}</View>
+        <Box style={main}>{content}</Box>
       )}
-      {!!action && <View style={styles.action}>{action}</View>}
+      {!!action && <Box style={styles.action}>{action}</Box>}
     </Card>
   );
 }
 
 const useStyles = themedStyles(palette => ({
   card: { flexDirection: 'row' },
+  wrapped: { flexWrap: 'wrap', justifyContent: 'flex-end' },
+  wholeLine: { flexBasis: '100%' },
   main: {
     flex: 1,
     flexDirection: 'row',

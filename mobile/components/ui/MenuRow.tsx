@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Box } from '@/components/layout/Box';
 import { Stack } from '@/components/layout/Stack';
 import { useLargeText } from '@/hooks/useLargeText';
 import type { Tone } from '@/theme/palette';
@@ -63,7 +64,7 @@ export function MenuRow({
       {content}
     </Touchable>
   ) : (
-    <View style={styles.row}>{content}</View>
+    <Box style={styles.row}>{content}</Box>
   );
 }
 

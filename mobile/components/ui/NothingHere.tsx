@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Box } from '@/components/layout/Box';
 import type { Tone } from '@/theme/palette';
 import { size, space } from '@/theme/tokens';
 import type { IconName } from './Icon';
@@ -26,7 +27,7 @@ export function NothingHere({
   children,
 }: Props) {
   return (
-    <View style={styles.box}>
+    <Box style={styles.box}>
       {picture ?? <IconCircle name={icon} tone={tone} size={72} />}
       <Text variant="title" heading={2} center style={styles.title}>
         {title}
@@ -36,8 +37,8 @@ export function NothingHere({
           {message}
         </Text>
       )}
-      {!!children && <View style={styles.actions}>{children}</View>}
-    </View>
+      {!!children && <Box style={styles.actions}>{children}</Box>}
+    </Box>
   );
 }
 

@@ -1,4 +1,5 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Box } from '@/components/layout/Box';
 import { Row } from '@/components/layout/Row';
 import { Stack } from '@/components/layout/Stack';
 import type { Tone } from '@/theme/palette';
@@ -35,7 +36,7 @@ export function Notice({
 }: Props) {
   const backgroundColor = usePalette().tones[tone].tint;
   return (
-    <View
+    <Box
       role={tone === 'bad' ? 'alert' : undefined}
       style={[styles.notice, { backgroundColor }]}
     >
@@ -60,7 +61,7 @@ export function Notice({
           )}
         </Stack>
       </Row>
-    </View>
+    </Box>
   );
 }
 

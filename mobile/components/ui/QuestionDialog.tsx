@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
+import { Box } from '@/components/layout/Box';
 import type { Question } from '@/stores/questions';
 import { themedStyles } from '@/theme/styles';
 import { radius, shadow, size, space } from '@/theme/tokens';
@@ -31,7 +32,7 @@ export function QuestionDialog({ question }: { question: Question }) {
             {message}
           </Text>
         )}
-        <View style={styles.buttons}>
+        <Box style={styles.buttons}>
           {options.map(({ value, label, variant }, index) => (
             <Button
               key={value}
@@ -45,7 +46,7 @@ export function QuestionDialog({ question }: { question: Question }) {
             label={cancelLabel ?? t('common.cancel')}
             onPress={cancel}
           />
-        </View>
+        </Box>
       </ScrollView>
     </DialogFrame>
   );

@@ -1,7 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Box } from '@/components/layout/Box';
 import { CrashBoundary } from '@/components/layout/CrashBoundary';
 import { loadOnDemand } from '@/components/layout/loadOnDemand';
 import { Row } from '@/components/layout/Row';
@@ -46,9 +47,9 @@ export function SheetPanel({
   const [wide] = useState(useIsWide());
   const bottom = useKeyboardOpen() || wide ? 0 : insets.bottom;
   const failed = (retry: () => void) => (
-    <View style={styles.dialog}>
+    <Box style={styles.dialog}>
       <LoadFailed message={t('common.crashMessage')} onRetry={retry} />
-    </View>
+    </Box>
   );
 
   const content = (
@@ -71,7 +72,7 @@ export function SheetPanel({
           onPress={onClose}
         />
       </Row>
-      {!!toolbar && <View style={styles.toolbar}>{toolbar}</View>}
+      {!!toolbar && <Box style={styles.toolbar}>{toolbar}</Box>}
       {scroll ? (
         <ScrollView
           keyboardShouldPersistTaps="handled"
@@ -80,10 +81,10 @@ export function SheetPanel({
           {children}
         </ScrollView>
       ) : (
-        <View style={styles.fill}>{children}</View>
+        <Box style={styles.fill}>{children}</Box>
       )}
-      {!!footer && <View style={styles.footer}>{footer}</View>}
-      <View style={{ height: bottom }} />
+      {!!footer && <Box style={styles.footer}>{footer}</Box>}
+      <Box style={{ height: bottom }} />
     </>
   );
 
@@ -95,9 +96,7 @@ export function SheetPanel({
       >
         <CrashBoundary fallback={failed}>
           {wide ? (
-            <View style={[styles.dialog, !scroll && styles.tall]}>
-              {content}
-            </View>
+            <Box style={[styles.dialog, !scroll && styles.tall]}>{content}</Box>
           ) : (
             <SheetSlider tall={!scroll} onPulledDown={onClose}>
               {content}

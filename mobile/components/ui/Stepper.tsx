@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Box } from '@/components/layout/Box';
 import { useLargeText } from '@/hooks/useLargeText';
 import { themedStyles } from '@/theme/styles';
 import { radius, space } from '@/theme/tokens';
@@ -18,7 +18,7 @@ export function Stepper({ steps, current }: Props) {
   const isStacked = useLargeText();
   const line = (toStep: number) =>
     !isStacked && (
-      <View
+      <Box
         style={[
           styles.line,
           toStep > 0 &&
@@ -29,34 +29,35 @@ export function Stepper({ steps, current }: Props) {
     );
 
   return (
-    <View role="list" style={isStacked ? styles.stacked : styles.steps}>
+    <Box role="list" style={isStacked ? styles.stacked : styles.steps}>
       {steps.map(({ label, detail }, index) => {
         const state =
           index < current ? 'done' : index === current ? 'current' : 'ahead';
         const spoken = t(`steps.${state}`, { label });
         return (
-          <View
+          <Box
             key={label}
             accessible
             role="listitem"
             aria-label={detail ? `${spoken}, ${detail}` : spoken}
             style={isStacked ? styles.stackedStep : styles.step}
           >
-            <View style={!isStacked && styles.track}>
+            <Box style={!isStacked && styles.track}>
               {line(index)}
-              <View style={[styles.circle, styles[state]]}>
+              <Box style={[styles.circle, styles[state]]}>
                 {state === 'done' && (
                   <Icon name="checkmark-sharp" size={16} tone="onAction" />
                 )}
-                {state === 'current' && <View style={styles.dot} />}
-              </View>
+                {state === 'current' && <Box style={styles.dot} />}
+              </Box>
               {line(index + 1)}
-            </View>
+            </Box>
             <Text
               variant="caption"
               tone={state === 'ahead' ? 'faint' : 'main'}
               bold={state !== 'ahead'}
               center
+              style={!isStacked && styles.label}
             >
               {label}
             </Text>
@@ -65,16 +66,18 @@ export function Stepper({ steps, current }: Props) {
                 {detail}
               </Text>
             )}
-          </View>
+          </Box>
         );
       })}
-    </View>
+    </Box>
   );
 }
 
 const useStyles = themedStyles(palette => ({
   steps: { flexDirection: 'row' },
   step: { flex: 1 },
+  // A long word may reach into its neighbors' room.
+  label: { marginHorizontal: -space.xs },
   stacked: { gap: space.sm },
   stackedStep: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   track: { flexDirection: 'row', alignItems: 'center', marginBottom: space.sm },

@@ -1,11 +1,11 @@
 import { memo } from 'react';
-import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 import { inkColor, type Ink } from '@/theme/palette';
-import { usePalette } from '@/theme/styles';
+import { stylesOnDemand, usePalette } from '@/theme/styles';
 import { textSize } from '@/theme/textSize';
 import { typography, type TextVariant } from '@/theme/tokens';
+import { Words, type WordsProps } from './Words';
 
-interface Props extends TextProps {
+interface Props extends WordsProps {
   variant?: TextVariant;
   tone?: Ink;
   /** Makes it a heading of this level. A screen's title is level 1. */
@@ -24,35 +24,30 @@ export const Text = memo(function Text({
   ...rest
 }: Props) {
   const color = inkColor(usePalette(), tone);
-  const mostGrowth = rest.maxFontSizeMultiplier;
+  const mostGrowth = rest.maxFontSizeMultiplier ?? undefined;
   return (
-    <NativeText
+    <Words
       {...(heading && { role: 'heading', 'aria-level': heading })}
-      style={[
-        styles.text,
-        variants[variant],
-        !!mostGrowth && textSize(typography[variant], mostGrowth),
-        { color },
-        bold && styles.bold,
-        center && styles.center,
-        style,
-      ]}
+      style={[look(variant, color, bold, center, mostGrowth), style]}
       {...rest}
     />
   );
 });
 
-const variants = StyleSheet.create(
-  Object.fromEntries(
-    Object.entries(typography).map(([name, style]) => [
-      name,
-      { ...style, ...textSize(style) },
-    ])
-  )
+const look = stylesOnDemand(
+  (
+    variant: TextVariant,
+    color: string,
+    bold?: boolean,
+    center?: boolean,
+    mostGrowth?: number
+  ) => ({
+    flexShrink: 1,
+    minWidth: 0,
+    color,
+    ...typography[variant],
+    ...textSize(typography[variant], mostGrowth),
+    ...(bold && { fontWeight: '700' }),
+    ...(center && { textAlign: 'center' }),
+  })
 );
-
-const styles = StyleSheet.create({
-  text: { flexShrink: 1, minWidth: 0 },
-  bold: { fontWeight: '700' },
-  center: { textAlign: 'center' },
-});

@@ -1,7 +1,8 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, Platform, View } from 'react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Box } from '@/components/layout/Box';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useKeyboardOpen } from '@/hooks/useKeyboardOpen';
 import { dismissToast, useToasts } from '@/stores/toasts';
@@ -41,13 +42,13 @@ export function ToastBar({ overSheet }: { overSheet: boolean }) {
   }, [toast]);
 
   return (
-    <View
+    <Box
       role="status"
       aria-live="polite"
       style={[styles.lane, place, { left }]}
     >
       {toast && (
-        <View key={toast.id} style={styles.toast}>
+        <Box key={toast.id} style={styles.toast}>
           <Icon
             name={toast.failed ? 'alert-circle' : 'checkmark-circle'}
             color={toast.failed ? palette.toastAction : palette.onToast}
@@ -75,9 +76,9 @@ export function ToastBar({ overSheet }: { overSheet: boolean }) {
           >
             <Icon name="close" size={18} color={palette.onToast} />
           </Touchable>
-        </View>
+        </Box>
       )}
-    </View>
+    </Box>
   );
 }
 

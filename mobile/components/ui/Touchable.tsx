@@ -1,20 +1,20 @@
-import type { KeyboardEvent, Ref } from 'react';
+import type { ReactNode, Ref } from 'react';
 import {
-  Platform,
   Pressable,
   StyleSheet,
-  type PressableProps,
+  type AccessibilityProps,
   type StyleProp,
   type View,
   type ViewStyle,
 } from 'react-native';
 
-export interface TouchableProps extends Omit<
-  PressableProps,
-  'style' | 'onPress'
-> {
+export interface TouchableProps extends AccessibilityProps {
   onPress?: () => unknown;
+  onLongPress?: () => unknown;
+  disabled?: boolean;
   style?: StyleProp<ViewStyle>;
+  testID?: string;
+  children?: ReactNode;
   ref?: Ref<View>;
 }
 
@@ -25,15 +25,6 @@ export function Touchable({
   style,
   ...rest
 }: TouchableProps) {
-  // The web presses only buttons with the space bar, not check boxes or tabs.
-  const spaceBar = Platform.OS === 'web' &&
-    role !== 'button' && {
-      onKeyDown(event: KeyboardEvent) {
-        if (event.key !== ' ' || rest.disabled) return;
-        event.preventDefault();
-        onPress?.();
-      },
-    };
   return (
     <Pressable
       role={role}
@@ -43,7 +34,6 @@ export function Touchable({
         pressed && styles.pressed,
         rest.disabled && styles.disabled,
       ]}
-      {...spaceBar}
       {...rest}
     />
   );

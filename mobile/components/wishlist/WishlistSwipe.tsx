@@ -1,5 +1,6 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { Animated, PanResponder, Platform, View } from 'react-native';
+import { Box } from '@/components/layout/Box';
 import { Icon } from '@/components/ui/Icon';
 import { themedStyles } from '@/theme/styles';
 import { radius, space } from '@/theme/tokens';
@@ -40,9 +41,9 @@ export function WishlistSwipe({ onSwiped, children }: Props) {
 
   return (
     <View style={styles.row} {...panHandlers}>
-      <View aria-hidden style={styles.behind}>
+      <Box aria-hidden style={styles.behind}>
         <Icon name="trash-outline" tone="bad" size={24} />
-      </View>
+      </Box>
       <Animated.View style={{ transform: [{ translateX }] }}>
         {children}
       </Animated.View>

@@ -2,8 +2,9 @@ import { subjectAt } from '@dahlia/domain/photos/gallery';
 import { find } from '@dahlia/domain/records/view';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { ScreenProps } from '@/app/navigation/params';
+import { Box } from '@/components/layout/Box';
 import { Screen } from '@/components/layout/Screen';
 import { CameraPanel } from '@/components/photos/CameraPanel';
 import { PhotoPlaceChooser } from '@/components/photos/PhotoPlaceChooser';
@@ -49,9 +50,9 @@ export default function CameraScreen({
         )
       }
     >
-      <View style={styles.page}>
+      <Box style={styles.page}>
         <CameraPanel onPictures={keep} />
-        <View aria-live="polite" style={styles.taken}>
+        <Box aria-live="polite" style={styles.taken}>
           {taken.length > 0 ? (
             <PhotoRow photos={taken} size={TILE} />
           ) : (
@@ -59,8 +60,8 @@ export default function CameraScreen({
               {t('photos.camera.savedAtOnce')}
             </Text>
           )}
-        </View>
-      </View>
+        </Box>
+      </Box>
       <PhotoPlaceChooser
         open={unplacedIds.length > 0}
         title={t('photos.placeTitle', { count: unplacedIds.length })}
