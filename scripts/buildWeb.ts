@@ -26,8 +26,9 @@ function hashOfInputs(): string {
     ...filesUnder('mobile'),
     ...filesUnder('domain/src'),
     'package-lock.json',
+    'scripts/arrangeScripts.ts',
     'scripts/buildServiceWorker.js',
-    'scripts/readyWebFiles.js',
+    'scripts/readyWebFiles.ts',
   ];
   for (const file of files.sort())
     hash.update(`\0${file}\0`).update(readFileSync(file));

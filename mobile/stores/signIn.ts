@@ -1,7 +1,7 @@
 import { isMemberAt } from '@dahlia/domain/accounts/membership';
 import type { Session } from '@dahlia/domain/accounts/signIn';
 import type { User } from '@dahlia/domain/accounts/user';
-import { DAY_MS } from '@dahlia/domain/common/days';
+import { DAY_MS } from '@dahlia/domain/common/durations';
 import { dequal } from 'dequal/lite';
 import { t } from 'i18next';
 import { jwtDecode } from 'jwt-decode';

@@ -5,7 +5,7 @@ import { deviceStore } from '@/services/deviceStore';
 import { tabs } from '@/services/tabs';
 import { hasQueuedEdits } from './garden/editQueue';
 import { useGardenState } from './garden/gardenState';
-import { accountPrefix } from './garden/replica';
+import { accountPrefix } from './garden/accountPrefix';
 import { forgetPictures } from './photos/seenPictures';
 import { countUnsentPhotos } from './photos/unsentPhotos';
 import { askConfirm } from './questions';

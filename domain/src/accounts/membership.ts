@@ -1,4 +1,4 @@
-import { DAY_MS } from '../common/days';
+import { DAY_MS } from '../common/durations';
 
 const LATE_EDIT_MS = 30 * DAY_MS;
 

@@ -1,11 +1,11 @@
 import { z } from 'zod';
+import { DAY_MS } from './durations';
 
 /** A calendar day, YYYY-MM-DD. Days compare as text and have no time zone. */
 export type Day = string;
 
 export const FIRST_YEAR = 1900;
 export const LAST_YEAR = 2200;
-export const DAY_MS = 86_400_000;
 
 export const yearOf = (day: Day): number => Number(day.slice(0, 4));
 

@@ -1,4 +1,4 @@
-import { DAY_MS } from '../common/days';
+import { DAY_MS } from '../common/durations';
 import { Refusal } from '../common/refusal';
 
 export const PICTURE_SIZES = ['thumb', 'full'] as const;

@@ -1,4 +1,5 @@
-import { fieldsByName, type GardenRecord, type RecordType } from './record';
+import { fieldsByName } from './fieldsByName';
+import type { GardenRecord, RecordType } from './record';
 
 /** Varieties and media live outside the garden; the server vouches for them. */
 export type LinkTarget = RecordType | 'variety' | 'media';

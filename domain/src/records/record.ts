@@ -79,7 +79,3 @@ export type CuttingRound = RecordOf<'cuttingRound'>;
 export type Bed = RecordOf<'bed'>;
 export type Placement = RecordOf<'placement'>;
 export type StockClaim = RecordOf<'stockClaim'>;
-
-/** A record's fields by name, for code that serves every type. */
-export const fieldsByName = (record: GardenRecord): Record<string, unknown> =>
-  record.fields;

@@ -2,7 +2,8 @@ import { dequal } from 'dequal/lite';
 import type { Day } from '../common/days';
 import { Refusal } from '../common/refusal';
 import type { Link } from '../records/links';
-import { fieldsByName, type RecordType } from '../records/record';
+import { fieldsByName } from '../records/fieldsByName';
+import type { RecordType } from '../records/record';
 import type { Draft, Revision } from '../sync/draft';
 import {
   checkCross,

@@ -1,4 +1,4 @@
-import { fieldsByName } from '../records/record';
+import { fieldsByName } from '../records/fieldsByName';
 import { find, linkedTo, type GardenView } from '../records/view';
 import { justBefore } from '../stock/events';
 import { stockOf } from '../stock/stock';

@@ -3,8 +3,8 @@ import { z } from 'zod';
 import { instantSchema } from '../common/days';
 import { idSchema } from '../common/ids';
 import { LIMITS } from '../common/limits';
+import { fieldsByName } from '../records/fieldsByName';
 import {
-  fieldsByName,
   RECORD_TYPES,
   type FieldsOf,
   type GardenRecord,

@@ -1,6 +1,7 @@
 import { dequal } from 'dequal/lite';
 import { isGardenLink, linksOf } from '../records/links';
-import { fieldsByName, type GardenRecord } from '../records/record';
+import { fieldsByName } from '../records/fieldsByName';
+import type { GardenRecord } from '../records/record';
 import type { GardenView } from '../records/view';
 import { Draft, type Revision } from './draft';
 import { changesSomething, remove, type Change } from './edit';

@@ -1,12 +1,26 @@
 import { useIsFocused } from '@react-navigation/native';
-import { memo, useEffect, type ComponentType } from 'react';
-import { useTranslation } from 'react-i18next';
-import { AccountGate } from '@/components/account/AccountGate';
+import { t } from 'i18next';
+import { memo, type ComponentType } from 'react';
 import { Backstage } from '@/components/layout/Backstage';
 import { CrashBoundary } from '@/components/layout/CrashBoundary';
 import { loadOnDemand } from '@/components/layout/loadOnDemand';
 import { Loading } from '@/components/ui/Loading';
 import type { AnyRoute } from './registry';
+
+type Load = () => Promise<{ default: ComponentType }>;
+
+async function loadGated(load: Load, { tab }: AnyRoute) {
+  const [{ default: Screen }, { AccountGate }] = await Promise.all([
+    load(),
+    import('@/components/account/AccountGate'),
+  ]);
+  const Gated = (props: object) => (
+    <AccountGate title={t(`tabs.${tab}`)}>
+      <Screen {...props} />
+    </AccountGate>
+  );
+  return { default: Gated };
+}
 
 /** Loads a route's screen when it is first shown, and contains its failures. */
 export function lazyScreen(route: AnyRoute): ComponentType {
@@ -15,28 +29,19 @@ export function lazyScreen(route: AnyRoute): ComponentType {
     'screen' in route
       ? (route.screen as ComponentType)
       : loadOnDemand(
-          route.load as () => Promise<{ default: ComponentType }>,
+          () =>
+            route.needsAccount
+              ? loadGated(route.load as Load, route)
+              : (route.load as Load)(),
           <Loading />
         )
   );
 
   return function LazyScreen(props) {
-    const focused = useIsFocused();
-    const { t } = useTranslation();
-    // Fetched while the garden is read. If it fails, the screen will say so.
-    useEffect(() => {
-      if ('load' in route && route.needsAccount)
-        route.load().catch(() => undefined);
-    }, []);
-    const screen = <Loaded {...props} />;
     return (
-      <Backstage hidden={!focused} unseen>
+      <Backstage hidden={!useIsFocused()} unseen>
         <CrashBoundary>
-          {route.needsAccount ? (
-            <AccountGate title={t(`tabs.${route.tab}`)}>{screen}</AccountGate>
-          ) : (
-            screen
-          )}
+          <Loaded {...props} />
         </CrashBoundary>
       </Backstage>
     );

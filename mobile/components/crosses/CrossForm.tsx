@@ -7,7 +7,7 @@ import {
 import { daySchema, yearOf } from '@dahlia/domain/common/days';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { BoundChoiceField } from '@/components/forms/ChoiceField';
+import { BoundChoiceField } from '@/components/forms/BoundChoiceField';
 import { BoundCountField } from '@/components/forms/CountField';
 import { BoundDayField } from '@/components/forms/DayField';
 import { FormSection } from '@/components/forms/FormSection';

@@ -2,7 +2,7 @@ import type { View } from 'react-native';
 import { Chip, type ChipProps } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { useFocusHandle } from '@/hooks/useFocusHandle';
-import { bindField, type FieldProps } from './field';
+import type { FieldProps } from './field';
 import { FieldFrame } from './FieldFrame';
 
 export interface Choice<Value> extends Pick<
@@ -50,5 +50,3 @@ export function ChoiceField<Value extends ChoiceValue>({
     </FieldFrame>
   );
 }
-
-export const BoundChoiceField = bindField(ChoiceField<ChoiceValue>);

@@ -3,7 +3,7 @@ import { hasHistory } from '@dahlia/domain/garden/changeStatus';
 import type { PlantSummary } from '@dahlia/domain/garden/plantSummaries';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { BoundChoiceField } from '@/components/forms/ChoiceField';
+import { BoundChoiceField } from '@/components/forms/BoundChoiceField';
 import { BoundDayField } from '@/components/forms/DayField';
 import { recentDays } from '@/components/forms/recentDays';
 import { Button } from '@/components/ui/Button';

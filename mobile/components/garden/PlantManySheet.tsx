@@ -9,7 +9,7 @@ import {
 } from '@dahlia/domain/seasons/plantInBulk';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { BoundChoiceField } from '@/components/forms/ChoiceField';
+import { BoundChoiceField } from '@/components/forms/BoundChoiceField';
 import { BoundCountField } from '@/components/forms/CountField';
 import { BoundDayField } from '@/components/forms/DayField';
 import { InsetGroup } from '@/components/forms/InsetGroup';

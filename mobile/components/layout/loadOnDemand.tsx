@@ -1,4 +1,5 @@
 import { useEffect, useState, type ComponentType, type ReactNode } from 'react';
+import { withRestOfApp } from '@/stores/restOfApp';
 
 /**
  * Like `React.lazy`, without the 300 ms for which Suspense holds a fallback,
@@ -9,7 +10,7 @@ export function loadOnDemand<Props extends object>(
   fallback: ReactNode = null
 ): ComponentType<Props> {
   let cached: { default: ComponentType<Props> } | undefined;
-  const loadOnce = async () => (cached ??= await load());
+  const loadOnce = async () => (cached ??= await withRestOfApp(load));
 
   return function OnDemand(props: Props) {
     const [loaded, setLoaded] = useState(cached);

@@ -4,7 +4,7 @@ import { MAX_QUANTITY } from '@dahlia/domain/market/listing';
 import { useState } from 'react';
 import { type UseFormReturn, useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { BoundChoiceField } from '@/components/forms/ChoiceField';
+import { BoundChoiceField } from '@/components/forms/BoundChoiceField';
 import { BoundCountField } from '@/components/forms/CountField';
 import { FieldFrame } from '@/components/forms/FieldFrame';
 import { FormSection } from '@/components/forms/FormSection';

@@ -1,7 +1,7 @@
 import { MAX_STARS } from '@dahlia/domain/market/review';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { BoundChoiceField } from '@/components/forms/ChoiceField';
+import { BoundChoiceField } from '@/components/forms/BoundChoiceField';
 import { BoundNotesField } from '@/components/forms/NotesField';
 import { BoundTextField } from '@/components/forms/TextField';
 import { Button } from '@/components/ui/Button';

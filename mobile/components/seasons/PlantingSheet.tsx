@@ -1,7 +1,7 @@
 import { addDays, yearOf } from '@dahlia/domain/common/days';
 import { OWN_STOCK } from '@dahlia/domain/seasons/sources';
 import { useTranslation } from 'react-i18next';
-import { BoundChoiceField } from '@/components/forms/ChoiceField';
+import { BoundChoiceField } from '@/components/forms/BoundChoiceField';
 import { BoundCountField } from '@/components/forms/CountField';
 import { BoundDayField } from '@/components/forms/DayField';
 import { FormSection } from '@/components/forms/FormSection';

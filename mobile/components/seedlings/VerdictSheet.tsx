@@ -4,7 +4,7 @@ import { add, remove, update, type Change } from '@dahlia/domain/sync/edit';
 import { useMemo, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { BoundChoiceField } from '@/components/forms/ChoiceField';
+import { BoundChoiceField } from '@/components/forms/BoundChoiceField';
 import { BoundDayField } from '@/components/forms/DayField';
 import { BoundMultiChoiceField } from '@/components/forms/MultiChoiceField';
 import { BoundNotesField } from '@/components/forms/NotesField';

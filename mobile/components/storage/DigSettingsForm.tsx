@@ -3,7 +3,7 @@ import { refuse } from '@dahlia/domain/rules/rule';
 import type { DigSettings } from '@dahlia/domain/storage/digLog';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { BoundChoiceField } from '@/components/forms/ChoiceField';
+import { BoundChoiceField } from '@/components/forms/BoundChoiceField';
 import { BoundDayField } from '@/components/forms/DayField';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';

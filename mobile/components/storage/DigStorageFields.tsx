@@ -2,7 +2,7 @@ import { LIMITS } from '@dahlia/domain/common/limits';
 import type { DigSettings } from '@dahlia/domain/storage/digLog';
 import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { BoundChoiceField } from '@/components/forms/ChoiceField';
+import { BoundChoiceField } from '@/components/forms/BoundChoiceField';
 import { BoundTextField } from '@/components/forms/TextField';
 import { useStorageSuggestions } from '@/hooks/useStorageSuggestions';
 

@@ -2,7 +2,7 @@ import type { Stock } from '@dahlia/domain/stock/stock';
 import type { EntryValues } from '@dahlia/domain/storage/entries';
 import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { BoundChoiceField } from '@/components/forms/ChoiceField';
+import { BoundChoiceField } from '@/components/forms/BoundChoiceField';
 import { BoundTextField } from '@/components/forms/TextField';
 import { useStorageSuggestions } from '@/hooks/useStorageSuggestions';
 import { describePlace } from '@/locales/describeStock';

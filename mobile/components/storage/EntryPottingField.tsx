@@ -1,7 +1,7 @@
 import { mayRepeat, type EntryValues } from '@dahlia/domain/storage/entries';
 import { useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { BoundChoiceField } from '@/components/forms/ChoiceField';
+import { BoundChoiceField } from '@/components/forms/BoundChoiceField';
 import { useGarden } from '@/hooks/useGarden';
 
 interface Props {

@@ -8,6 +8,7 @@ import type { Revision } from '@dahlia/domain/sync/draft';
 import { TOO_MANY_CHANGES, type Change } from '@dahlia/domain/sync/edit';
 import { rescueEdits } from '@dahlia/domain/sync/rescue';
 import { nextEditTime } from '@dahlia/domain/sync/stamps';
+import { accountPrefix } from './accountPrefix';
 import { ConfirmedCopy, type Arrivals, type Pulled } from './confirmedCopy';
 import { EditQueue, type QueuedEdit } from './editQueue';
 import type { ReplicaPorts } from './ports';
@@ -19,10 +20,6 @@ import { VersionedStore } from './versionedStore';
 export const CALL_CHARACTERS = Math.floor(LIMITS.syncBytes / 3) - 10_000;
 
 const NOTHING: Arrivals = { records: [], goneIds: [], varieties: [] };
-
-/** All that a device holds of an account, but its pictures, is under this. */
-export const accountPrefix = (accountId: string): string =>
-  `garden/${accountId}/`;
 
 export interface NewEdit {
   changes: Change[];

@@ -1,4 +1,4 @@
-import { problemSchema } from '@dahlia/domain/common/refusal';
+import { problemSchema } from '@dahlia/domain/common/problemSchema';
 import swagger from '@fastify/swagger';
 import type { FastifyInstance } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';

@@ -2,6 +2,7 @@
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { brotliCompressSync, constants } from 'node:zlib';
+import { arrangeScripts } from './arrangeScripts';
 
 // Chromium then compiles a script on another thread as it arrives, and not
 // function by function on the thread that draws.
@@ -11,6 +12,7 @@ const [folder = 'dist'] = process.argv.slice(2);
 // The two higher levels take ten times as long.
 const params = { [constants.BROTLI_PARAM_QUALITY]: 9 };
 
+arrangeScripts(folder);
 for (const name of readdirSync(folder, { recursive: true, encoding: 'utf8' })) {
   if (!/\.(js|ttf)$/.test(name)) continue;
   const file = path.join(folder, name);

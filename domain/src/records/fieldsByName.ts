@@ -1,0 +1,5 @@
+import type { GardenRecord } from './record';
+
+/** A record's fields by name, for code that serves every type. */
+export const fieldsByName = (record: GardenRecord): Record<string, unknown> =>
+  record.fields;
