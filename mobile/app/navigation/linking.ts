@@ -23,6 +23,8 @@ export const linking: LinkingOptions<StackParams> = {
   },
   // A linked screen opens on top of its tab, so that Back has somewhere to go.
   getStateFromPath(path, config) {
+    // The first tab is the default, so the usual start need not index the paths.
+    if (path === '/') return undefined;
     const state = getStateFromPath(path, config);
     const linked = state?.routes[0];
     const tab = linked && routesByName[linked.name]?.tab;

@@ -43,6 +43,8 @@ interface Props<Item> extends Passed<Item> {
 }
 
 const DRAW_DISTANCE = 150;
+/** The first screenful in two passes of drawing and measuring, and not five. */
+const FIRST_DRAW = { initialDrawBatchSize: 8 };
 
 /** Rows or a grid, drawn only near the screen. It brings its own gutters. */
 export function List<Item>({
@@ -89,6 +91,7 @@ export function List<Item>({
         numColumns={columns}
         renderItem={renderCell}
         drawDistance={DRAW_DISTANCE}
+        overrideProps={FIRST_DRAW}
         ListHeaderComponent={padded(header)}
         ListFooterComponent={padded(footer)}
         ListEmptyComponent={padded(empty)}

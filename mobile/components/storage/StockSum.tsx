@@ -37,7 +37,7 @@ export function StockSum({ figures }: { figures: StockTotals }) {
         </Stack>
         <IconCircle name="cube-outline" tone="gold" size={44} />
       </Row>
-      <Row gap="none" style={styles.terms}>
+      <Row wrap gap="none" style={styles.terms}>
         {TERMS.map((term, index) => (
           <Fragment key={term}>
             {index > 0 && (
@@ -79,5 +79,5 @@ const useStyles = themedStyles(palette => ({
     borderRadius: radius.field,
     paddingVertical: space.sm,
   },
-  term: { flex: 1, alignItems: 'center' },
+  term: { flexGrow: 1, alignItems: 'center' },
 }));
