@@ -28,6 +28,7 @@ export function Touchable({
     onKeyDown(event: KeyboardEvent) {
       if (!keys.includes(event.key)) return;
       event.preventDefault();
+      event.stopPropagation();
       if (!event.repeat) press();
     },
   };
