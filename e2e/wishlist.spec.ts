@@ -47,3 +47,22 @@ test('a wish is added, marked for sale, and removed with no signal', async ({
   await goOnline(page);
   await expect.poll(wishes).toBe(1);
 });
+
+test('a swipe with a mouse removes a wish without opening it', async ({
+  page,
+  server,
+  account,
+}) => {
+  const cafe = await varietyNamed(server, 'cafe au lait');
+  await addRecord(account, 'wishlistItem', { varietyId: cafe.id });
+  await openSignedIn(page, account, '/wishlist');
+  const card = page.getByRole('button', { name: new RegExp(`^${cafe.name}`) });
+  const y = (await card.boundingBox()).y + 8;
+
+  await page.mouse.move(280, y);
+  await page.mouse.down();
+  await page.mouse.move(60, y, { steps: 10 });
+  await page.mouse.up();
+  await expect(page.getByText('Nothing on your wishlist yet')).toBeVisible();
+  await expect(page).toHaveURL(/wishlist/);
+});

@@ -75,7 +75,7 @@
         cursor: pointer;
         touch-action: manipulation;
       }
-      :where(.touchable):active {
+      :where(.touchable:not([aria-disabled='true'])):active {
         opacity: 0.65;
       }
       .glyph {

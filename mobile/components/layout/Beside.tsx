@@ -19,7 +19,7 @@ export function Beside({ children, gap = 'none', aside }: Props) {
   const flexBasis = LEAST_WIDTH * useFontScale();
   return (
     <Row wrap>
-      <Stack gap={gap} grow style={{ flexBasis }}>
+      <Stack gap={gap} grow style={{ flexBasis, flexShrink: 1 }}>
         {children}
       </Stack>
       {aside}

@@ -1,5 +1,6 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { Animated, PanResponder, Platform, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { Box } from '@/components/layout/Box';
 import { Icon } from '@/components/ui/Icon';
 import { themedStyles } from '@/theme/styles';
@@ -16,6 +17,7 @@ const COUNTS_AT = 96;
 /** A row that is removed by swiping it to the left. */
 export function WishlistSwipe({ onSwiped, children }: Props) {
   const styles = useStyles();
+  const remove = useLatestCallback(onSwiped);
   const [translateX] = useState(() => new Animated.Value(0));
   const { panHandlers } = useMemo(() => {
     const slideBack = () =>
@@ -32,12 +34,14 @@ export function WishlistSwipe({ onSwiped, children }: Props) {
       onPanResponderTerminate: slideBack,
       onPanResponderRelease: async (_, { dx }) => {
         if (-dx < COUNTS_AT) return slideBack();
-        await onSwiped();
+        await remove();
         // The list reuses this row for another variety.
         translateX.setValue(0);
       },
     });
-  }, [onSwiped, translateX]);
+  }, [remove, translateX]);
+  // Stops the click that ends a mouse's drag. The web's View would drop it.
+  const { onClickCapture } = panHandlers as { onClickCapture?: unknown };
 
   return (
     <View style={styles.row} {...panHandlers}>
@@ -45,7 +49,7 @@ export function WishlistSwipe({ onSwiped, children }: Props) {
         <Icon name="trash-outline" tone="bad" size={24} />
       </Box>
       <Animated.View style={{ transform: [{ translateX }] }}>
-        {children}
+        <Box {...{ onClickCapture }}>{children}</Box>
       </Animated.View>
     </View>
   );
