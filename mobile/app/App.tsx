@@ -6,33 +6,30 @@ import { useEffect, useMemo } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { AccountPrompts } from '@/components/account/AccountPrompts';
 import { SampleSign } from '@/components/account/SampleSign';
+import { AfterFirstFrame } from '@/components/layout/AfterFirstFrame';
 import { OverlayHost } from '@/components/layout/OverlayHost';
 import { HeaderSignContext } from '@/components/layout/ScreenHeader';
 import { UnsentSign } from '@/components/sync/UnsentSign';
-import { useAfterFirstFrame } from '@/hooks/useAfterFirstFrame';
 import { useChosenScheme } from '@/hooks/useChosenScheme';
 import { appNavigation } from '@/services/navigation';
 import { keepAppOffline } from '@/services/offlineApp';
 import { queryClient } from '@/services/queryClient';
-import { startUp } from '@/stores/startUp';
+import { startUp, watchNetwork } from '@/stores/startUp';
 import { palettes } from '@/theme/palette';
 import { SchemeContext } from '@/theme/styles';
 import { AppNavigator } from './navigation/AppNavigator';
 import { linking } from './navigation/linking';
 
 const headerSigns = (
-  <>
+  <AfterFirstFrame>
     <SampleSign />
     <UnsentSign />
-  </>
+  </AfterFirstFrame>
 );
 
-/** Storing the whole app would hold up the first frame. */
-function OfflineKeeper() {
-  const mayStart = useAfterFirstFrame();
-  useEffect(() => {
-    if (mayStart) keepAppOffline();
-  }, [mayStart]);
+function Upkeep() {
+  useEffect(keepAppOffline, []);
+  useEffect(watchNetwork, []);
   return null;
 }
 
@@ -63,8 +60,10 @@ export function App() {
               <HeaderSignContext value={headerSigns}>
                 <AppNavigator />
               </HeaderSignContext>
-              <AccountPrompts />
-              <OfflineKeeper />
+              <AfterFirstFrame>
+                <AccountPrompts />
+                <Upkeep />
+              </AfterFirstFrame>
             </OverlayHost>
           </QueryClientProvider>
         </NavigationContainer>

@@ -1,7 +1,4 @@
-import { onlineManager, QueryClient } from '@tanstack/react-query';
-import { watchConnection } from './connection';
-
-onlineManager.setEventListener(watchConnection);
+import { QueryClient } from '@tanstack/react-query';
 
 export const queryClient = new QueryClient({
   defaultOptions: {

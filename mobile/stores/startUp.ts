@@ -1,4 +1,5 @@
-import { watchChancesToSend } from '@/services/connection';
+import { onlineManager } from '@tanstack/react-query';
+import { watchChancesToSend, watchConnection } from '@/services/connection';
 import { tabs } from '@/services/tabs';
 import { loadRestOfApp, stopRestOfApp } from './restOfApp';
 import { currentUser, loadSession, refreshSession, useSignIn } from './signIn';
@@ -18,9 +19,14 @@ export function startUp(): () => void {
   const stops = [
     useSignIn.subscribe(openAccount),
     tabs.listen('signIn', () => void loadSession()),
-    watchChancesToSend(catchUp),
     stopRestOfApp,
   ];
   void loadSession().then(catchUp);
   return () => stops.forEach(stop => stop());
+}
+
+/** Tells the app when the signal comes and goes. Returns how to stop. */
+export function watchNetwork(): () => void {
+  onlineManager.setEventListener(watchConnection);
+  return watchChancesToSend(catchUp);
 }

@@ -6,6 +6,7 @@ import { onDismissKey } from '@/services/dismissKey';
 import { useOverlays } from '@/stores/overlays';
 import { useQuestions } from '@/stores/questions';
 import { themedStyles } from '@/theme/styles';
+import { AfterFirstFrame } from './AfterFirstFrame';
 import { Backstage } from './Backstage';
 import { Box } from './Box';
 
@@ -47,7 +48,9 @@ export function OverlayHost({ children }: { children: ReactNode }) {
         </Backstage>
       ))}
       {question && <QuestionDialog key={question.id} question={question} />}
-      <ToastBar overSheet={covered} />
+      <AfterFirstFrame>
+        <ToastBar overSheet={covered} />
+      </AfterFirstFrame>
     </Box>
   );
 }

@@ -32,11 +32,10 @@ export function FlowerPicture({
   height = size,
   seed,
 }: Props) {
-  const backgroundColor = bloomBackdrop(
-    traits.colors,
-    use(SchemeContext) === 'dark'
-  );
-  const drawing = useAfterFirstFrame() && (
+  const isDark = use(SchemeContext) === 'dark';
+  if (!useAfterFirstFrame()) return <Box style={{ width: size, height }} />;
+  const backgroundColor = bloomBackdrop(traits.colors, isDark);
+  const drawing = (
     <FlowerDrawing
       form={traits.form}
       colors={traits.colors}
